@@ -1,5 +1,5 @@
 import { build } from 'esbuild'
-import { rmSync } from 'node:fs'
+import { chmodSync, rmSync } from 'node:fs'
 import { join } from 'node:path'
 import manifest from '../package.json' with { type: 'json' }
 import { ROOT } from './lib/commands.js'
@@ -24,3 +24,4 @@ await build({
   logLevel: 'info',
   // esbuild has printed its errors already.
 }).catch(() => process.exit(1))
+chmodSync(join(outdir, 'main.js'), 0o755)

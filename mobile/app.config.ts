@@ -1,0 +1,75 @@
+import type { ExpoConfig } from 'expo/config'
+
+const applicationId = process.env.APP_ID ?? 'app.salesagent'
+const androidMapsKey = process.env.ANDROID_MAPS_KEY
+const brandRed = '#F0412D'
+
+const cameraReason = 'The camera scans barcodes and takes photos for returns and outlet reports.'
+const locationReason = 'Your route is recorded for your employer only while your shift is open.'
+
+const config: ExpoConfig = {
+  name: 'Sales Agent',
+  slug: 'sales-agent',
+  scheme: 'salesagent',
+  version: '0.1.0',
+  orientation: 'portrait',
+  userInterfaceStyle: 'light',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: applicationId },
+  android: {
+    package: applicationId,
+    adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: brandRed },
+    // Company data must not reach a personal cloud backup.
+    allowBackup: false,
+    blockedPermissions: [
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  web: { output: 'single', favicon: './assets/favicon.png', themeColor: brandRed },
+  experiments: { reactCompiler: true },
+  extra: { hasAndroidMapsKey: Boolean(androidMapsKey) },
+  plugins: [
+    [
+      'expo-splash-screen',
+      { image: './assets/mark.png', imageWidth: 220, backgroundColor: brandRed },
+    ],
+    'expo-font',
+    'expo-sqlite',
+    'expo-background-task',
+    ['expo-localization', { supportedLocales: ['en', 'ru'] }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-notifications', { icon: './assets/notification.png', color: brandRed }],
+    [
+      'expo-camera',
+      { cameraPermission: cameraReason, microphonePermission: false, recordAudioAndroid: false },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Photos that you pick are attached to reports and messages.',
+        cameraPermission: cameraReason,
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: locationReason,
+        locationAlwaysAndWhenInUsePermission: locationReason,
+        locationAlwaysPermission: locationReason,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+      },
+    ],
+    [
+      'react-native-ble-plx',
+      { bluetoothAlwaysPermission: 'Bluetooth connects the receipt printer.' },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: androidMapsKey }],
+    '@react-native-community/datetimepicker',
+  ],
+}
+
+export default config

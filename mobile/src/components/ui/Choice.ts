@@ -1,0 +1,1 @@
+export type Choice<Value extends string> = { value: Value; label: string }

@@ -1,0 +1,52 @@
+import { Pressable, ScrollView, View } from 'react-native'
+
+import { AppText } from './AppText'
+import type { Choice } from './Choice'
+import { GUTTER } from './pageLayout'
+
+type Props<Value extends string> = {
+  options: readonly (Choice<Value> & { count?: number })[]
+  /** One chosen value, or several. */
+  value: Value | readonly Value[] | null
+  onChange: (pressed: Value) => void
+}
+
+/** Scrolls from edge to edge, through its parent's gutter. */
+export function FilterChips<Value extends string>({ options, value, onChange }: Props<Value>) {
+  const chosen: readonly string[] = typeof value === 'string' ? [value] : (value ?? [])
+  const several = Array.isArray(value)
+  return (
+    <ScrollView
+      horizontal
+      role={several ? 'group' : 'radiogroup'}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={{ flexGrow: 0, flexShrink: 0, marginHorizontal: -GUTTER }}
+      contentContainerStyle={{ gap: 8, paddingHorizontal: GUTTER }}
+    >
+      {options.map((option) => {
+        const active = chosen.includes(option.value)
+        return (
+          <Pressable
+            key={option.value}
+            role={several ? 'checkbox' : 'radio'}
+            aria-checked={active}
+            onPress={() => onChange(option.value)}
+            className="min-h-11 justify-center active:opacity-70"
+          >
+            <View
+              className={`flex-row items-center gap-1.5 rounded-full border px-4 py-2 ${active ? 'border-brand-deep bg-brand-deep' : 'border-line bg-white'}`}
+            >
+              <AppText variant="strong" tone={active ? 'white' : 'body'}>
+                {option.label}
+              </AppText>
+              {option.count !== undefined && (
+                <AppText tone={active ? 'white' : 'muted'}>{option.count}</AppText>
+              )}
+            </View>
+          </Pressable>
+        )
+      })}
+    </ScrollView>
+  )
+}

@@ -29,18 +29,15 @@ export async function prepareNotifications(channelName: string): Promise<void> {
   })
 }
 
-function toAccess({ granted, canAskAgain }: Notifications.NotificationPermissionsStatus): Access {
-  if (granted) return 'granted'
-  // Android 13 reports "denied" before it has ever asked.
-  return canAskAgain ? 'undetermined' : 'denied'
-}
-
 export async function getNotificationAccess(): Promise<Access> {
-  return toAccess(await Notifications.getPermissionsAsync())
+  const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync()
+  if (status === 'granted') return 'granted'
+  // Android 13 reports "denied" before it has ever asked, and `granted` while switched off.
+  return canAskAgain && !granted ? 'undetermined' : 'denied'
 }
 
 export async function requestNotificationAccess(): Promise<Access> {
-  return (await Notifications.requestPermissionsAsync()).granted ? 'granted' : 'denied'
+  return (await Notifications.requestPermissionsAsync()).status === 'granted' ? 'granted' : 'denied'
 }
 
 /** False when it may not be shown. */

@@ -9,7 +9,7 @@ const SOURCE_FOLDERS = ['domain/src', 'mobile/src', 'mobile/assets', 'mobile/pub
 const GENERATED = /\.(d\.ts|tsbuildinfo)$/
 
 const page = join(ROOT, 'dist/web/index.html')
-const stamp = join(ROOT, 'dist/web.hash')
+const stamp = join(ROOT, 'dist/web.stamp')
 
 function hashInputs(): string {
   const files = [
@@ -25,11 +25,13 @@ function hashInputs(): string {
 }
 
 const inputs = hashInputs()
+// The page names its bundles by their content, so it gives away an export made by other means.
+const describeBuild = () => `${inputs}\n${readFileSync(page, 'utf8')}`
 
-if (existsSync(page) && existsSync(stamp) && readFileSync(stamp, 'utf8') === inputs) {
+if (existsSync(page) && existsSync(stamp) && readFileSync(stamp, 'utf8') === describeBuild()) {
   console.log('The browser build is up to date.')
 } else {
   rmSync(stamp, { force: true })
   runNpm(['run', 'export:web', '--workspace=mobile'], { env: { ...process.env, ...EXPO_ENV } })
-  writeFileSync(stamp, inputs)
+  writeFileSync(stamp, describeBuild())
 }

@@ -13,20 +13,22 @@ const { resolve } = createRequire(join(ROOT, 'mobile/package.json'))
 const server = spawn(
   process.execPath,
   [resolve('tsx/cli'), 'watch', '--clear-screen=false', 'server/src/cli/main.ts', 'demo'],
-  {
-    cwd: ROOT,
-    env: { ...process.env, PORT, DEV_ORIGIN: appUrl },
-    // The keyboard belongs to Expo's menu.
-    stdio: ['ignore', 'inherit', 'inherit'],
-  },
+  { cwd: ROOT, env: { ...process.env, PORT, DEV_ORIGIN: appUrl }, stdio: 'inherit' },
 )
 const app = spawn(
   process.execPath,
   [resolve('expo/bin/cli'), 'start', '--web', '--localhost', '--port', APP_PORT],
   {
     cwd: join(ROOT, 'mobile'),
-    env: { BROWSER: 'none', ...process.env, ...EXPO_ENV, EXPO_PUBLIC_SERVER_URL: serverUrl },
-    stdio: 'inherit',
+    env: {
+      ...process.env,
+      ...EXPO_ENV,
+      EXPO_PUBLIC_SERVER_URL: serverUrl,
+      // Otherwise Expo downloads a desktop debugger, which a browser has no use for.
+      EXPO_UNSTABLE_HEADLESS: '1',
+      BROWSER: 'none',
+    },
+    stdio: ['ignore', 'inherit', 'inherit'],
   },
 )
 

@@ -59,7 +59,6 @@ const config: ExpoConfig = {
         locationAlwaysAndWhenInUsePermission: locationReason,
         locationAlwaysPermission: locationReason,
         isIosBackgroundLocationEnabled: true,
-        isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
       },
     ],

@@ -30,6 +30,9 @@ const textColours = {
   error: tones.error.text,
 } as const
 
+// A browser cannot tell from the font's name that it is bold, and must not thicken it again.
+const declaredBold = 'web:[font-synthesis:none] web:[font-weight:700]'
+
 export type TextTone = keyof typeof textColours
 
 type Props = TextProps & {
@@ -40,14 +43,12 @@ type Props = TextProps & {
 
 export function AppText({ variant = 'body', tone, weight, className = '', style, ...rest }: Props) {
   const look = variants[variant]
+  const face = weight ?? look.weight
   return (
     <Text
       maxFontSizeMultiplier={1.6}
-      className={`${look.size} ${className}`}
-      style={[
-        { color: textColours[tone ?? look.tone], fontFamily: fonts[weight ?? look.weight] },
-        style,
-      ]}
+      className={`${look.size} ${face === 'bold' ? declaredBold : ''} ${className}`}
+      style={[{ color: textColours[tone ?? look.tone], fontFamily: fonts[face] }, style]}
       {...rest}
     />
   )

@@ -43,7 +43,7 @@ export function Avatar({
     >
       <AppText
         weight="bold"
-        tone={onBrand ? 'white' : hue === 'brand' ? 'brand' : 'main'}
+        tone={onBrand ? 'white' : hue === 'brand' ? 'onGold' : 'main'}
         allowFontScaling={false}
         style={{ fontSize: size * 0.36, lineHeight: size * 0.5 }}
       >

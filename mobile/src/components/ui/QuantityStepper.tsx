@@ -18,10 +18,14 @@ type Props = {
   disabled?: boolean
 }
 
-const wholeNumber = /^\d{0,7}$/
 const upToThreeDecimals = /^\d{0,7}([.,]\d{0,3})?$/
 
-export function QuantityStepper({
+export function QuantityStepper(props: Props) {
+  // A recycled list row must not carry typing over to another product.
+  return <Stepper key={props.label} {...props} />
+}
+
+function Stepper({
   label,
   value,
   onChange,
@@ -46,8 +50,10 @@ export function QuantityStepper({
   }
 
   function handleType(text: string) {
-    if (!(whole ? wholeNumber : upToThreeDecimals).test(text)) return
-    const next = Number(`0${text.replace(',', '.')}`)
+    if (!upToThreeDecimals.test(text)) return
+    // A whole count still takes the mark, or typing "1,5" would come out as 15.
+    const exact = Number(`0${text.replace(',', '.')}`)
+    const next = whole ? Math.trunc(exact) : exact
     setTyped(next > max ? null : text)
     // Zero waits for the end of typing: it may begin "0,5", and it can remove the line.
     if (next > 0) change(next)
@@ -59,39 +65,41 @@ export function QuantityStepper({
   }
 
   return (
-    <View className="flex-row items-center self-start rounded-xl border border-line bg-white">
-      <IconButton
-        icon="remove"
-        hue="deep"
-        label={t('decrease', { label })}
-        disabled={disabled || value <= min}
-        onPress={() => handleStep(-1)}
-      />
-      <TextInput
-        aria-label={label}
-        inputMode={whole ? 'numeric' : 'decimal'}
-        selectTextOnFocus
-        readOnly={disabled}
-        value={typed ?? format.editable(value)}
-        onChangeText={handleType}
-        onBlur={handleBlur}
-        className="h-11 p-0"
-        style={[
-          fieldText,
-          {
-            fontFamily: fonts.bold,
-            textAlign: 'center',
-            width: Math.max(44, (typed ?? String(value)).length * 11 + 8),
-          },
-        ]}
-      />
-      <IconButton
-        icon="add"
-        hue="deep"
-        label={t('increase', { label })}
-        disabled={disabled || value >= max}
-        onPress={() => handleStep(1)}
-      />
+    <View className="flex-row items-center">
+      <View className="flex-row items-center rounded-xl border border-line bg-white">
+        <IconButton
+          icon="remove"
+          hue="deep"
+          label={t('decrease', { label })}
+          disabled={disabled || value <= min}
+          onPress={() => handleStep(-1)}
+        />
+        <TextInput
+          aria-label={label}
+          inputMode={whole ? 'numeric' : 'decimal'}
+          selectTextOnFocus
+          readOnly={disabled}
+          value={typed ?? format.editable(value)}
+          onChangeText={handleType}
+          onBlur={handleBlur}
+          className="h-11 p-0"
+          style={[
+            fieldText,
+            {
+              fontFamily: fonts.bold,
+              textAlign: 'center',
+              width: Math.max(44, (typed ?? String(value)).length * 11 + 8),
+            },
+          ]}
+        />
+        <IconButton
+          icon="add"
+          hue="deep"
+          label={t('increase', { label })}
+          disabled={disabled || value >= max}
+          onPress={() => handleStep(1)}
+        />
+      </View>
     </View>
   )
 }

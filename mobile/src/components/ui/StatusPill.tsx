@@ -14,7 +14,7 @@ export function StatusPill(props: Props) {
       ? { label: t(`status.${props.status}`), tone: statusTones[props.status] }
       : props
   return (
-    <View className="flex-row">
+    <View className="flex-row items-center">
       <View
         className="shrink rounded-full px-2.5 py-1"
         style={{ backgroundColor: tones[tone].fill }}

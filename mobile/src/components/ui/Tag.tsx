@@ -9,7 +9,7 @@ type Props = { label: string; tone?: Tone; icon?: IconName }
 export function Tag({ label, tone = 'progress', icon }: Props) {
   const backgroundColor = tone === 'neutral' ? palette.line.soft : tones[tone].wash
   return (
-    <View className="max-w-full flex-row">
+    <View className="max-w-full flex-row items-center">
       <View
         className="shrink flex-row items-center gap-1 rounded-lg px-2 py-1"
         style={{ backgroundColor }}

@@ -12,12 +12,15 @@ let deliver: FixHandler | undefined
 let stopWatching: (() => void) | undefined
 /** A watch reports only changes, so its last position stays true until the next report or error. */
 let watched: Coordinates | undefined
+let lastLocated: { coords: Coordinates; at: number } | undefined
 
-function locate(): Promise<GeolocationPosition | GeolocationPositionError> {
+async function locate(): Promise<GeolocationPosition | GeolocationPositionError> {
   const options = { enableHighAccuracy: true, timeout: FIX_TIMEOUT_MS }
-  return new Promise((resolve) =>
+  const answer = await new Promise<GeolocationPosition | GeolocationPositionError>((resolve) =>
     navigator.geolocation.getCurrentPosition(resolve, resolve, options),
   )
+  if ('coords' in answer) lastLocated = { coords: answer.coords, at: Date.now() }
+  return answer
 }
 
 export const getLocationAccess: typeof Native.getLocationAccess = async () => {
@@ -47,6 +50,8 @@ export const defineLocationHandler: typeof Native.defineLocationHandler = (handl
 /** Samples only while the tab is open. */
 export const startLocationSampling: typeof Native.startLocationSampling = async () => {
   if (stopWatching) return
+  // In Chromium, a watch that starts right after a single fix stays silent until the device moves.
+  if (lastLocated && Date.now() - lastLocated.at < SAMPLE_INTERVAL_MS) watched = lastLocated.coords
   const sample = () => {
     if (watched) void deliver?.([toFix(watched)])
   }

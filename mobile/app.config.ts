@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config'
+import { AndroidConfig, withAndroidManifest, type ConfigPlugin } from 'expo/config-plugins'
 
 const applicationId = process.env.APP_ID ?? 'app.salesagent'
 const androidMapsKey = process.env.ANDROID_MAPS_KEY
@@ -71,4 +72,16 @@ const config: ExpoConfig = {
   ],
 }
 
-export default config
+// The barcode reader inside expo-camera reports usage to Google, and finds where to send it
+// through this service. The app's data goes only to the employer's server.
+const withoutUsageReports: ConfigPlugin = (app) =>
+  withAndroidManifest(app, (android) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(android.modResults)
+    const name = 'com.google.android.datatransport.runtime.backends.TransportBackendDiscovery'
+    const others = (application.service ?? []).filter(({ $ }) => $['android:name'] !== name)
+    const removal = { 'android:name': name, 'tools:node': 'remove' } as const
+    application.service = [...others, { $: removal }]
+    return android
+  })
+
+export default withoutUsageReports(config)

@@ -1,0 +1,73 @@
+import {
+  sql,
+  type ColumnDataType,
+  type ColumnDefinitionBuilder,
+  type CreateTableBuilder,
+  type Kysely,
+} from 'kysely'
+import type { ColumnKind, Field } from './fields'
+import { toStored } from './storedValues'
+import type { Tables } from './table'
+
+export type ColumnTypes = Record<ColumnKind, ColumnDataType>
+
+export const SQLITE_COLUMN_TYPES: ColumnTypes = {
+  text: 'text',
+  json: 'text',
+  integer: 'integer',
+  money: 'integer',
+  boolean: 'integer',
+  real: 'real',
+}
+
+const constrain = (field: Field) => (column: ColumnDefinitionBuilder) => {
+  if (field.fallback === null) return column
+  return field.required
+    ? column.notNull()
+    : column.notNull().defaultTo(sql.lit(toStored(field.fallback)))
+}
+
+/**
+ * The statements that bring a database up to its declarations. They only ever add tables, columns
+ * and indexes, so stored data stays whole; a column added later needs a fallback.
+ */
+export function planMigration<Schema>(
+  { schema }: Kysely<Schema>,
+  tables: Tables,
+  existingColumns: ReadonlyMap<string, readonly string[]>,
+  dialect: { types: ColumnTypes; tableOptions?: string },
+) {
+  const statements: { execute(): Promise<void> }[] = []
+  const widened = new Set<string>()
+
+  for (const [table, { fields, key, indexes = [], unique = [] }] of Object.entries(tables)) {
+    const existing = existingColumns.get(table)
+    const missing = Object.entries(fields).filter(([column]) => !existing?.includes(column))
+    if (existing) {
+      for (const [column, field] of missing) {
+        const type = dialect.types[field.kind]
+        statements.push(schema.alterTable(table).addColumn(column, type, constrain(field)))
+        widened.add(table)
+      }
+    } else {
+      let creation: CreateTableBuilder<string, string> = schema.createTable(table)
+      for (const [column, field] of missing) {
+        creation = creation.addColumn(column, dialect.types[field.kind], constrain(field))
+      }
+      statements.push(
+        creation
+          .addPrimaryKeyConstraint(`${table}_key`, [...key])
+          .modifyEnd(sql.raw(dialect.tableOptions ?? '')),
+      )
+    }
+    for (const columns of [...indexes, ...unique]) {
+      const index = schema
+        .createIndex([table, ...columns].join('_'))
+        .ifNotExists()
+        .on(table)
+        .columns([...columns])
+      statements.push(unique.includes(columns) ? index.unique() : index)
+    }
+  }
+  return { statements, widened }
+}

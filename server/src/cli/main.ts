@@ -1,0 +1,26 @@
+import { Command } from 'commander'
+import packageJson from '../../../package.json'
+import { addDemoCommand } from '../demo/command'
+import { addImportCommands } from '../features/imports/commands'
+import { addInitCommand } from './init'
+import { addServeCommand } from './serve'
+import { addSubscriptionCommand } from './subscription'
+
+const program = new Command('sales-agent')
+  .description(packageJson.description)
+  .version(packageJson.version)
+
+addDemoCommand(program)
+addInitCommand(program)
+addServeCommand(program)
+addSubscriptionCommand(program)
+addImportCommands(program)
+
+try {
+  await program.parseAsync()
+} catch (error) {
+  // A failed connection to a name with several addresses has its cause only inside.
+  const cause: unknown = error instanceof AggregateError ? error.errors[0] : error
+  console.error(`error: ${cause instanceof Error ? cause.message : String(cause)}`)
+  process.exitCode = 1
+}

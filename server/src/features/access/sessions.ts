@@ -1,0 +1,63 @@
+import { randomUUID } from 'node:crypto'
+import type { Profile, TokenPair } from '@sales/domain/protocol/session'
+import { addMs, DAY_MS } from '@sales/domain/rules/calendar'
+import type { ServerContext } from '../../context'
+import type { Database } from '../../storage/schema'
+import { organisationsOf, subscriptionInactive, unauthorized } from './callers'
+
+const SESSION_LIFE_MS = 60 * DAY_MS
+
+/** Refuses a user none of whose organisations has a subscription. */
+export async function loadProfile(db: Database, userId: string): Promise<Profile> {
+  const user = await db
+    .selectFrom('accounts')
+    .select(['id', 'login', 'name', 'role', 'supervisorId'])
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow()
+  const organisations = await organisationsOf(db, userId)
+  if (!organisations.some(({ subscriptionActive }) => subscriptionActive)) {
+    throw subscriptionInactive()
+  }
+  return { user: { ...user, orgIds: organisations.map(({ id }) => id) }, organisations }
+}
+
+export async function openSession(db: Database, userId: string, now: Date) {
+  const session = { id: randomUUID(), generation: 1 }
+  const expiresAt = addMs(now, SESSION_LIFE_MS)
+  await db
+    .insertInto('sessions')
+    .values({ ...session, userId, expiresAt })
+    .execute()
+  return session
+}
+
+/** A token stays good until its successor has been used, since the reply may have been lost. */
+export async function refreshSession(server: ServerContext, token: string): Promise<TokenPair> {
+  const { db, tokens, now } = server
+  const presented = tokens.readRefreshToken(token)
+  if (!presented) throw unauthorized()
+  const generation = presented.generation + 1
+  const session = await db
+    .updateTable('sessions')
+    .set({ generation, expiresAt: addMs(now(), SESSION_LIFE_MS) })
+    .where('id', '=', presented.id)
+    .where('generation', '<=', generation)
+    .where('expiresAt', '>', now().toISOString())
+    .returning(['id', 'generation', 'userId'])
+    .executeTakeFirst()
+  if (!session) throw unauthorized()
+  const { user } = await loadProfile(db, session.userId)
+  return tokens.issue(user, session)
+}
+
+/** Also voids the codes under way, so that none can open a session afterwards. */
+export async function endSessions(db: Database, userId: string) {
+  await db.deleteFrom('sessions').where('userId', '=', userId).execute()
+  await db.deleteFrom('pendingSignIns').where('userId', '=', userId).execute()
+}
+
+export async function forgetExpired({ db, now }: ServerContext) {
+  for (const table of ['sessions', 'pendingSignIns'] as const) {
+    await db.deleteFrom(table).where('expiresAt', '<=', now().toISOString()).execute()
+  }
+}

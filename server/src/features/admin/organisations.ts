@@ -1,0 +1,62 @@
+import { randomUUID } from 'node:crypto'
+import type { NewUser, Organisation } from '@sales/domain/protocol/session'
+import { hash } from '@node-rs/argon2'
+import type { ServerContext } from '../../context'
+import { rooms } from '../../realtime/realtime'
+import { createCounters } from '../../storage/feed/counters'
+import { audit } from './audit'
+import { mirrorMember } from './membership'
+import { insertAccount } from './users'
+
+type NewOrganisation = Pick<Organisation, 'name' | 'timeZone' | 'currency'> &
+  Partial<Pick<Organisation, 'backOffice' | 'cashFreesCredit'>>
+
+type FirstAdmin = Pick<NewUser, 'login' | 'name' | 'password' | 'messengerChatId'>
+
+/** The founder, an admin who exists or a new one, becomes its first member. */
+export async function createOrganisation(
+  { store, realtime }: ServerContext,
+  settings: NewOrganisation,
+  founder: { id: string } | FirstAdmin,
+): Promise<{ id: string; adminId: string }> {
+  const id = randomUUID()
+  const first =
+    'id' in founder ? founder : { ...founder, passwordHash: await hash(founder.password) }
+  return store.transact(
+    async (open, db) => {
+      await db
+        .insertInto('organisations')
+        .values({ ...settings, id })
+        .execute()
+      await createCounters(db, id)
+      const org = await open(id)
+      const adminId =
+        'id' in first ? first.id : await insertAccount(db, { ...first, role: 'admin' })
+      await mirrorMember(org, adminId, true)
+      await audit(org, { action: 'organisation_created', subjectId: id, after: settings })
+      org.afterCommit(() => realtime.disconnect(rooms.account(adminId)))
+      return { id, adminId }
+    },
+    'id' in founder ? founder.id : undefined,
+  )
+}
+
+export function changeOrganisation(
+  { store, realtime }: ServerContext,
+  orgId: string,
+  changes: Partial<Omit<Organisation, 'id'>>,
+  actorId?: string,
+): Promise<Organisation> {
+  return store.write(
+    orgId,
+    async (org) => {
+      const before = org.organisation
+      const after = { ...before, ...changes }
+      await org.db.updateTable('organisations').set(after).where('id', '=', orgId).execute()
+      await audit(org, { action: 'organisation_changed', subjectId: orgId, before, after })
+      org.afterCommit(() => realtime.disconnect(rooms.organisation(orgId)))
+      return after
+    },
+    actorId,
+  )
+}

@@ -1,0 +1,119 @@
+import { entityOf, type Row } from '@sales/domain/entities/registry'
+import {
+  DOCUMENTS,
+  documentToWire,
+  type DocumentBody,
+  type DocumentEntity,
+  type DocumentType,
+  type UploadReply,
+} from '@sales/domain/protocol/documents'
+import { Refusal } from '@sales/domain/protocol/refusal'
+import { dayIn } from '@sales/domain/rules/calendar'
+import { judgedAt } from '@sales/domain/rules/lifecycle'
+import { whoAnswers } from '@sales/domain/rules/routing'
+import { completeRow } from '@sales/domain/tables/fields'
+import type { ServerContext } from '../../context'
+import type { OrgWriter } from '../../storage/orgWriter'
+import type { Member } from '../access/callers'
+import { findContact } from '../sync/contacts'
+import { answerDocument, nextDocumentNumber } from './answer'
+import { kindOf } from './kind'
+import { fingerprintOf, revisionsOf } from './revisions'
+
+const conflict = (message: string) => new Refusal('conflict', message)
+
+/** Stores an upload exactly once, however often it arrives, and says how it stands now. */
+export async function receiveDocument(
+  server: ServerContext,
+  org: OrgWriter,
+  author: Member,
+  type: DocumentType,
+  body: DocumentBody,
+): Promise<UploadReply> {
+  const revisions = await revisionsOf(org, body.id)
+  const [latest] = revisions
+  const repeated = revisions.find(({ revision }) => revision === body.revision)
+  if (latest && (latest.type !== type || latest.authorId !== author.id)) {
+    throw conflict('Another document has this id')
+  }
+  if (repeated) {
+    if (repeated.fingerprint !== fingerprintOf(body)) {
+      throw conflict('This revision was already uploaded with other contents')
+    }
+    if (repeated !== latest) return { status: 'rejected', error: repeated.error }
+  } else {
+    if (latest && (latest.status !== 'rejected' || body.revision < latest.revision)) {
+      throw conflict('Only a rejected document can be posted again, with a higher revision')
+    }
+    await storeRevision(server, org, author, type, body)
+  }
+  const row = await org.find(DOCUMENTS[type].entity, body.id)
+  return {
+    status: row?.status ?? 'sent',
+    backOfficeNumber: row?.backOfficeNumber,
+    error: row?.error,
+  }
+}
+
+async function storeRevision(
+  server: ServerContext,
+  org: OrgWriter,
+  author: Member,
+  type: DocumentType,
+  body: DocumentBody,
+) {
+  const { entity } = DOCUMENTS[type]
+  const kind = kindOf(server, type)
+  if (!kind) throw new Refusal('not_found', 'No such type of document')
+  const { id, revision } = body
+  const contact = await findContact(org.db, author)
+  const judged = judgedAt(body.postedAt, org.now, contact?.outboxEmptyAt ?? null)
+  const day = dayIn(org.organisation.timeZone, judged)
+  const { fields, forBackOffice } = await kind.examine(org, { author, body, judgedAt: judged, day })
+
+  const customer = await org.find('customers', fields.customerId)
+  const examined = completeRow(entityOf(entity).fields, fields, body, {
+    status: 'sent',
+    authorId: author.id,
+    authorName: author.name,
+    customerName: customer?.name,
+    postedDay: dayIn(org.organisation.timeZone, body.postedAt < org.now ? body.postedAt : org.now),
+  }) as Row<DocumentEntity>
+  const answerer = whoAnswers({ ...examined, type }, org.organisation)
+  const waitsFor = answerer === 'server' ? null : answerer
+  const row = { ...examined, waitsFor }
+  await org.put(entity, [row])
+
+  const item = {
+    ...documentToWire(type, body),
+    ...forBackOffice,
+    documentType: type,
+    authorLogin: author.login,
+    flags: row.flags,
+  }
+  await org.db
+    .insertInto('revisions')
+    .values({
+      ...{ orgId: org.orgId, id, revision, type, item, waitsFor },
+      authorId: author.id,
+      fingerprint: fingerprintOf(body),
+      position: (await org.counters.lock()).next(),
+      receivedAt: org.now,
+      status: 'sent',
+    })
+    .execute()
+  await kind.onStored?.(org, row)
+
+  if (answerer === 'server') {
+    const backOfficeNumber = type === 'visit' ? null : await nextDocumentNumber(org, type)
+    await answerDocument(server, org, { id, revision, status: 'accepted', backOfficeNumber })
+  }
+}
+
+/** Hides a rejected document from lists. Its revisions stay, as the cash in them must. */
+export async function discardDocument(org: OrgWriter, author: Member, id: string) {
+  const [latest] = await revisionsOf(org, id)
+  if (latest?.authorId !== author.id) throw new Refusal('not_found', 'No such document')
+  if (latest.status !== 'rejected') throw conflict('Only a rejected document can be deleted')
+  await org.patch(DOCUMENTS[latest.type].entity, [{ id, deletedAt: org.now }])
+}

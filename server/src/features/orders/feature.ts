@@ -1,0 +1,4 @@
+import type { Feature } from '../feature'
+import { orderKind } from './orderKind'
+
+export const ordersFeature: Feature = { documents: { order: orderKind } }

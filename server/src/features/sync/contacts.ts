@@ -1,0 +1,40 @@
+import { addMs, MINUTE_MS } from '@sales/domain/rules/calendar'
+import type { ServerContext } from '../../context'
+import type { Database } from '../../storage/schema'
+import type { Member } from '../access/callers'
+
+export function findContact(db: Database, { orgId, id }: Pick<Member, 'orgId' | 'id'>) {
+  return db
+    .selectFrom('phoneContacts')
+    .selectAll()
+    .where('orgId', '=', orgId)
+    .where('userId', '=', id)
+    .executeTakeFirst()
+}
+
+export interface Visit {
+  unsent?: number | null
+  /** Whether the phone now has all the prices and terms that there are. */
+  caughtUp: boolean
+  receivedChanges: boolean
+}
+
+/** A visit that tells nothing new is written once a minute at most, as each write costs a flush. */
+export async function recordContact({ db, now }: ServerContext, member: Member, visit: Visit) {
+  const at = now().toISOString()
+  const last = await findContact(db, member)
+  const unsent = visit.unsent ?? last?.unsent ?? null
+  const isRecent = last && last.lastContactAt > addMs(at, -MINUTE_MS)
+  if (isRecent && unsent === last.unsent && !(visit.caughtUp && visit.receivedChanges)) return
+  const contact = {
+    lastContactAt: at,
+    unsent,
+    lastSyncedAt: visit.caughtUp ? at : undefined,
+    outboxEmptyAt: visit.unsent === 0 ? at : undefined,
+  }
+  await db
+    .insertInto('phoneContacts')
+    .values({ ...contact, orgId: member.orgId, userId: member.id })
+    .onConflict((conflict) => conflict.columns(['orgId', 'userId']).doUpdateSet(contact))
+    .execute()
+}

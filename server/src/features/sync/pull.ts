@@ -1,0 +1,112 @@
+import { ENTITY_NAMES, entityOf, type EntityName } from '@sales/domain/entities/registry'
+import { priceStream, type pullBody, type PullReply } from '@sales/domain/protocol/sync'
+import { rowToWire } from '@sales/domain/protocol/wire'
+import { completeRow } from '@sales/domain/tables/fields'
+import type { z } from 'zod'
+import type { ServerContext } from '../../context'
+import { readHeads, type Heads } from '../../storage/feed/counters'
+import type { Member } from '../access/callers'
+import { recordContact } from './contacts'
+import { narrowing, priceTypesHeldBy, Stream } from './streams'
+
+const PLAIN_LIMIT = { usual: 1000, most: 5000 }
+const BATCH_LIMIT = { usual: 5000, most: 50_000 }
+
+const clamp = (limit: number | null | undefined, { usual, most }: typeof PLAIN_LIMIT) =>
+  Math.min(limit ?? usual, most)
+
+/** One page of one entity, as plain objects. */
+export async function pullEntity(
+  server: ServerContext,
+  member: Member,
+  entity: EntityName,
+  query: { cursor?: string; limit?: number },
+) {
+  const { fields, priceType } = entityOf(entity)
+  const reply = await server.store.read(async (db) => {
+    const heads = await readHeads(db, member.orgId)
+    const held = priceType ? await priceTypesHeldBy(db, member) : []
+    const stream = new Stream(db, member, heads, entity, narrowing(member, entity, held))
+    const { position, reset } = stream.resume(query.cursor)
+    const page = await stream.read(position, clamp(query.limit, PLAIN_LIMIT))
+    return {
+      items: page.rows.map((row) => ({
+        ...rowToWire(entity, completeRow(fields, row)),
+        orgId: member.orgId,
+        version: row.position,
+      })),
+      deleted: page.deleted,
+      nextCursor: stream.cursorAt(page.position),
+      hasMore: page.hasMore,
+      ...(reset ? { reset } : {}),
+    }
+  })
+  const caughtUp = entity === 'prices' && !reply.hasMore
+  await recordContact(server, member, { caughtUp, receivedChanges: true })
+  return reply
+}
+
+const headOf = ({ epoch, main, chat }: Heads, member: Member) =>
+  [epoch, member.role, main, chat].join('.')
+
+/** Every entity from one snapshot, so that a small change never reaches a phone in halves. */
+export async function pullAll(
+  server: ServerContext,
+  member: Member,
+  { cursors, head, limit, unsent }: z.output<typeof pullBody>,
+): Promise<PullReply> {
+  const { id, login, name, role, organisation } = member
+  const user = { id, login, name, role }
+  const reply: PullReply = { pages: [], dropped: [], head: null, remaining: 0, user, organisation }
+
+  if (head && head === headOf(await readHeads(server.db, member.orgId), member)) {
+    reply.head = head
+  } else {
+    await server.store.read(async (snapshot) => {
+      // Rows go out as they are stored, since the phone stores them the same way.
+      const db = snapshot.withoutPlugins()
+      const heads = await readHeads(db, member.orgId)
+      const held = await priceTypesHeldBy(db, member)
+      const streams = new Map<string, Stream>()
+      for (const entity of ENTITY_NAMES) {
+        const add = (key: string, priceTypeIds: readonly string[] | null) =>
+          streams.set(key, new Stream(db, member, heads, entity, priceTypeIds))
+        if (entity === 'prices') held.forEach((typeId) => add(priceStream(typeId), [typeId]))
+        else add(entity, narrowing(member, entity, held))
+      }
+      reply.dropped = Object.keys(cursors).filter((key) => !streams.has(key))
+
+      let room = clamp(limit, BATCH_LIMIT)
+      let complete = true
+      for (const [key, stream] of streams) {
+        const { position, reset } = stream.resume(cursors[key])
+        if (room === 0) {
+          complete = false
+          reply.remaining += await stream.countAfter(position)
+          continue
+        }
+        const page = await stream.read(position, room)
+        const size = page.rows.length + page.deleted.length
+        room = page.hasMore ? 0 : room - size
+        if (page.hasMore) {
+          complete = false
+          reply.remaining += await stream.countAfter(page.position)
+        }
+        if (size === 0 && !page.hasMore && !reset && cursors[key]) continue
+        reply.pages.push({
+          stream: key,
+          entity: stream.entity,
+          columns: stream.columns,
+          rows: page.rows.map((row) => stream.columns.map((column) => row[column])),
+          deleted: page.deleted,
+          cursor: stream.cursorAt(page.position),
+          reset,
+        })
+      }
+      if (complete) reply.head = headOf(heads, member)
+    })
+  }
+  const receivedChanges = reply.pages.length > 0
+  await recordContact(server, member, { unsent, caughtUp: reply.head !== null, receivedChanges })
+  return reply
+}

@@ -1,0 +1,152 @@
+import { entityOf, type AnyRow, type EntityName } from '@sales/domain/entities/registry'
+import { invalidAt } from '@sales/domain/protocol/refusal'
+import { can, reaches } from '@sales/domain/rules/access'
+import { sql } from 'kysely'
+import type { Heads } from '../../storage/feed/counters'
+import { EVERYONE } from '../../storage/feed/publish'
+import { anyEntity, type Database } from '../../storage/schema'
+import { sha256 } from '../../storage/secrets'
+import type { Member } from '../access/callers'
+
+/** The price types that the contracts on this user's phone use. */
+export async function priceTypesHeldBy(db: Database, member: Member): Promise<string[]> {
+  const rows = await db
+    .selectFrom('priceTypes')
+    .select('id')
+    .where('orgId', '=', member.orgId)
+    .$if(!reaches(member.role, 'prices', 'all'), (query) =>
+      query.where('id', 'in', (eb) =>
+        eb
+          .selectFrom('feed')
+          .innerJoin('contracts', (join) =>
+            join.onRef('contracts.orgId', '=', 'feed.orgId').onRef('contracts.id', '=', 'feed.id'),
+          )
+          .select('contracts.priceTypeId')
+          .where('feed.orgId', '=', member.orgId)
+          .where('audience', '=', member.id)
+          .where('entity', '=', 'contracts')
+          .where('gone', '=', false),
+      ),
+    )
+    .execute()
+  return can(member.role, 'seePrices') ? rows.map(({ id }) => id).sort() : []
+}
+
+export interface Page {
+  rows: AnyRow[]
+  deleted: string[]
+  position: number
+  hasMore: boolean
+}
+
+/** One entity as one user sees it, in order of change. */
+export class Stream {
+  readonly columns: string[]
+  private readonly stamp: string
+  private readonly head: number
+  private readonly fromFeed: boolean
+
+  constructor(
+    private readonly db: Database,
+    private readonly member: Member,
+    heads: Heads,
+    readonly entity: EntityName,
+    /** Narrows an entity that goes by price type; null takes all of it. */
+    private readonly priceTypeIds: readonly string[] | null,
+  ) {
+    const { fields, visibility, lane = 'main', restricted = {} } = entityOf(entity)
+    this.columns = Object.keys(fields).filter((column) => {
+      const needed = restricted[column]
+      return !needed || can(member.role, needed)
+    })
+    this.head = heads[lane]
+    this.fromFeed = !priceTypeIds && !reaches(member.role, visibility, 'all')
+    // When any of these changes, what the phone holds can no longer be mended row by row.
+    const identity = [heads.epoch, member.id, member.role, this.columns, priceTypeIds]
+    this.stamp = sha256(JSON.stringify(identity)).slice(0, 10)
+  }
+
+  cursorAt(position: number): string {
+    return `${this.stamp}.${position}`
+  }
+
+  resume(cursor: string | undefined): { position: number; reset: boolean } {
+    if (!cursor) return { position: 0, reset: false }
+    const [, stamp, digits] = /^([\w-]{10})\.(\d{1,15})$/.exec(cursor) ?? []
+    if (!stamp) throw invalidAt(['cursor'], 'Not a cursor that this server gave out')
+    const holds = stamp === this.stamp && Number(digits) <= this.head
+    return holds ? { position: Number(digits), reset: false } : { position: 0, reset: true }
+  }
+
+  async read(after: number, limit: number): Promise<Page> {
+    const isEmpty = this.priceTypeIds?.length === 0 || after >= this.head
+    const rows = isEmpty ? [] : await this.live(after).rows(limit + 1)
+    // Whoever starts from nothing has nothing to delete.
+    const gone = isEmpty || after === 0 ? [] : await this.gone(after, limit + 1)
+
+    const positions = [...rows, ...gone].map(({ position }) => position)
+    const hasMore = positions.length > limit
+    const position = hasMore ? (positions.sort((a, b) => a - b)[limit - 1] ?? after) : this.head
+    const taken = rows.filter((row) => row.position <= position)
+    const revived = new Set(gone.length > 0 ? taken.map(({ id }) => id) : [])
+    const deleted = gone.filter((row) => row.position <= position && !revived.has(row.id))
+    return { rows: taken, deleted: deleted.map(({ id }) => id), position, hasMore }
+  }
+
+  async countAfter(position: number): Promise<number> {
+    return this.priceTypeIds?.length === 0 ? 0 : this.live(position).count()
+  }
+
+  private live(after: number) {
+    const { entity, member, priceTypeIds } = this
+    const position = sql.ref<number>(this.fromFeed ? 'feed.seq' : 'row.version')
+    const conditions = [sql`"row"."orgId" = ${member.orgId}`, sql`${position} > ${after}`]
+    if (this.fromFeed) {
+      conditions.push(
+        sql`feed."orgId" = ${member.orgId} and feed.audience = ${member.id}`,
+        sql`feed.entity = ${entity} and feed.gone = 0 and feed.id = "row".id`,
+      )
+    }
+    if (priceTypeIds) {
+      const column = sql.ref(`row.${entityOf(entity).priceType}`)
+      conditions.push(sql`${column} in (${sql.join(priceTypeIds)})`)
+    }
+    // A cross join keeps SQLite reading the feed first, whatever it guesses of the tables' sizes.
+    const source = sql`${sql.raw(this.fromFeed ? 'feed cross join' : '')} ${sql.table(entity)} as "row"
+      where ${sql.join(conditions, sql` and `)}`
+    const columns = sql.join(this.columns.map((column) => sql.ref(`row.${column}`)))
+    return {
+      rows: async (limit: number) => {
+        const query = sql<AnyRow & { position: number }>`
+          select ${columns}, ${position} as position from ${source} order by ${position} limit ${limit}`
+        return (await query.execute(this.db)).rows
+      },
+      count: async () => {
+        const query = sql<{ count: number }>`select count(*) as count from ${source}`
+        return (await query.execute(this.db)).rows[0]?.count ?? 0
+      },
+    }
+  }
+
+  private gone(after: number, limit: number) {
+    const { member, priceTypeIds } = this
+    return anyEntity(this.db)
+      .selectFrom('feed')
+      .select(['id', 'seq as position'])
+      .where('orgId', '=', member.orgId)
+      .where('audience', '=', this.fromFeed ? member.id : EVERYONE)
+      .where('entity', '=', this.entity)
+      .where('seq', '>', after)
+      .where('gone', '=', true)
+      .$if(priceTypeIds !== null, (query) => query.where('priceTypeId', 'in', priceTypeIds))
+      .orderBy('seq')
+      .limit(limit)
+      .execute()
+  }
+}
+
+/** The price types to which a role's view of an entity is narrowed, or null for no narrowing. */
+export function narrowing(member: Member, entity: EntityName, held: readonly string[]) {
+  const { priceType, visibility } = entityOf(entity)
+  return priceType && !reaches(member.role, visibility, 'all') ? held : null
+}

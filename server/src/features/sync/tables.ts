@@ -1,0 +1,18 @@
+import * as f from '@sales/domain/tables/fields'
+import { defineTable } from '@sales/domain/tables/table'
+
+export const syncTables = {
+  /** What the server last heard from a user's phone, to within a minute. */
+  phoneContacts: defineTable({
+    fields: {
+      orgId: f.id,
+      userId: f.id,
+      lastContactAt: f.instant,
+      /** When the phone last had everything that there was to pull. */
+      lastSyncedAt: f.optional(f.instant),
+      unsent: f.optional(f.integer),
+      outboxEmptyAt: f.optional(f.instant),
+    },
+    key: ['orgId', 'userId'],
+  }),
+}

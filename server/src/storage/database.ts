@@ -1,0 +1,75 @@
+import { closeSync, mkdirSync, openSync } from 'node:fs'
+import { join } from 'node:path'
+import { decodeStoredValues, toStored } from '@sales/domain/tables/storedValues'
+import Sqlite from 'better-sqlite3'
+import {
+  Kysely,
+  PostgresAdapter,
+  PostgresDialect,
+  PostgresQueryCompiler,
+  SqliteDialect,
+  SqliteQueryCompiler,
+  type Dialect,
+} from 'kysely'
+import pg from 'pg'
+import type { Settings } from '../config/settings'
+import { TABLES, type Database, type Schema } from './schema'
+
+export const embeddedDatabaseFile = (dataDir: string) => join(dataDir, 'sales.db')
+
+export const isPostgres = (db: Database) => db.getExecutor().adapter instanceof PostgresAdapter
+
+const PREPARED_STATEMENTS_KEPT = 500
+
+function embeddedDialect(dataDir: string): Dialect {
+  const file = embeddedDatabaseFile(dataDir)
+  // It holds password hashes and signing keys, so only the owner may read it.
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 })
+  closeSync(openSync(file, 'a', 0o600))
+  const sqlite = new Sqlite(file, { timeout: 15_000 })
+  sqlite.pragma('journal_mode = WAL')
+  sqlite.pragma('synchronous = FULL')
+
+  const prepared = new Map<string, Sqlite.Statement>()
+  function prepare(query: string) {
+    if (prepared.size > PREPARED_STATEMENTS_KEPT) prepared.clear()
+    const statement = prepared.get(query) ?? sqlite.prepare(query)
+    prepared.set(query, statement)
+    return statement
+  }
+
+  class Compiler extends SqliteQueryCompiler {
+    protected override addParameter(parameter: unknown) {
+      super.addParameter(toStored(parameter))
+    }
+  }
+  const dialect = new SqliteDialect({ database: { prepare, close: () => sqlite.close() } })
+  return Object.assign(dialect, { createQueryCompiler: () => new Compiler() })
+}
+
+function postgresDialect(connectionString: string): Dialect {
+  // Money and counts stay below 2^53, so they need not come back as strings.
+  const types = new pg.TypeOverrides()
+  types.setTypeParser(pg.types.builtins.INT8, Number)
+  types.setTypeParser(pg.types.builtins.NUMERIC, Number)
+  const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: 30_000 })
+  // A lost connection fails the query that uses it; unheard, the event would end the process.
+  pool.on('error', () => {})
+  pool.on('connect', (client) => client.on('error', () => {}))
+
+  class Compiler extends PostgresQueryCompiler {
+    protected override addParameter(parameter: unknown) {
+      super.addParameter(toStored(parameter))
+    }
+  }
+  return Object.assign(new PostgresDialect({ pool }), { createQueryCompiler: () => new Compiler() })
+}
+
+export function openDatabase(settings: Pick<Settings, 'DATABASE_URL' | 'DATA_DIR'>): Database {
+  return new Kysely<Schema>({
+    dialect: settings.DATABASE_URL
+      ? postgresDialect(settings.DATABASE_URL)
+      : embeddedDialect(settings.DATA_DIR),
+    plugins: [decodeStoredValues(TABLES)],
+  })
+}

@@ -1,0 +1,31 @@
+import { entityOf, type EntityName } from '@sales/domain/entities/registry'
+import { reaches, type Role } from '@sales/domain/rules/access'
+import type { Database } from '../schema'
+
+interface Viewer {
+  id: string
+  orgId: string
+  role: Role
+}
+
+function feedEntry(db: Database, viewer: Viewer, entity: EntityName, id: string) {
+  return db
+    .selectFrom('feed')
+    .select('gone')
+    .where('orgId', '=', viewer.orgId)
+    .where('entity', '=', entity)
+    .where('id', '=', id)
+    .where('audience', '=', viewer.id)
+    .executeTakeFirst()
+}
+
+/** Whether sync gives this user the row now. For a role that sees all, it need not exist. */
+export async function seesRow(db: Database, viewer: Viewer, entity: EntityName, id: string) {
+  if (reaches(viewer.role, entityOf(entity).visibility, 'all')) return true
+  return (await feedEntry(db, viewer, entity, id))?.gone === false
+}
+
+/** Work done offline is taken from whoever holds its subject or once held it. */
+export async function hasEverHeld(db: Database, viewer: Viewer, entity: EntityName, id: string) {
+  return (await feedEntry(db, viewer, entity, id)) !== undefined
+}

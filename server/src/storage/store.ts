@@ -1,0 +1,93 @@
+import type { EntityName, Row } from '@sales/domain/entities/registry'
+import { isPostgres } from './database'
+import { Counters, type Lane } from './feed/counters'
+import { publishChanges, type Announcement } from './feed/publish'
+import { OrgWriter, recordChange, type Change, type Changes } from './orgWriter'
+import type { Database } from './schema'
+
+/** What a feature does when rows change, in the same transaction, whoever changed them. */
+export type Reactions = {
+  [Name in EntityName]?: (org: OrgWriter, changes: Change<Row<Name>>[]) => Promise<void>
+}
+
+/** Runs transactions. Writers of one organisation take turns, on any number of servers. */
+export class Store {
+  private readonly listeners: ((announcement: Announcement) => void)[] = []
+
+  constructor(
+    private readonly db: Database,
+    private readonly now: () => Date,
+    private readonly reactions: readonly Reactions[],
+  ) {}
+
+  /** Several reads from one snapshot. */
+  read<Result>(work: (db: Database) => Promise<Result>): Promise<Result> {
+    const transaction = this.db.transaction()
+    return (
+      isPostgres(this.db) ? transaction.setIsolationLevel('repeatable read') : transaction
+    ).execute(work)
+  }
+
+  write<Result>(orgId: string, work: (org: OrgWriter) => Promise<Result>, actorId?: string) {
+    return this.transact(async (open) => work(await open(orgId)), actorId)
+  }
+
+  /** A write of chat rows only, which does not wait for the organisation's other writers. */
+  writeChat<Result>(orgId: string, work: (org: OrgWriter) => Promise<Result>, actorId?: string) {
+    return this.transact(async (open) => work(await open(orgId, 'chat')), actorId)
+  }
+
+  /** A write across organisations. Open them in order of id, before locking anything else. */
+  async transact<Result>(
+    work: (
+      open: (orgId: string, lane?: Lane) => Promise<OrgWriter>,
+      db: Database,
+    ) => Promise<Result>,
+    actorId?: string,
+  ): Promise<Result> {
+    const writers: OrgWriter[] = []
+    const announcements: Announcement[] = []
+    const result = await this.db.transaction().execute(async (db) => {
+      const outcome = await work(async (orgId, lane) => {
+        const counters = new Counters(db, orgId)
+        await counters.lock(lane)
+        const organisation = await db
+          .selectFrom('organisations')
+          .selectAll()
+          .where('id', '=', orgId)
+          .executeTakeFirstOrThrow()
+        const now = this.now().toISOString()
+        const writer = new OrgWriter(db, organisation, counters, now, actorId ?? null)
+        writers.push(writer)
+        return writer
+      }, db)
+      for (const writer of writers) {
+        announcements.push(await publishChanges(writer, await this.react(writer)))
+        await writer.counters.save()
+      }
+      return outcome
+    })
+    for (const announcement of announcements) {
+      for (const listener of this.listeners) listener(announcement)
+    }
+    for (const listener of writers.flatMap((writer) => writer.commitListeners)) listener()
+    return result
+  }
+
+  onAnnouncement(listener: (announcement: Announcement) => void) {
+    this.listeners.push(listener)
+  }
+
+  /** A reaction may change further rows, so this goes round until nothing is new. */
+  private async react(org: OrgWriter): Promise<Changes> {
+    const all: Changes = new Map()
+    for (let round = org.takeChanges(); round.size > 0; round = org.takeChanges()) {
+      for (const [entity, byId] of round) {
+        const changes = [...byId.values()]
+        for (const change of changes) recordChange(all, entity, change)
+        for (const reactions of this.reactions) await reactions[entity]?.(org, changes as never)
+      }
+    }
+    return all
+  }
+}

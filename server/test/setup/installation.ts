@@ -1,0 +1,105 @@
+import { randomUUID } from 'node:crypto'
+import { mkdtempSync, rmSync } from 'node:fs'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+import pg from 'pg'
+import { onTestFinished } from 'vitest'
+import { readSettings } from '../../src/config/settings'
+import { StandInMessenger } from '../../src/demo/standInMessenger'
+import { startServer } from '../../src/server'
+
+async function onPostgres(statement: string) {
+  const client = new pg.Client(process.env.TEST_DATABASE_URL)
+  await client.connect()
+  await client.query(statement).finally(() => client.end())
+}
+
+/** A data folder and, where TEST_DATABASE_URL is set, a PostgreSQL database of its own. */
+export async function createStorage() {
+  const DATA_DIR = mkdtempSync(join(tmpdir(), 'sales-test-'))
+  const name = `test_${randomUUID().replaceAll('-', '')}`
+  const base = process.env.TEST_DATABASE_URL
+  if (base) await onPostgres(`create database ${name}`)
+  return {
+    environment: { DATA_DIR, DATABASE_URL: base && new URL(`/${name}`, base).href },
+    async remove() {
+      if (base) await onPostgres(`drop database ${name} with (force)`)
+      rmSync(DATA_DIR, { recursive: true, force: true })
+    },
+  }
+}
+
+/**
+ * The real server on a loopback port, with a stand-in messenger and a clock that tests can move.
+ * It stops with the test; pass `shared` to stop it yourself, as from `afterAll`.
+ */
+export async function startInstallation({ shared = false, environment = {} } = {}) {
+  const storage = await createStorage()
+  const messenger = new StandInMessenger()
+  const env = {
+    ...storage.environment,
+    ...(await messenger.start()),
+    PORT: '0',
+    LOG_LEVEL: 'error',
+    ...environment,
+  }
+  let clockOffset = 0
+  const now = () => new Date(Date.now() + clockOffset)
+  let server = await startServer(readSettings(env), { now })
+  const { url } = server
+
+  const installation = {
+    url,
+    env,
+    messenger,
+    now,
+    get server() {
+      return server
+    },
+    get context() {
+      return server.context
+    },
+    advanceClock: (ms: number) => void (clockOffset += ms),
+    setClock: (moment: string) => void (clockOffset = Date.parse(moment) - Date.now()),
+
+    /** Stops the server, runs `meanwhile`, and starts it again on the same port and data. */
+    async restart(meanwhile = async () => {}) {
+      await server.stop()
+      await meanwhile()
+      server = await startServer(readSettings({ ...env, PORT: new URL(url).port }), { now })
+    },
+
+    async request(method: string, path: string, body?: unknown, token?: string) {
+      const isForm = body instanceof FormData
+      const response = await fetch(url + path, {
+        method,
+        headers: {
+          // A kept connection would not survive a restart.
+          connection: 'close',
+          ...(token ? { authorization: `Bearer ${token}` } : {}),
+          ...(body === undefined || isForm ? {} : { 'content-type': 'application/json' }),
+        },
+        body: isForm ? body : JSON.stringify(body),
+      })
+      const bytes = Buffer.from(await response.arrayBuffer())
+      const isJson = response.headers.get('content-type')?.includes('json')
+      const parsed = isJson ? JSON.parse(bytes.toString()) : bytes
+      return {
+        status: response.status,
+        body: parsed,
+        code: parsed.error?.code,
+        headers: response.headers,
+      }
+    },
+
+    async stop() {
+      await server.stop()
+      messenger.stop()
+      await storage.remove()
+    },
+  }
+  if (!shared) onTestFinished(installation.stop)
+  return installation
+}
+
+export type Installation = Awaited<ReturnType<typeof startInstallation>>

@@ -1,4 +1,6 @@
 import './global.css'
+import './src/services/session/backgroundTasks'
+import './src/services/session/locationTask'
 
 import { registerRootComponent } from 'expo'
 

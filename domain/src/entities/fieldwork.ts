@@ -38,17 +38,4 @@ export const fieldworkEntities = {
     visibility: 'everyone',
     fields: { id: f.id, name: f.name, questions: f.list(question, 200) },
   }),
-
-  planTargets: defineEntity({
-    visibility: 'personal',
-    people: ['agentId'],
-    fields: {
-      id: f.id,
-      agentId: f.id,
-      month: f.field('text', z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/, 'Expected YYYY-MM')),
-      kind: f.oneOf(['total', 'product', 'customer']),
-      refId: f.optional(f.id),
-      targetAmount: f.money,
-    },
-  }),
 }

@@ -6,6 +6,7 @@ import type { Entity } from './entity'
 import { fieldworkEntities } from './fieldwork'
 import { orderEntities } from './orders'
 import { peopleEntities } from './people'
+import { teamEntities } from './team'
 import { workdayEntities } from './workday'
 
 /** In the order in which a first sync brings them. */
@@ -14,6 +15,7 @@ export const ENTITIES = {
   ...customerEntities,
   ...orderEntities,
   ...workdayEntities,
+  ...teamEntities,
   ...catalogueEntities,
   ...fieldworkEntities,
   ...chatEntities,

@@ -1,7 +1,7 @@
 import { z } from 'zod'
 import { idValue, quantityOrZeroValue } from '../protocol/values'
 import * as f from '../tables/fields'
-import { defineDocument, defineEntity } from './entity'
+import { defineDocument } from './entity'
 import { MAX_LINES } from './orders'
 
 export const PAYMENT_METHODS = ['cashRegister', 'nonCash', 'bankTransfer'] as const
@@ -39,11 +39,5 @@ export const workdayEntities = {
       geo: f.optional(f.geo),
       noOrderReason: f.optional(f.text(2000)),
     },
-  }),
-
-  shifts: defineEntity({
-    visibility: 'personal',
-    people: ['userId'],
-    fields: { id: f.id, userId: f.id, startedAt: f.instant, endedAt: f.optional(f.instant) },
   }),
 }

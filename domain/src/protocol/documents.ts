@@ -3,7 +3,8 @@ import type { EntityName } from '../entities/registry'
 import type { Ability } from '../rules/access'
 import { STATUSES } from '../rules/lifecycle'
 import { outletReportBody, returnBody } from './fieldworkBodies'
-import { customerBody, orderBody } from './orderBodies'
+import { customerBody } from './customerBody'
+import { orderBody } from './orderBody'
 import { deliveryBody, paymentBody, visitBody } from './workdayBodies'
 
 /** Each type of document: where it is kept, who may post it, and what is uploaded. */

@@ -48,11 +48,12 @@ export class Refusal extends Error {
 
   /** Whether the same request may succeed later, so that queued work must stay queued. */
   get isTemporary(): boolean {
-    return (
-      this.status >= 500 ||
-      [401, 426, 429].includes(this.status) ||
-      this.code === 'subscription_inactive'
-    )
+    return this.status >= 500 || [401, 426, 429].includes(this.status) || this.concernsOrganisation
+  }
+
+  /** The organisation has lapsed or is no longer the caller's: no fault of the request's own. */
+  get concernsOrganisation(): boolean {
+    return this.code === 'subscription_inactive' || this.details?.subject === 'organisation'
   }
 }
 

@@ -10,3 +10,14 @@ export function foldForSearch(text: string): string {
 export function searchWords(typed: string): string[] {
   return foldForSearch(typed).split(/\s+/).filter(Boolean)
 }
+
+function wordsIn(value: unknown): string {
+  if (typeof value === 'object' && value !== null)
+    return Object.values(value).map(wordsIn).join(' ')
+  return typeof value === 'string' ? value : ''
+}
+
+/** What a row is searched by, from its searched columns. It also sorts by the first of them. */
+export function searchTextOf(values: readonly unknown[]): string {
+  return foldForSearch(wordsIn(values))
+}

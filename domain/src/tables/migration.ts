@@ -3,7 +3,7 @@ import {
   type ColumnDataType,
   type ColumnDefinitionBuilder,
   type CreateTableBuilder,
-  type Kysely,
+  type SchemaModule,
 } from 'kysely'
 import type { ColumnKind, Field } from './fields'
 import { toStored } from './storedValues'
@@ -31,23 +31,23 @@ const constrain = (field: Field) => (column: ColumnDefinitionBuilder) => {
  * The statements that bring a database up to its declarations. They only ever add tables, columns
  * and indexes, so stored data stays whole; a column added later needs a fallback.
  */
-export function planMigration<Schema>(
-  { schema }: Kysely<Schema>,
+export function planMigration(
+  { schema }: { schema: SchemaModule },
   tables: Tables,
   existingColumns: ReadonlyMap<string, readonly string[]>,
   dialect: { types: ColumnTypes; tableOptions?: string },
 ) {
   const statements: { execute(): Promise<void> }[] = []
-  const widened = new Set<string>()
+  const reshaped = new Set<string>()
 
   for (const [table, { fields, key, indexes = [], unique = [] }] of Object.entries(tables)) {
     const existing = existingColumns.get(table)
     const missing = Object.entries(fields).filter(([column]) => !existing?.includes(column))
+    if (missing.length > 0) reshaped.add(table)
     if (existing) {
       for (const [column, field] of missing) {
         const type = dialect.types[field.kind]
         statements.push(schema.alterTable(table).addColumn(column, type, constrain(field)))
-        widened.add(table)
       }
     } else {
       let creation: CreateTableBuilder<string, string> = schema.createTable(table)
@@ -69,5 +69,5 @@ export function planMigration<Schema>(
       statements.push(unique.includes(columns) ? index.unique() : index)
     }
   }
-  return { statements, widened }
+  return { statements, reshaped }
 }

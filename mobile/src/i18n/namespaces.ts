@@ -12,6 +12,12 @@ import { fieldwork } from './texts/fieldwork'
 import { imports } from './texts/imports'
 import { inbox } from './texts/inbox'
 import { orders } from './texts/orders'
+import { oneC } from './texts/oneC'
+import { plan } from './texts/plan'
+import { tracking } from './texts/tracking'
+import { payments } from './texts/payments'
+import { printing } from './texts/printing'
+import { reports } from './texts/reports'
 import { shell } from './texts/shell'
 import { team } from './texts/team'
 
@@ -32,6 +38,12 @@ export const namespaces = {
   inbox,
   fieldwork,
   imports,
+  reports,
+  printing,
+  payments,
+  tracking,
+  plan,
+  oneC,
 }
 
 type Namespaces = typeof namespaces

@@ -8,6 +8,8 @@ import { fieldworkFeature } from './fieldwork/feature'
 import { importsFeature } from './imports/feature'
 import { ordersFeature } from './orders/feature'
 import { syncFeature } from './sync/feature'
+import { teamFeature } from './team/feature'
+import { oneCFeature } from './oneC/feature'
 import { workdayFeature } from './workday/feature'
 import type { Feature } from './feature'
 
@@ -22,5 +24,7 @@ export const FEATURES: readonly Feature[] = [
   importsFeature,
   ordersFeature,
   syncFeature,
+  teamFeature,
+  oneCFeature,
   workdayFeature,
 ]

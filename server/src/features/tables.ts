@@ -6,7 +6,10 @@ import { documentTables } from './documents/tables'
 import { exchangeTables } from './exchange/tables'
 import { fieldworkTables } from './fieldwork/tables'
 import { importsTables } from './imports/tables'
+import { orderTables } from './orders/tables'
 import { syncTables } from './sync/tables'
+import { teamTables } from './team/tables'
+import { oneCTables } from './oneC/tables'
 import { workdayTables } from './workday/tables'
 
 export const featureTables = {
@@ -18,6 +21,9 @@ export const featureTables = {
   ...exchangeTables,
   ...fieldworkTables,
   ...importsTables,
+  ...orderTables,
   ...syncTables,
+  ...teamTables,
+  ...oneCTables,
   ...workdayTables,
 }

@@ -1,4 +1,9 @@
 import { Refusal } from '@sales/domain/protocol/refusal'
+import {
+  OLDEST_PROTOCOL_VERSION,
+  PROTOCOL_HEADER,
+  PROTOCOL_VERSION,
+} from '@sales/domain/protocol/version'
 import { can, type Ability } from '@sales/domain/rules/access'
 import type {
   FastifyBaseLogger,
@@ -48,7 +53,10 @@ export function guardRoutes(api: Api, server: ServerContext) {
   })
 
   api.addHook('onRequest', async (request, reply) => {
-    void reply.header('cache-control', 'no-store')
+    void reply.header('cache-control', 'no-store').header(PROTOCOL_HEADER, PROTOCOL_VERSION)
+    if (Number(request.headers[PROTOCOL_HEADER]) < OLDEST_PROTOCOL_VERSION) {
+      throw new Refusal('app_too_old', 'This app is too old for the server. Update it')
+    }
     const { access = 'user' } = request.routeOptions.config
     if (access === 'public') return
     const bearer = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? ''

@@ -7,6 +7,7 @@ import multipart from '@fastify/multipart'
 import rateLimit from '@fastify/rate-limit'
 import swagger from '@fastify/swagger'
 import { Refusal } from '@sales/domain/protocol/refusal'
+import { PROTOCOL_HEADER, PROTOCOL_VERSION } from '@sales/domain/protocol/version'
 import Fastify, { type FastifyBaseLogger, type FastifyReply } from 'fastify'
 import {
   jsonSchemaTransform,
@@ -25,7 +26,10 @@ const REQUESTS_PER_MINUTE = 12_000
 
 function refuse(reply: FastifyReply, error: unknown) {
   const refusal = toRefusal(error, reply.log)
-  return reply.code(refusal.status).send(refusal.toReply())
+  return reply
+    .header(PROTOCOL_HEADER, PROTOCOL_VERSION)
+    .code(refusal.status)
+    .send(refusal.toReply())
 }
 
 export async function buildApp(server: ServerContext): Promise<Api> {
@@ -67,7 +71,9 @@ export async function buildApp(server: ServerContext): Promise<Api> {
       },
     },
   })
-  if (DEV_ORIGIN) await app.register(cors, { origin: DEV_ORIGIN, methods: '*' })
+  if (DEV_ORIGIN) {
+    await app.register(cors, { origin: DEV_ORIGIN, methods: '*', exposedHeaders: PROTOCOL_HEADER })
+  }
   await app.register(compress, {
     globalDecompression: false,
     brotliOptions: { params: { [zlib.BROTLI_PARAM_QUALITY]: 4 } },

@@ -1,8 +1,6 @@
 import { z } from 'zod'
-import { customerDetailFields } from '../entities/customers'
 import { MAX_LINES, ORDER_TYPES, postedOrderLine } from '../entities/orders'
 import { documentBody } from './documentBody'
-import { inputShape } from './inputShape'
 import { dayValue, idValue, moneyValue, textValue } from './values'
 
 export const orderBody = documentBody.extend({
@@ -14,5 +12,3 @@ export const orderBody = documentBody.extend({
   total: moneyValue,
   comment: textValue(2000).nullish(),
 })
-
-export const customerBody = documentBody.extend(inputShape(customerDetailFields))

@@ -1,0 +1,6 @@
+import { Page } from '../../../components/ui/Page'
+import { GreetingBar } from '../../../navigation/ScreenBar'
+
+export function AgentHome() {
+  return <Page bar={<GreetingBar />} />
+}

@@ -1,0 +1,4 @@
+/** Mounted once navigation is ready. */
+export function LiveAlerts() {
+  return null
+}

@@ -1,0 +1,9 @@
+import type { Routes } from '../types'
+
+declare global {
+  interface AppRoutes {
+    Imports: undefined
+  }
+}
+
+export const importsRoutes: Routes = {}

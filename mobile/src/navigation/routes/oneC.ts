@@ -1,0 +1,9 @@
+import type { Routes } from '../types'
+
+declare global {
+  interface AppRoutes {
+    OneC: undefined
+  }
+}
+
+export const oneCRoutes: Routes = {}

@@ -1,0 +1,12 @@
+import type { Routes } from '../types'
+
+declare global {
+  interface AppRoutes {
+    Deliveries: undefined
+    Delivery: { orderId: string }
+    Cash: undefined
+    PaymentEditor: { id: string } | { customerId: string; orderId?: string; amount?: number }
+  }
+}
+
+export const workdayRoutes: Routes = {}

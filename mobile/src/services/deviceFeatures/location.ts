@@ -1,0 +1,3 @@
+import type { PhoneFeature } from '../sync/phoneFeature'
+
+export const locationDeviceFeature: PhoneFeature = {}

@@ -1,0 +1,48 @@
+import type { DocumentRow } from '@sales/domain/entities/entity'
+import { DOCUMENTS, uploadReply } from '@sales/domain/protocol/documents'
+
+import type { QueuedDocument } from '../../storage/documents'
+import type { OutboxEntry, QueuedRequest } from '../../storage/outbox'
+import { anyDocument } from '../../storage/schema'
+import type { Workspace } from '../../storage/workspace'
+import { anyReply } from '../api/serverClient'
+import type { PhoneFeature } from './phoneFeature'
+
+/** Leaves the row alone if a pull has brought later news, or its author has edited it since. */
+async function settle(
+  { db }: Workspace,
+  { payload }: OutboxEntry,
+  outcome: Partial<DocumentRow> & { origin?: 'server' },
+) {
+  const { type, body } = payload as QueuedDocument
+  await anyDocument(db)
+    .updateTable(DOCUMENTS[type].entity)
+    .set(outcome)
+    .where('id', '=', body.id)
+    .where('revision', '=', body.revision)
+    .where('status', '=', 'queued')
+    .execute()
+}
+
+export const documentUploads: PhoneFeature = {
+  outbox: {
+    document: {
+      async send(connected, entry) {
+        const { type, body } = entry.payload as QueuedDocument
+        const { status, error } = await connected.api.post(`/documents/${type}`, body, uploadReply)
+        // An acceptance is left to the pull, which brings the customer's new debt along with it.
+        const outcome = status === 'rejected' ? { status, error } : ({ status: 'sent' } as const)
+        await settle(connected, entry, { ...outcome, origin: 'server' })
+      },
+      refused: (workspace, entry, { code, message }) =>
+        settle(workspace, entry, { status: 'rejected', error: message, errorCode: code }),
+    },
+
+    request: {
+      async send({ api, organisation }, { payload }) {
+        const { path, body } = payload as QueuedRequest
+        await api.post(path, { ...body, orgId: organisation.id }, anyReply)
+      },
+    },
+  },
+}

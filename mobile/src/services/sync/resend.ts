@@ -1,0 +1,25 @@
+import { DOCUMENT_TYPES, DOCUMENTS } from '@sales/domain/protocol/documents'
+
+import { queueDocument } from '../../storage/documents'
+import { anyDocument } from '../../storage/schema'
+import type { Workspace } from '../../storage/workspace'
+
+/**
+ * After a reset has been pulled to its end, an own document that did not come back is one that the
+ * server has lost, as in a restore. It goes up again; a rejected one stays to be edited.
+ */
+export async function resendLostDocuments(workspace: Workspace) {
+  const db = anyDocument(workspace.db)
+  const lost = []
+  for (const type of DOCUMENT_TYPES) {
+    const rows = await db
+      .updateTable(DOCUMENTS[type].entity)
+      .set({ origin: 'phone' })
+      .where('origin', '=', 'unconfirmed')
+      .returningAll()
+      .execute()
+    lost.push(...rows.filter(({ status }) => status !== 'rejected').map((row) => ({ type, row })))
+  }
+  lost.sort((a, b) => Date.parse(a.row.postedAt ?? '') - Date.parse(b.row.postedAt ?? ''))
+  for (const { type, row } of lost) await queueDocument(workspace, type, row)
+}

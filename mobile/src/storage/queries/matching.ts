@@ -1,0 +1,8 @@
+import { searchWords } from '@sales/domain/rules/search'
+import { sql, type RawBuilder } from 'kysely'
+
+/** A condition: the folded text in `column` holds every typed word. `%` and `_` are just text. */
+export function matchesSearch(typed: string, column = 'search'): RawBuilder<boolean> {
+  const conditions = searchWords(typed).map((word) => sql`instr(${sql.ref(column)}, ${word}) > 0`)
+  return sql<boolean>`(${sql.join([sql`1`, ...conditions], sql` and `)})`
+}

@@ -1,3 +1,8 @@
 import type { Feature } from '../feature'
+import { addPictureRoutes } from './pictures/routes'
 
-export const importsFeature: Feature = {}
+export const importsFeature: Feature = {
+  routes(api, server) {
+    addPictureRoutes(api, server)
+  },
+}

@@ -20,7 +20,7 @@ export function SyncBanner() {
   const { data: syncedAt } = useLiveQuery(lastSyncTime)
 
   if (online && !failure) {
-    if (!progress && syncedAt !== null) return null
+    if (!progress && syncedAt !== null) return syncedAt ? <View testID="synced" /> : null
     return (
       <View className="gap-1.5 bg-progress-wash px-4 py-2" testID="sync-progress">
         <AppText variant="label" tone="progress">

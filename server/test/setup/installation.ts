@@ -6,7 +6,9 @@ import pg from 'pg'
 import { onTestFinished } from 'vitest'
 import { readSettings } from '../../src/config/settings'
 import { StandInMessenger } from '../../src/demo/standInMessenger'
+import { createOrganisation } from '../../src/features/admin/organisations'
 import { startServer } from '../../src/server'
+import { requestsTo } from './requests'
 
 async function onPostgres(statement: string) {
   const client = new pg.Client(process.env.TEST_DATABASE_URL)
@@ -69,28 +71,10 @@ export async function startInstallation({ shared = false, environment = {} } = {
       server = await startServer(readSettings({ ...env, PORT: new URL(url).port }), { now })
     },
 
-    async request(method: string, path: string, body?: unknown, token?: string) {
-      const isForm = body instanceof FormData
-      const response = await fetch(url + path, {
-        method,
-        headers: {
-          // A kept connection would not survive a restart.
-          connection: 'close',
-          ...(token ? { authorization: `Bearer ${token}` } : {}),
-          ...(body === undefined || isForm ? {} : { 'content-type': 'application/json' }),
-        },
-        body: isForm ? body : JSON.stringify(body),
-      })
-      const bytes = Buffer.from(await response.arrayBuffer())
-      const isJson = response.headers.get('content-type')?.includes('json')
-      const parsed = isJson ? JSON.parse(bytes.toString()) : bytes
-      return {
-        status: response.status,
-        body: parsed,
-        code: parsed.error?.code,
-        headers: response.headers,
-      }
-    },
+    request: requestsTo(url),
+
+    /** What the `init` command does. Returns the organisation's id. */
+    init: async (settings, admin) => (await createOrganisation(server.context, settings, admin)).id,
 
     async stop() {
       await server.stop()

@@ -74,3 +74,17 @@ export type NewUser = z.output<typeof newUserBody>
 
 export const userChangesBody = newUserBody.extend({ active: z.boolean() }).partial()
 export type UserChanges = z.output<typeof userChangesBody>
+
+export const passwordChangeBody = z.object({
+  currentPassword: loginBody.shape.password,
+  password: passwordValue,
+})
+
+/** What the holder of an unused invite may know. */
+export const invitation = z.object({
+  login: z.string(),
+  name: z.string(),
+  /** Null while the server has no bot, or has never reached it. */
+  telegramUrl: z.string().nullable(),
+})
+export type Invitation = z.output<typeof invitation>

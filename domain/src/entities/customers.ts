@@ -1,5 +1,6 @@
 import { z } from 'zod'
-import { idValue, quantityOrZeroValue, textValue } from '../protocol/values'
+import { inputShape } from '../protocol/inputShape'
+import { idValue, nameValue, quantityOrZeroValue, textValue } from '../protocol/values'
 import * as f from '../tables/fields'
 import { defineDocument, defineEntity } from './entity'
 
@@ -16,6 +17,27 @@ export const customerDetailFields = {
   /** 1 is Monday. */
   visitDays: f.list(z.int().min(1).max(7), 7),
 }
+
+export type CustomerDetails = f.RowOf<typeof customerDetailFields>
+
+/** What a contract sets, and what an organisation gives a new customer by default. */
+export const termFields = {
+  priceTypeId: f.optional(f.id),
+  discountPct: f.orElse(f.percent, 0),
+  /** Null is no limit; 0 is no credit. */
+  creditLimit: f.optional(f.money),
+  paymentTermDays: f.optional(f.field('integer', z.int().min(0).max(3650))),
+}
+export type Terms = f.RowOf<typeof termFields>
+
+export const correctionFields = {
+  /** The customer that a proposal corrects; null where it proposes a new one. */
+  correctionOf: f.optional(f.id),
+  /** That customer as the author saw it, which tells their changes from anyone else's. */
+  detailsBefore: f.optional(f.json(z.object(inputShape(customerDetailFields)))),
+}
+
+export const MAX_NOTE_LENGTH = 2000
 
 export const customerEntities = {
   customers: defineEntity({
@@ -41,11 +63,7 @@ export const customerEntities = {
       id: f.id,
       customerId: f.id,
       number: f.name,
-      priceTypeId: f.optional(f.id),
-      discountPct: f.orElse(f.percent, 0),
-      /** Null is no limit; 0 is no credit. */
-      creditLimit: f.optional(f.money),
-      paymentTermDays: f.optional(f.field('integer', z.int().min(0).max(3650))),
+      ...termFields,
       validFrom: f.optional(f.day),
       validTo: f.optional(f.day),
       source,
@@ -84,9 +102,23 @@ export const customerEntities = {
     },
   }),
 
-  /** An agent's new customer, whose `customerId` is the document's own id until it is accepted. */
+  /** Read by everyone who holds the customer. */
+  customerNotes: defineEntity({
+    visibility: 'customerFile',
+    customer: 'customerId',
+    fields: {
+      id: f.id,
+      customerId: f.id,
+      authorId: f.id,
+      authorName: f.orElse(f.text(), ''),
+      text: f.field('text', nameValue(MAX_NOTE_LENGTH)),
+      createdAt: f.instant,
+    },
+  }),
+
+  /** A correction, or an agent's new customer, whose `customerId` is its own id until accepted. */
   customerProposals: defineDocument({
     visibility: 'authorsDocuments',
-    fields: customerDetailFields,
+    fields: { ...customerDetailFields, ...correctionFields },
   }),
 }

@@ -11,10 +11,20 @@ export function searchWords(typed: string): string[] {
   return foldForSearch(typed).split(/\s+/).filter(Boolean)
 }
 
+export const digitsOf = (text: string) => text.replace(/\D/g, '')
+
+/** The bare digits of a number that is written in groups, as phones are; else null. */
+export function ungroupedDigits(text: string): string | null {
+  const digits = digitsOf(text)
+  return /^[\d\s+()-]+$/.test(text) && digits.length >= 5 && digits !== text ? digits : null
+}
+
 function wordsIn(value: unknown): string {
   if (typeof value === 'object' && value !== null)
     return Object.values(value).map(wordsIn).join(' ')
-  return typeof value === 'string' ? value : ''
+  if (typeof value !== 'string') return ''
+  const digits = ungroupedDigits(value)
+  return digits ? `${value} ${digits}` : value
 }
 
 /** What a row is searched by, from its searched columns. It also sorts by the first of them. */

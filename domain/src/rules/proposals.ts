@@ -1,0 +1,52 @@
+import { customerDetailFields, type CustomerDetails } from '../entities/customers'
+import { completeRow } from '../tables/fields'
+import { digitsOf } from './search'
+
+export type DetailField = keyof CustomerDetails
+export const DETAIL_FIELDS = Object.keys(customerDetailFields) as DetailField[]
+
+/** Takes each detail from the first source that has it. */
+export const detailsOf = (...sources: readonly (object | undefined)[]): CustomerDetails =>
+  completeRow(customerDetailFields, ...sources)
+
+export function changedDetails(before: CustomerDetails, after: CustomerDetails): DetailField[] {
+  return DETAIL_FIELDS.filter(
+    (field) => JSON.stringify(before[field]) !== JSON.stringify(after[field]),
+  )
+}
+
+/** Only what its author changed, and of that only what nobody else has changed since. */
+export function applyCorrection(
+  current: CustomerDetails,
+  seen: CustomerDetails,
+  proposed: CustomerDetails,
+): CustomerDetails {
+  const overtaken = changedDetails(seen, current)
+  const standing = changedDetails(seen, proposed).filter((field) => !overtaken.includes(field))
+  return detailsOf(Object.fromEntries(standing.map((field) => [field, proposed[field]])), current)
+}
+
+type Identity = Pick<CustomerDetails, 'taxId' | 'contacts'>
+export type DuplicateSign = 'taxId' | 'phone'
+
+const SHORTEST_PHONE = 7
+// The last nine digits, so that +998 90…, 8 90… and 90… are one number.
+const phoneKeys = ({ contacts }: Identity) =>
+  contacts
+    .map(({ phone }) => digitsOf(phone).slice(-9))
+    .filter((key) => key.length >= SHORTEST_PHONE)
+
+const taxKey = ({ taxId }: Identity) => (taxId ?? '').toUpperCase().replace(/[\s./-]/g, '')
+
+export function findLikelyDuplicates<Known extends Identity>(
+  proposed: Identity,
+  customers: readonly Known[],
+): (Known & { sameAs: DuplicateSign })[] {
+  const tax = taxKey(proposed)
+  const phones = new Set(phoneKeys(proposed))
+  return customers.flatMap((customer) => {
+    const sameTaxId = tax !== '' && taxKey(customer) === tax
+    if (!sameTaxId && !phoneKeys(customer).some((key) => phones.has(key))) return []
+    return { ...customer, sameAs: sameTaxId ? 'taxId' : 'phone' }
+  })
+}

@@ -4,7 +4,7 @@ declare global {
   interface AppRoutes {
     Deliveries: undefined
     Delivery: { orderId: string }
-    Cash: undefined
+    Cash: { userId: string } | undefined
     PaymentEditor: { id: string } | { customerId: string; orderId?: string; amount?: number }
   }
 }

@@ -1,0 +1,97 @@
+import type { Row } from '@sales/domain/entities/registry'
+import { Refusal } from '@sales/domain/protocol/refusal'
+import { rowToWire } from '@sales/domain/protocol/wire'
+import type { HandIn, WriteOff } from '@sales/domain/protocol/workdayBodies'
+import { manages } from '@sales/domain/rules/access'
+import { settleHandIn, unbackedCash } from '@sales/domain/rules/cash'
+import { moneyToWire, type Money } from '@sales/domain/rules/money'
+import type { OrgWriter } from '../../storage/orgWriter'
+import type { Member } from '../access/callers'
+import { audit } from '../admin/audit'
+import { recount } from './takings'
+
+type Settlement = Row<'cashSettlements'>
+
+const conflict = (reason: string, message: string) => new Refusal('conflict', message, { reason })
+
+async function requireManaged(org: OrgWriter, manager: Member, userId: string | undefined) {
+  const person = userId ? await org.find('users', userId) : undefined
+  if (!person || !manages(manager, person)) throw new Refusal('not_found', 'No such cash')
+  if (person.id === manager.id) throw new Refusal('forbidden', 'Another manager settles your cash')
+}
+
+/** A request that comes again gets its first reply, so a lost reply never settles cash twice. */
+async function findRepeat(org: OrgWriter, sent: Partial<Settlement> & { id: string }) {
+  const earlier = await org.find('cashSettlements', sent.id)
+  if (!earlier) return undefined
+  const isSame = Object.entries(sent).every(([key, value]) => Object(earlier)[key] === value)
+  if (!isSame) throw new Refusal('conflict', 'Another settlement has this id')
+  return rowToWire('cashSettlements', earlier)
+}
+
+async function record(
+  org: OrgWriter,
+  manager: Member,
+  fields: Omit<Settlement, 'at' | 'managerName'>,
+  details: Record<string, Money>,
+) {
+  const { userId, expected, note, paymentId } = fields
+  const settlement = { ...fields, at: org.now, managerName: manager.name }
+  await org.put('cashSettlements', [settlement])
+  const amounts = Object.entries(details).map(([key, amount]) => [key, moneyToWire(amount)])
+  await audit(org, {
+    action: paymentId ? 'cash_written_off' : 'cash_handed_in',
+    subjectId: userId,
+    before: { onHand: moneyToWire(expected) },
+    after: { ...Object.fromEntries(amounts), ...(paymentId ? { paymentId } : {}), note },
+  })
+  return rowToWire('cashSettlements', settlement)
+}
+
+export async function confirmHandIn(org: OrgWriter, manager: Member, handIn: HandIn) {
+  const { id, userId, expected, received } = handIn
+  await requireManaged(org, manager, userId)
+  const { onHand, difference, writtenOff } = settleHandIn(
+    expected,
+    received,
+    !!handIn.writeOffDifference,
+  )
+  const fields = { id, userId, expected, received, writtenOff, paymentId: null }
+  const repeat = await findRepeat(org, fields)
+  if (repeat) return repeat
+
+  const balance = await org.find('cashBalances', userId)
+  if ((balance?.onHand ?? 0) !== expected) {
+    throw conflict('cash_changed', 'The cash on hand has changed. Check it and confirm again')
+  }
+  await org.put('cashBalances', [
+    { id: userId, onHand, clearedAt: onHand <= 0 ? org.now : undefined },
+  ])
+  const note = handIn.note?.trim() || null
+  return record(org, manager, { ...fields, note }, { onHand, received, difference, writtenOff })
+}
+
+export async function writeOffCash(
+  org: OrgWriter,
+  manager: Member,
+  { id, paymentId, note }: WriteOff,
+) {
+  const taking = await org.find('cashTakings', paymentId)
+  if (!taking) throw new Refusal('not_found', 'No such cash')
+  const { userId } = taking
+  await requireManaged(org, manager, userId)
+  const repeat = await findRepeat(org, { id, paymentId })
+  if (repeat) return repeat
+
+  const balance = await org.find('cashBalances', userId)
+  const writtenOff = unbackedCash(taking, balance)
+  if (writtenOff === 0) {
+    throw conflict('nothing_to_write_off', 'This cash is handed in, written off or accounted for')
+  }
+  await recount(org, [
+    { ...taking, change: ({ taken, backed }) => ({ taken, backed, held: backed }) },
+  ])
+  const expected = balance?.onHand ?? 0
+  const fields = { id, userId, paymentId, expected, received: 0, writtenOff, note: note.trim() }
+  return record(org, manager, fields, { onHand: expected - writtenOff, writtenOff })
+}

@@ -21,6 +21,10 @@ const orderLine = postedOrderLine.extend({
   expectedPrice: moneyValue.nullish(),
   confirmedQty: z.number().nullish(),
   deliveredQty: z.number().nullish(),
+  /** Only in a draft: the price that its author last saw, and what has changed it since. */
+  moved: z.object({ from: moneyValue, by: z.enum(['quantity', 'terms']) }).nullish(),
+  /** Only in a draft: the customer has no price for it now, so `price` is the last one known. */
+  unpriced: z.boolean().nullish(),
 })
 export type OrderLine = z.output<typeof orderLine>
 

@@ -62,3 +62,42 @@ export function quotePrice(product: PricedProduct, qty: number, terms: PriceTerm
   const discountPct = special?.discountPct ?? terms.contract.discountPct
   return { price: lessDiscount(listPrice, discountPct), listPrice, discountPct, special }
 }
+
+/** Indexes special prices once, so that pricing a long list does not scan them for every row. */
+export function specialsByTarget(specialPrices: readonly SpecialPrice[]) {
+  const ofProduct = new Map<string | null, SpecialPrice[]>()
+  const ofGroup = new Map<string | null, SpecialPrice[]>()
+  for (const special of specialPrices) {
+    const index = special.productId ? ofProduct : ofGroup
+    const target = special.productId ?? special.groupId
+    index.set(target, [...(index.get(target) ?? []), special])
+  }
+  return (product: Pick<PricedProduct, 'id' | 'groupId'>): SpecialPrice[] => [
+    ...(ofProduct.get(product.id) ?? []),
+    ...(ofGroup.get(product.groupId) ?? []),
+  ]
+}
+
+export interface Tier {
+  minQty: number
+  quote: Quote
+}
+
+/** The quantities from which another price holds, smallest first. An outranked one is no tier. */
+export function tiersOf(product: PricedProduct, terms: PriceTerms): Tier[] {
+  return terms.specialPrices
+    .flatMap((special) => {
+      const { minQty } = special
+      const quote = minQty ? quotePrice(product, minQty, terms) : null
+      return minQty && quote?.special === special ? [{ minQty, quote }] : []
+    })
+    .sort((a, b) => a.minQty - b.minQty)
+}
+
+/** The nearest larger quantity at which the product is cheaper, or has a price at all. */
+export function nextTier(product: PricedProduct, qty: number, terms: PriceTerms): Tier | null {
+  const price = quotePrice(product, qty, terms)?.price ?? Infinity
+  return (
+    tiersOf(product, terms).find((tier) => tier.minQty > qty && tier.quote.price < price) ?? null
+  )
+}

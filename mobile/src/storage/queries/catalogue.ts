@@ -1,0 +1,109 @@
+import type { Row } from '@sales/domain/entities/registry'
+import {
+  quotePrice,
+  specialsByTarget,
+  type PricedProduct,
+  type PriceTerms,
+  type Quote,
+} from '@sales/domain/rules/pricing'
+import { sql } from 'kysely'
+
+import { todayIn, type Workspace } from '../workspace'
+import { matchesSearch } from './matching'
+
+export interface OfferTerms extends PriceTerms {
+  contract: Row<'contracts'> & { priceTypeName: string | null }
+}
+
+/** A product as one contract sees it today. With its `terms`, it can be priced at any quantity. */
+export interface Offer extends Row<'products'>, PricedProduct {
+  /** Null where no contract is chosen. */
+  terms: OfferTerms | null
+  /** For one unit. */
+  quote: Quote | null
+}
+
+export interface CatalogueFilter {
+  contractId?: string | null
+  search?: string
+  groupId?: string | null
+  ids?: readonly string[]
+  /** All of them where left out. */
+  limit?: number
+}
+
+const amongIds = (ids: readonly (string | null)[]) =>
+  sql<string>`(select value from json_each(${JSON.stringify(ids)}))`
+
+function findContract({ db }: Workspace, id: string) {
+  return db
+    .selectFrom('contracts')
+    .leftJoin('priceTypes', 'priceTypes.id', 'contracts.priceTypeId')
+    .selectAll('contracts')
+    .select('priceTypes.name as priceTypeName')
+    .where('contracts.id', '=', id)
+    .executeTakeFirst()
+}
+
+/** Products by name, each with its price under the contract. */
+export async function listOffers(
+  workspace: Workspace,
+  { contractId, search = '', groupId, ids, limit }: CatalogueFilter,
+): Promise<Offer[]> {
+  const { db } = workspace
+  const contract = contractId ? await findContract(workspace, contractId) : undefined
+  const priceTypeId = contract?.priceTypeId ?? ''
+  const products = await db
+    .selectFrom('products')
+    .selectAll()
+    .select((eb) =>
+      eb
+        .selectFrom('prices')
+        .select('price')
+        .where('prices.id', '=', sql<string>`${eb.ref('products.id')} || ':' || ${priceTypeId}`)
+        .as('typePrice'),
+    )
+    .where(matchesSearch(search))
+    .$if(Boolean(groupId), (query) => query.where('groupId', '=', groupId ?? ''))
+    .$if(ids !== undefined, (query) => query.where('id', 'in', amongIds(ids ?? [])))
+    .orderBy('search')
+    .limit(limit ?? -1)
+    .execute()
+  if (!contract) return products.map((product) => ({ ...product, terms: null, quote: null }))
+
+  const specialsOf = specialsByTarget(
+    await db
+      .selectFrom('specialPrices')
+      .selectAll()
+      .where('customerId', '=', contract.customerId)
+      .where((eb) =>
+        eb('productId', 'is', null).or('productId', 'in', amongIds(products.map(({ id }) => id))),
+      )
+      .execute(),
+  )
+  const day = todayIn(workspace)
+  return products.map((product) => {
+    const terms = { contract, specialPrices: specialsOf(product), day }
+    return Object.assign(product, { terms, quote: quotePrice(product, 1, terms) })
+  })
+}
+
+export async function offersById(
+  workspace: Workspace,
+  ids: readonly string[],
+  contractId?: string | null,
+): Promise<Map<string, Offer>> {
+  const offers = await listOffers(workspace, { ids, contractId })
+  return new Map(offers.map((offer) => [offer.id, offer]))
+}
+
+export async function findOffer(workspace: Workspace, id: string, contractId?: string | null) {
+  return (await offersById(workspace, [id], contractId)).get(id) ?? null
+}
+
+export const quoteAt = (offer: Offer | null | undefined, qty: number): Quote | null =>
+  offer?.terms ? quotePrice(offer, qty, offer.terms) : null
+
+export function listProductGroups({ db }: Workspace) {
+  return db.selectFrom('productGroups').select(['id', 'name']).orderBy('name').execute()
+}

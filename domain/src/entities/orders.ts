@@ -48,6 +48,8 @@ export const orderEntities = {
       confirmedTotal: f.optional(f.money),
       /** The value of what was confirmed but not handed over. */
       shortfall: f.orElse(f.money, 0),
+      /** Its payments that stand, for a forwarder who sees only their own. */
+      paidBy: f.list(z.object({ id: idValue, amount: moneyValue })),
     },
   }),
 }

@@ -34,6 +34,19 @@ interface PostedOrder {
   lines: readonly { productId: string; qty: number; price: Money; markCodes?: string[] | null }[]
 }
 
+export type CreditBlock = Extract<OrderProblem, { code: 'credit_limit' }>
+
+/** Reaching the limit exactly passes. A manager's approval is the caller's to weigh. */
+export function findCreditBlock(
+  limit: Money | null,
+  exposure: Money,
+  total: Money,
+): CreditBlock | null {
+  const excess = total - (availableCredit(limit, exposure) ?? total)
+  if (limit === null || excess <= 0) return null
+  return { code: 'credit_limit', limit, exposure, total, excess }
+}
+
 export function findOrderProblem(order: PostedOrder, facts: OrderFacts): OrderProblem | null {
   const { customer, contract, exposure } = facts
   const expected = totalOf(order.lines)
@@ -54,10 +67,7 @@ export function findOrderProblem(order: PostedOrder, facts: OrderFacts): OrderPr
   const marking = checkMarkCodes(lines)
   if (marking) return { code: 'mark_codes', ...marking }
 
-  const limit = contract.creditLimit
-  const excess = order.total - (availableCredit(limit, exposure) ?? order.total)
-  if (limit === null || excess <= 0 || facts.approved) return null
-  return { code: 'credit_limit', limit, exposure, total: order.total, excess }
+  return facts.approved ? null : findCreditBlock(contract.creditLimit, exposure, order.total)
 }
 
 /** Only a warning, and only for orders: a pre-sale is not limited by stock. */

@@ -99,17 +99,24 @@ export async function listDocuments(
   return rows
 }
 
-/** The user's own documents that were rejected, or that fail to go although there is a signal. */
-export async function countNeedingAttention({ db, me }: Workspace): Promise<number> {
+export async function countOwnRejected({ db, me }: Workspace): Promise<number> {
   const counts = DOCUMENT_TYPES.map(
     (type) => sql`(select count(*) from ${sql.table(DOCUMENTS[type].entity)}
       where status = 'rejected' and authorId = ${me.id} and deletedAt is null)`,
   )
-  const { rows } = await sql<{ count: number }>`
-    select ${sql.join(counts, sql` + `)} +
-      (select count(*) from ${sql.table('outbox')} where kind = 'document' and failures > 0) as count
-  `.execute(db)
-  return rows[0]?.count ?? 0
+  const query = sql<{ count: number }>`select ${sql.join(counts, sql` + `)} as count`
+  return (await query.execute(db)).rows[0]?.count ?? 0
+}
+
+/** The user's own documents that were rejected, or that fail to go although there is a signal. */
+export async function countNeedingAttention(workspace: Workspace): Promise<number> {
+  const failing = await workspace.db
+    .selectFrom('outbox')
+    .select('refId')
+    .where('kind', '=', 'document')
+    .where('failures', '>', 0)
+    .execute()
+  return failing.length + (await countOwnRejected(workspace))
 }
 
 /** A document with the failure, its own or that of something it waits for, that keeps it unsent. */
@@ -127,5 +134,5 @@ export async function findDocumentWithOutbox(workspace: Workspace, type: Documen
         .orderBy('position')
         .executeTakeFirst()
     : undefined
-  return { type, document, failure: failure ?? null }
+  return { document, failure: failure ?? null }
 }

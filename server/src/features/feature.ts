@@ -21,6 +21,8 @@ export interface Job {
 /** Everything that a feature adds to the server. */
 export interface Feature {
   routes?(api: Api, server: ServerContext): void
+  /** Adds hooks that see every request, those for the browser app included. */
+  extend?(app: Api, server: ServerContext): void
   events?: Record<string, SocketEvent>
   reactions?: Reactions
   documents?: DocumentKinds

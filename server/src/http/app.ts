@@ -92,6 +92,7 @@ export async function buildApp(server: ServerContext): Promise<Api> {
     },
   })
 
+  for (const feature of server.features) feature.extend?.(app, server)
   await app.register(async (scope) => {
     const api = scope.withTypeProvider<ZodTypeProvider>()
     guardRoutes(api, server)

@@ -2,6 +2,8 @@ export const TRACK_INTERVAL_MS = 60_000
 export const TRACK_DISTANCE_M = 100
 /** A vaguer fix could pass the distance rule while the phone lies still. */
 export const WORST_ACCURACY_M = 100
+/** The server deletes older points. */
+export const TRACK_RETENTION_DAYS = 90
 
 const EARTH_RADIUS_M = 6_371_008.8
 
@@ -63,4 +65,21 @@ export function selectTrackPoints(
     if (!last || isDue(fix, last)) kept.push(fix)
   }
   return kept
+}
+
+/** Nothing is known of the way between two shifts, so each is a line of its own. */
+export function splitByShift<Point extends { shiftId: string }>(points: readonly Point[]) {
+  const legs: Point[][] = []
+  for (const point of points) {
+    const leg = legs.at(-1)
+    if (leg?.[0]?.shiftId === point.shiftId) leg.push(point)
+    else legs.push([point])
+  }
+  return legs
+}
+
+/** At most `limit` points, evenly spread, with the first and the last among them. */
+export function thinTrack<Point>(points: readonly Point[], limit: number): Point[] {
+  const step = Math.ceil((points.length - 1) / (limit - 1))
+  return points.filter((_, index) => index % step === 0 || index === points.length - 1)
 }

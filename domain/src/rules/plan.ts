@@ -1,0 +1,46 @@
+import type { OrderLine } from '../entities/orders'
+import { daysBetween, type Day } from './calendar'
+import { isAccepted, isPending, type Status } from './lifecycle'
+import { lineAmount, sumMoney, type Money } from './money'
+import { daysOfMonth, type Month } from './periods'
+
+/** Orders, at what they are worth now, or returns. */
+export interface Sale {
+  kind: 'order' | 'return'
+  status: Status
+  amount: Money
+}
+
+export interface Progress {
+  /** Null where none is set. */
+  target: Money | null
+  actual: Money
+  /** Orders that are queued or sent, which count only once accepted. */
+  pending: Money
+  /** Whole, and rounded down so that 100 means reached. Null with no target above 0. */
+  percent: number | null
+}
+
+export function progressOf(target: Money | null, sales: readonly Sale[]): Progress {
+  const sum = (kind: Sale['kind'], counts: (status: Status) => boolean) =>
+    sumMoney(
+      sales.flatMap((sale) => (sale.kind === kind && counts(sale.status) ? sale.amount : [])),
+    )
+  const actual = sum('order', isAccepted) - sum('return', isAccepted)
+  const percent = target ? Number((BigInt(Math.max(0, actual)) * 100n) / BigInt(target)) : null
+  return { target, actual, pending: sum('order', isPending), percent }
+}
+
+/** A line counts at what was handed over, or else confirmed, or else ordered. */
+export function lineValue(
+  line: Pick<OrderLine, 'price' | 'qty' | 'confirmedQty' | 'deliveredQty'>,
+): Money {
+  return lineAmount({ price: line.price, qty: line.deliveredQty ?? line.confirmedQty ?? line.qty })
+}
+
+/** The percentage that even selling would have reached by this morning. */
+export function expectedPercent(month: Month, today: Day): number {
+  const { first, last } = daysOfMonth(month)
+  const share = daysBetween(first, today) / (daysBetween(first, last) + 1)
+  return Math.floor(100 * Math.min(1, Math.max(0, share)))
+}

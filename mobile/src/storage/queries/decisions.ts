@@ -1,0 +1,73 @@
+import type { DocumentRow } from '@sales/domain/entities/entity'
+import { DOCUMENT_TYPES, DOCUMENTS, type DocumentType } from '@sales/domain/protocol/documents'
+import { can } from '@sales/domain/rules/access'
+import { addDays } from '@sales/domain/rules/calendar'
+import { sql } from 'kysely'
+
+import { anyDocument } from '../schema'
+import { todayIn, type Workspace } from '../workspace'
+
+/** A flag on a document that needs no decision is shown for this long, or until it is seen. */
+const FLAG_DAYS = 7
+
+export type Call = 'decide' | 'look'
+
+export interface CalledDocument extends Pick<
+  DocumentRow,
+  'id' | 'revision' | 'authorId' | 'authorName' | 'customerName' | 'postedAt' | 'flags'
+> {
+  type: DocumentType
+  call: Call
+}
+
+/** The team's documents of one type that wait for this manager, or are flagged to them. */
+function calling(workspace: Workspace, type: DocumentType) {
+  const { db, me } = workspace
+  const team = db.selectFrom('users').select('id').where('supervisorId', '=', me.id)
+  const since = addDays(todayIn(workspace), -FLAG_DAYS)
+  const isWaiting = sql<boolean>`status = 'sent' and waitsFor = 'person'`
+  const isFlagged = sql<boolean>`postedDay >= ${since} and flags != '[]' and status != 'rejected'
+    and (id, revision) not in ${db.selectFrom('seenFlags').select(['id', 'revision'])}`
+  return anyDocument(db)
+    .selectFrom(DOCUMENTS[type].entity)
+    .select(['id', 'revision', 'authorId', 'authorName', 'customerName', 'postedAt', 'flags'])
+    .select(sql<Call>`iif(${isWaiting}, 'decide', 'look')`.as('call'))
+    .where(sql<boolean>`((${isWaiting}) or (${isFlagged}))`)
+    .$if(!can(me.role, 'administer'), (query) => query.where('authorId', 'in', team))
+}
+
+/** What the document asks of this user, if anything. */
+export async function callOf(workspace: Workspace, type: DocumentType, id: string) {
+  if (!can(workspace.me.role, 'manageTeam')) return null
+  return (await calling(workspace, type).where('id', '=', id).executeTakeFirst())?.call ?? null
+}
+
+/** Oldest first. */
+export async function listCalledDocuments(workspace: Workspace): Promise<CalledDocument[]> {
+  const found: CalledDocument[] = []
+  for (const type of DOCUMENT_TYPES) {
+    for (const row of await calling(workspace, type).execute()) found.push({ ...row, type })
+  }
+  return found.sort((a, b) => Date.parse(a.postedAt ?? '') - Date.parse(b.postedAt ?? ''))
+}
+
+export async function listDecisions(workspace: Workspace) {
+  const documents = await listCalledDocuments(workspace)
+  const creditRequests = await workspace.db
+    .selectFrom('creditRequests')
+    .selectAll()
+    .where('status', '=', 'pending')
+    .where('agentId', '!=', workspace.me.id)
+    .execute()
+  return {
+    creditRequests,
+    waiting: documents.filter(({ call }) => call === 'decide'),
+    flagged: documents.filter(({ call }) => call === 'look'),
+  }
+}
+export type Decisions = Awaited<ReturnType<typeof listDecisions>>
+
+export async function countDecisions(workspace: Workspace): Promise<number> {
+  const { creditRequests, waiting, flagged } = await listDecisions(workspace)
+  return creditRequests.length + waiting.length + flagged.length
+}

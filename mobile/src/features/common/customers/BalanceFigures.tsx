@@ -1,0 +1,58 @@
+import type { Money } from '@sales/domain/rules/money'
+import type { CreditStanding } from '@sales/domain/rules/standing'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { LabelValue } from '../../../components/ui/LabelValue'
+import { useFormat } from '../../../hooks/useFormat'
+import { useCan } from '../../../state/session'
+
+export const CREDIT_TONES = {
+  noContract: 'muted',
+  unlimited: 'success',
+  free: 'success',
+  near: 'waiting',
+  over: 'error',
+} as const
+
+type CreditProps = { credit: CreditStanding; blocked?: boolean; inline?: boolean; large?: boolean }
+
+export function CreditFigure({ credit: { state, available }, blocked, ...look }: CreditProps) {
+  const { t } = useTranslation('customers')
+  const format = useFormat()
+  const label = t(state === 'over' && !blocked ? 'overLimit' : 'available')
+  if (blocked) return <LabelValue {...look} label={label} value={t('blocked')} tone="error" />
+  const value =
+    available === null
+      ? t(state === 'unlimited' ? 'noLimit' : 'noContract')
+      : format.money(Math.abs(available))
+  return <LabelValue {...look} label={label} value={value} tone={CREDIT_TONES[state]} />
+}
+
+type Props = CreditProps & { debt: Money; overdue: Money }
+
+/** A forwarder holds only some of a customer's orders, so cannot tell the credit left. */
+export function BalanceFigures({ debt, overdue, credit, blocked, inline, large }: Props) {
+  const { t } = useTranslation('customers')
+  const format = useFormat()
+  const seesCredit = useCan('seePrices')
+  return (
+    <View className={inline ? 'gap-1.5' : 'flex-row flex-wrap justify-between gap-x-4 gap-y-2'}>
+      <LabelValue
+        inline={inline}
+        label={t(debt < 0 ? 'prepaid' : 'debt')}
+        value={format.money(Math.abs(debt))}
+        tone={debt < 0 ? 'success' : 'main'}
+      />
+      {(overdue > 0 || inline) && (
+        <LabelValue
+          inline={inline}
+          label={t('overdue')}
+          value={format.money(overdue)}
+          tone={overdue > 0 ? 'error' : 'muted'}
+        />
+      )}
+      {seesCredit && <CreditFigure {...{ credit, blocked, inline, large }} />}
+    </View>
+  )
+}

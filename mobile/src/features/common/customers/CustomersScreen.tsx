@@ -1,0 +1,109 @@
+import * as React from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { FilterChips } from '../../../components/ui/FilterChips'
+import type { IconAction } from '../../../components/ui/IconButton'
+import { Page } from '../../../components/ui/Page'
+import { RecordList } from '../../../components/ui/RecordList'
+import { SearchBand } from '../../../components/ui/SearchBand'
+import { useRefresh } from '../../../hooks/useRefresh'
+import { goTo } from '../../../navigation/navigator'
+import { ScreenBar } from '../../../navigation/ScreenBar'
+import { useCan } from '../../../state/session'
+import { CUSTOMER_FILTERS, type CustomerFilter } from '../../../storage/queries/customers'
+import { CustomerRow } from './CustomerRow'
+import { DEFAULT_OPTIONS, ListOptionsSheet } from './ListOptionsSheet'
+import { useCustomerList } from './useCustomerList'
+
+export function CustomersScreen() {
+  const { t } = useTranslation('customers')
+  const [search, setSearch] = React.useState('')
+  const [filters, setFilters] = React.useState<CustomerFilter[]>([])
+  const [options, setOptions] = React.useState(DEFAULT_OPTIONS)
+  const [choosing, setChoosing] = React.useState(false)
+  const { items, error, showMore } = useCustomerList({ search, filters, ...options })
+  const proposes = useCan('proposeCustomers')
+  const administers = useCan('administer')
+  const offered = useCan('seePrices') ? CUSTOMER_FILTERS : (['overdue'] as const)
+  const isNarrowed = Boolean(options.category || options.agentId)
+  const showsLastOrder = options.sort === 'lastOrder' || filters.includes('quiet')
+
+  const actions: IconAction[] = [
+    {
+      icon: 'options-outline',
+      label: t('options'),
+      dot: isNarrowed,
+      onPress: () => setChoosing(true),
+    },
+  ]
+  if (proposes || administers) {
+    const onPress = () => goTo(proposes ? 'CustomerProposal' : 'CustomerEditor', {})
+    actions.push({ icon: 'add', label: t('newCustomer'), onPress })
+  }
+  const barActions: IconAction[] = administers
+    ? [
+        {
+          icon: 'settings-outline',
+          label: t('defaults.title'),
+          onPress: () => goTo('DefaultTerms'),
+        },
+      ]
+    : []
+
+  function handleFilter(pressed: CustomerFilter) {
+    setFilters(
+      filters.includes(pressed)
+        ? filters.filter((each) => each !== pressed)
+        : [...filters, pressed],
+    )
+  }
+
+  return (
+    <Page
+      scroll={false}
+      bar={<ScreenBar title={t('title')} actions={barActions} />}
+      band={
+        <SearchBand
+          value={search}
+          onChangeText={setSearch}
+          placeholder={t('searchHint')}
+          actions={actions}
+        >
+          <FilterChips
+            options={offered.map((value) => ({ value, label: t(`filter.${value}`) }))}
+            value={filters}
+            onChange={handleFilter}
+          />
+        </SearchBand>
+      }
+    >
+      <RecordList
+        {...useRefresh()}
+        items={items}
+        error={error}
+        keyOf={({ id }) => id}
+        renderItem={(customer) => (
+          <CustomerRow customer={customer} showsLastOrder={showsLastOrder} />
+        )}
+        searching={search !== ''}
+        onEndReached={showMore}
+        empty={
+          filters.length > 0 || isNarrowed
+            ? { icon: 'funnel-outline', title: t('empty.filtered'), text: t('empty.loosen') }
+            : {
+                icon: 'people-outline',
+                title: t('empty.title'),
+                text: t(administers ? 'empty.add' : 'empty.wait'),
+              }
+        }
+      />
+      {choosing && (
+        <ListOptionsSheet
+          options={options}
+          onChange={setOptions}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </Page>
+  )
+}

@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next'
+
+import { AppButton } from '../../../components/ui/AppButton'
+import { SelectField } from '../../../components/ui/SelectField'
+import { Sheet } from '../../../components/ui/Sheet'
+import { useLiveQuery } from '../../../hooks/useLiveQuery'
+import { useCan } from '../../../state/session'
+import {
+  CUSTOMER_SORTS,
+  listAgents,
+  listCategories,
+  type CustomerSearch,
+} from '../../../storage/queries/customers'
+
+export type ListOptions = Required<Pick<CustomerSearch, 'sort' | 'category' | 'agentId'>>
+export const DEFAULT_OPTIONS: ListOptions = { sort: 'name', category: '', agentId: '' }
+
+type Props = { options: ListOptions; onChange: (options: ListOptions) => void; onClose: () => void }
+
+export function ListOptionsSheet({ options, onChange, onClose }: Props) {
+  const { t } = useTranslation(['customers', 'common'])
+  const managesTeam = useCan('manageTeam')
+  const { data: categories = [] } = useLiveQuery(listCategories)
+  const { data: agents = [] } = useLiveQuery(listAgents)
+  const all = { value: '', label: t('common:all') }
+  return (
+    <Sheet
+      visible
+      title={t('options')}
+      onClose={onClose}
+      footer={<AppButton label={t('common:done')} onPress={onClose} />}
+    >
+      <SelectField
+        label={t('sortBy')}
+        value={options.sort}
+        options={CUSTOMER_SORTS.map((value) => ({ value, label: t(`sort.${value}`) }))}
+        onChange={(sort) => onChange({ ...options, sort })}
+      />
+      <SelectField
+        label={t('field.category')}
+        value={options.category}
+        options={[all, ...categories.map((value) => ({ value, label: value }))]}
+        onChange={(category) => onChange({ ...options, category })}
+      />
+      {managesTeam && (
+        <SelectField
+          label={t('common:role.agent')}
+          value={options.agentId}
+          options={[all, ...agents.map(({ id, name }) => ({ value: id, label: name }))]}
+          onChange={(agentId) => onChange({ ...options, agentId })}
+        />
+      )}
+      <AppButton kind="link" label={t('reset')} onPress={() => onChange(DEFAULT_OPTIONS)} />
+    </Sheet>
+  )
+}

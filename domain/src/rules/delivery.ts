@@ -64,7 +64,7 @@ export function weighDelivery(orderLines: readonly OrderLine[], handedOver: read
 }
 
 /** Whether it is a delivery of the order as that stands, rather than of one cancelled before. */
-export const handsOver = (delivery: Omit<EarlierDelivery, 'authorId'>) =>
+const handsOver = (delivery: Omit<EarlierDelivery, 'authorId'>) =>
   stands(delivery) &&
   delivery.outcome === 'delivered' &&
   !delivery.flags.includes('order_cancelled')
@@ -73,6 +73,18 @@ export const handsOver = (delivery: Omit<EarlierDelivery, 'authorId'>) =>
 export function countedDelivery<Delivery extends EarlierDelivery>(deliveries: readonly Delivery[]) {
   const candidates = deliveries.filter(handsOver)
   return candidates.find(({ flags }) => !flags.includes('already_delivered')) ?? candidates[0]
+}
+
+/** The one among a forwarder's own deliveries after which they cannot deliver the order again. */
+export function ownDelivery<Delivery extends EarlierDelivery>(
+  order: Pick<Order, 'status'>,
+  own: readonly Delivery[],
+) {
+  return own.find((delivery) =>
+    isAccepted(order.status)
+      ? handsOver(delivery)
+      : stands(delivery) && delivery.outcome === 'delivered',
+  )
 }
 
 export interface Attempt {
@@ -93,12 +105,8 @@ export function judgeDelivery(
   earlier: readonly EarlierDelivery[],
 ): { problem: DeliveryProblem } | { flags: DeliveryFlag[]; lines: DeliveredLine[]; total: Money } {
   const isLive = isAccepted(order.status)
-  const isSecond = earlier.some(
-    (delivery) =>
-      delivery.authorId === attempt.authorId &&
-      (isLive ? handsOver(delivery) : stands(delivery) && delivery.outcome === 'delivered'),
-  )
-  if (isSecond) return { problem: 'not_deliverable' }
+  const own = earlier.filter(({ authorId }) => authorId === attempt.authorId)
+  if (ownDelivery(order, own)) return { problem: 'not_deliverable' }
 
   const flags: DeliveryFlag[] = []
   if (!isLive) flags.push('order_cancelled')

@@ -1,3 +1,8 @@
+import { CashScreen } from '../../features/common/cash/CashScreen'
+import { PaymentEditorScreen } from '../../features/common/payments/PaymentEditorScreen'
+import { DeliveriesScreen } from '../../features/forwarder/deliveries/DeliveriesScreen'
+import { DeliveryScreen } from '../../features/forwarder/deliveries/DeliveryScreen'
+import { countStopsLeft } from '../../storage/queries/stops'
 import type { Routes } from '../types'
 
 declare global {
@@ -9,4 +14,9 @@ declare global {
   }
 }
 
-export const workdayRoutes: Routes = {}
+export const workdayRoutes: Routes = {
+  Deliveries: { screen: DeliveriesScreen, ability: 'deliver', count: countStopsLeft },
+  Delivery: { screen: DeliveryScreen, ability: 'deliver' },
+  Cash: { screen: CashScreen },
+  PaymentEditor: { screen: PaymentEditorScreen, ability: 'takePayments' },
+}

@@ -53,6 +53,20 @@ export function openVisit({ db, me }: Workspace) {
     .executeTakeFirst()
 }
 
+export async function visitUnderWay(workspace: Workspace) {
+  const visit = await openVisit(workspace)
+  if (!visit) return null
+  const order = await workspace.db
+    .selectFrom('orders')
+    .select('id')
+    .where('customerId', '=', visit.customerId)
+    .where('authorId', '=', visit.authorId)
+    .where('postedAt', '>=', visit.startedAt)
+    .where('deletedAt', 'is', null)
+    .executeTakeFirst()
+  return { ...visit, hasOrder: order !== undefined }
+}
+
 export async function routeOfDay(workspace: Workspace, day: Day) {
   const { db, me } = workspace
   const ended = await db

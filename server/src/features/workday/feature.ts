@@ -4,6 +4,7 @@ import type { OrgWriter } from '../../storage/orgWriter'
 import type { Member } from '../access/callers'
 import type { Feature } from '../feature'
 import { deliveryKind } from './deliveryKind'
+import { listPaymentsOn } from './orderPayments'
 import { paymentKind } from './paymentKind'
 import { confirmHandIn, writeOffCash } from './settlements'
 import { countPayments, countRefusedCash } from './takings'
@@ -11,7 +12,23 @@ import { visitKind } from './visitKind'
 
 export const workdayFeature: Feature = {
   documents: { payment: paymentKind, delivery: deliveryKind, visit: visitKind },
-  reactions: { payments: countPayments },
+  reactions: {
+    async payments(org, changes) {
+      await countPayments(org, changes)
+      await listPaymentsOn(
+        org,
+        changes.flatMap(({ before, after }) => [before?.orderId, after?.orderId]),
+      )
+    },
+    // A payment can arrive before its order does, and each revision of an order starts afresh.
+    orders: (org, changes) =>
+      listPaymentsOn(
+        org,
+        changes
+          .filter(({ before, after }) => before?.revision !== after?.revision)
+          .map(({ id }) => id),
+      ),
+  },
 
   routes(api, server) {
     async function write<Body extends { orgId: string }, Reply>(

@@ -1,0 +1,35 @@
+import type { Row } from '@sales/domain/entities/registry'
+import { orderValue } from '@sales/domain/rules/credit'
+import { useTranslation } from 'react-i18next'
+
+import { Card } from '../../../components/ui/Card'
+import { ListRow } from '../../../components/ui/ListRow'
+import { useFormat } from '../../../hooks/useFormat'
+import { useLiveQuery } from '../../../hooks/useLiveQuery'
+import { goTo } from '../../../navigation/navigator'
+import { findLinkedOrder } from '../../../storage/queries/payments'
+
+export function useOrderTitle() {
+  const { t } = useTranslation()
+  return ({ type, backOfficeNumber }: Pick<Row<'orders'>, 'type' | 'backOfficeNumber'>) =>
+    `${t(`documentType.${type}`)} ${backOfficeNumber ?? ''}`.trim()
+}
+
+/** Shows nothing where the order is out of the reader's sight. */
+export function LinkedOrder({ orderId }: { orderId: string | null }) {
+  const format = useFormat()
+  const titleOf = useOrderTitle()
+  const { data: order } = useLiveQuery(findLinkedOrder, orderId)
+  if (!order) return null
+  return (
+    <Card>
+      <ListRow
+        icon="cart-outline"
+        title={titleOf(order)}
+        subtitle={format.date(order.postedAt ?? order.createdAt)}
+        trailing={format.money(orderValue(order))}
+        onPress={() => goTo('Document', { type: 'order', id: order.id })}
+      />
+    </Card>
+  )
+}

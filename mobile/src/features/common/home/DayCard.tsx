@@ -1,0 +1,85 @@
+import * as React from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { AppButton } from '../../../components/ui/AppButton'
+import { Divider } from '../../../components/ui/Divider'
+import { HeroCard } from '../../../components/ui/HeroCard'
+import { LabelValue } from '../../../components/ui/LabelValue'
+import { Touchable } from '../../../components/ui/Touchable'
+import { useFormat } from '../../../hooks/useFormat'
+import { useLiveQuery } from '../../../hooks/useLiveQuery'
+import { useRefresh } from '../../../hooks/useRefresh'
+import { goTo } from '../../../navigation/navigator'
+import { useCan } from '../../../state/session'
+import { countOwnUnsent } from '../../../storage/queries/day'
+import { openShift } from '../../../storage/queries/shift'
+import { lastSyncTime } from '../../../storage/queries/syncState'
+import { ShiftButton } from '../shift/ShiftButton'
+import { useNow, useToday } from './useClock'
+
+type Props = {
+  kind?: 'pale' | 'red'
+  /** The role's own progress: a plan, or a round of deliveries. */
+  children?: React.ReactNode
+}
+
+export function DayCard({ kind, children }: Props) {
+  const { t } = useTranslation('day')
+  const format = useFormat()
+  const [now, today] = [useNow(), useToday()]
+  const worksShifts = useCan('workShifts')
+  const sync = useRefresh()
+  const { data: shift } = useLiveQuery(openShift)
+  const { data: syncedAt } = useLiveQuery(lastSyncTime)
+  const { drafts, queued } = useLiveQuery(countOwnUnsent).data ?? { drafts: 0, queued: 0 }
+
+  const shiftText = shift ? t('onShift', { time: format.time(shift.startedAt) }) : t('offShift')
+  const unsent = [
+    drafts > 0 && t('drafts', { count: drafts }),
+    queued > 0 && t('queued', { count: queued }),
+  ].filter(Boolean)
+
+  return (
+    <HeroCard
+      kind={kind}
+      title={format.longDay(today)}
+      subtitle={worksShifts ? shiftText : undefined}
+    >
+      {children}
+      {!!children && <Divider />}
+      <View className="-my-1 flex-row items-center gap-3">
+        {worksShifts && (
+          <Touchable
+            onPress={() => goTo('Documents')}
+            testID="unsent"
+            className="min-h-11 flex-1 justify-center"
+          >
+            <LabelValue
+              label={t('unsent')}
+              value={unsent.join(', ') || t('allSent')}
+              tone={unsent.length > 0 ? 'waiting' : 'success'}
+            />
+          </Touchable>
+        )}
+        <LabelValue
+          label={t('lastSync')}
+          value={syncedAt ? format.ago(syncedAt, now.getTime()) : t('neverSynced')}
+          className="flex-1"
+        />
+      </View>
+      <View className="flex-row items-end gap-2">
+        <ShiftButton small className="flex-1" />
+        <AppButton
+          small
+          kind="secondary"
+          icon="sync-outline"
+          label={t('syncNow')}
+          busy={sync.refreshing}
+          onPress={sync.onRefresh}
+          className={worksShifts ? '' : 'flex-1'}
+        />
+      </View>
+    </HeroCard>
+  )
+}

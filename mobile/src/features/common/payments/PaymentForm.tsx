@@ -1,0 +1,145 @@
+import type { Row } from '@sales/domain/entities/registry'
+import { PAYMENT_METHODS } from '@sales/domain/entities/workday'
+import { parseTypedMoney, type Money } from '@sales/domain/rules/money'
+import * as React from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { AppButton } from '../../../components/ui/AppButton'
+import { Card } from '../../../components/ui/Card'
+import { ListRow } from '../../../components/ui/ListRow'
+import { Notice } from '../../../components/ui/Notice'
+import { NumberInput } from '../../../components/ui/NumberInput'
+import { OptionRow } from '../../../components/ui/OptionRow'
+import { Page } from '../../../components/ui/Page'
+import { SelectField } from '../../../components/ui/SelectField'
+import { toast } from '../../../components/ui/toast'
+import { TotalBar } from '../../../components/ui/TotalBar'
+import { useAction } from '../../../hooks/useAction'
+import { useFormat } from '../../../hooks/useFormat'
+import { useLiveQuery } from '../../../hooks/useLiveQuery'
+import { describeError } from '../../../i18n/describeError'
+import { replaceWith } from '../../../navigation/navigator'
+import { ScreenBar } from '../../../navigation/ScreenBar'
+import { useWorkspace } from '../../../state/session'
+import { postPayment, savePayment, type PaymentFields } from '../../../storage/commands/payments'
+import { findPayer } from '../../../storage/queries/payments'
+import { useOrderTitle } from '../deliveries/LinkedOrder'
+import { describeRejection } from '../documents/documentLooks'
+import { METHOD_ICONS } from './methodIcons'
+import { editableMoney } from './typedMoney'
+
+const NO_ORDER = 'none'
+
+type Props = { initial: PaymentFields; stored?: Row<'payments'> }
+
+export function PaymentForm({ initial, stored }: Props) {
+  const { t } = useTranslation(['payments', 'common'])
+  const format = useFormat()
+  const workspace = useWorkspace()
+  const titleOf = useOrderTitle()
+  const { id, customerId } = initial
+  const [form, setForm] = React.useState({
+    typed: initial.amount > 0 ? editableMoney(format, initial.amount) : '',
+    method: initial.method,
+    orderId: initial.orderId,
+  })
+  const [wasTried, setTried] = React.useState(false)
+  const { data: payer } = useLiveQuery(findPayer, customerId, form.orderId)
+
+  function fieldsOf({ typed, method, orderId }: typeof form): PaymentFields {
+    return { id, customerId, method, orderId, amount: Math.max(0, parseTypedMoney(typed) ?? 0) }
+  }
+  function change(changes: Partial<typeof form>) {
+    const next = { ...form, ...changes }
+    setForm(next)
+    savePayment(workspace, fieldsOf(next)).catch((error: unknown) =>
+      toast(describeError(error), { tone: 'error' }),
+    )
+  }
+  const { amount } = fieldsOf(form)
+  const post = useAction(async () => {
+    setTried(true)
+    if (amount === 0) return
+    await postPayment(workspace, fieldsOf(form))
+    replaceWith('Document', { type: 'payment', id })
+  })
+
+  const debt = payer?.customer?.debt
+  const order = payer?.orders.find((each) => each.id === form.orderId)
+  const owed: Money = order?.unpaid ?? debt ?? 0
+  const debtText =
+    debt === undefined
+      ? null
+      : t(debt < 0 ? 'prepaid' : 'debt', { amount: format.money(Math.abs(debt)) })
+  const orderOptions = (payer?.orders ?? []).map((each) => ({
+    value: each.id,
+    label: `${titleOf(each)} · ${format.shortDay(each.postedDay ?? each.deliveryDate)} · ${format.money(each.value)}`,
+  }))
+
+  return (
+    <Page
+      bar={<ScreenBar title={t('common:documentType.payment')} />}
+      footer={
+        <TotalBar
+          label={t(`common:paymentMethod.${form.method}`)}
+          total={format.money(amount)}
+          note={
+            owed > 0 && amount > owed
+              ? t('aboveOwed', { amount: format.money(amount - owed) })
+              : undefined
+          }
+          noteTone="waiting"
+        >
+          <AppButton label={t('common:post')} busy={post.busy} onPress={post.run} />
+        </TotalBar>
+      }
+    >
+      {!!stored?.error && (
+        <Notice tone="error" title={t('common:status.rejected')} text={describeRejection(stored)} />
+      )}
+      <Card>
+        <ListRow
+          icon="storefront-outline"
+          title={payer?.customer?.name ?? stored?.customerName ?? ''}
+          subtitle={debtText}
+        />
+      </Card>
+      <NumberInput
+        label={t('common:amount')}
+        suffix={format.currencySign}
+        value={form.typed}
+        onChangeText={(typed) => change({ typed })}
+        autoFocus={initial.amount === 0}
+        error={wasTried && amount === 0 ? t('badAmount') : undefined}
+      />
+      {owed > 0 && owed !== amount && (
+        <AppButton
+          small
+          kind="secondary"
+          label={t(order ? 'wholeOrder' : 'wholeDebt', { amount: format.money(owed) })}
+          onPress={() => change({ typed: editableMoney(format, owed) })}
+        />
+      )}
+      <View role="radiogroup" aria-label={t('method')} className="gap-2">
+        {PAYMENT_METHODS.map((method) => (
+          <OptionRow
+            key={method}
+            icon={METHOD_ICONS[method]}
+            label={t(`common:paymentMethod.${method}`)}
+            selected={form.method === method}
+            onPress={() => change({ method })}
+          />
+        ))}
+      </View>
+      {(orderOptions.length > 0 || !!form.orderId) && (
+        <SelectField
+          label={t('forOrder')}
+          value={form.orderId ?? NO_ORDER}
+          options={[{ value: NO_ORDER, label: t('noOrder') }, ...orderOptions]}
+          onChange={(value) => change({ orderId: value === NO_ORDER ? null : value })}
+        />
+      )}
+    </Page>
+  )
+}

@@ -1,0 +1,60 @@
+import * as React from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { AppButton } from '../../../components/ui/AppButton'
+import { Sheet } from '../../../components/ui/Sheet'
+import { useAction } from '../../../hooks/useAction'
+import { ReasonField } from './ReasonField'
+
+type Props = {
+  visible: boolean
+  title: string
+  usual: readonly string[]
+  confirmLabel: string
+  disabled?: boolean
+  onConfirm: (reason: string) => Promise<unknown>
+  onClose: () => void
+  children?: React.ReactNode
+}
+
+/** Asks why before an action. What was typed is still there if the sheet is opened again. */
+export function ReasonSheet({
+  usual,
+  confirmLabel,
+  disabled,
+  onConfirm,
+  children,
+  ...sheet
+}: Props) {
+  const { t } = useTranslation('day')
+  const [reason, setReason] = React.useState('')
+  const [isMissing, setMissing] = React.useState(false)
+  const submit = useAction(async () => {
+    setMissing(!reason.trim())
+    if (!reason.trim()) return
+    await onConfirm(reason)
+    setReason('')
+    sheet.onClose()
+  })
+  return (
+    <Sheet
+      {...sheet}
+      footer={
+        <AppButton
+          label={confirmLabel}
+          disabled={disabled}
+          busy={submit.busy}
+          onPress={submit.run}
+        />
+      }
+    >
+      {children}
+      <ReasonField
+        usual={usual}
+        value={reason}
+        onChange={setReason}
+        error={isMissing && !reason.trim() ? t('reasonMissing') : undefined}
+      />
+    </Sheet>
+  )
+}

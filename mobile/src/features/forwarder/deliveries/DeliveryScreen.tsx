@@ -1,0 +1,96 @@
+import { stands } from '@sales/domain/rules/cash'
+import { goodsDue } from '@sales/domain/rules/delivery'
+import { useTranslation } from 'react-i18next'
+
+import { Card } from '../../../components/ui/Card'
+import { Divider } from '../../../components/ui/Divider'
+import { EmptyView } from '../../../components/ui/EmptyView'
+import { FailureView } from '../../../components/ui/FailureView'
+import { LabelValue } from '../../../components/ui/LabelValue'
+import { ListRow } from '../../../components/ui/ListRow'
+import { LoadingView } from '../../../components/ui/LoadingView'
+import { Notice } from '../../../components/ui/Notice'
+import { Page } from '../../../components/ui/Page'
+import { SectionTitle } from '../../../components/ui/SectionTitle'
+import { useFormat } from '../../../hooks/useFormat'
+import { useLiveQuery } from '../../../hooks/useLiveQuery'
+import { goTo } from '../../../navigation/navigator'
+import { ScreenBar } from '../../../navigation/ScreenBar'
+import type { ScreenProps } from '../../../navigation/types'
+import { findStop } from '../../../storage/queries/stops'
+import { FlagNotices } from '../../common/deliveries/FlagNotices'
+import { GoodsList } from '../../common/deliveries/GoodsList'
+import { describeRejection } from '../../common/documents/documentLooks'
+import { METHOD_ICONS } from '../../common/payments/methodIcons'
+import { StopActions } from './StopActions'
+import { StopCard } from './StopCard'
+
+export function DeliveryScreen({ orderId }: ScreenProps<'Delivery'>) {
+  const { t } = useTranslation(['deliveries', 'common'])
+  const format = useFormat()
+  const { data: stop, error } = useLiveQuery(findStop, orderId)
+  const bar = <ScreenBar title={t('common:documentType.delivery')} />
+  if (stop === undefined) return <Page bar={bar}>{error ? <FailureView /> : <LoadingView />}</Page>
+  if (!stop) {
+    return (
+      <Page bar={bar}>
+        <EmptyView icon="car-outline" title={t('gone')} text={t('goneText')} />
+      </Page>
+    )
+  }
+
+  const { order, state, delivery, failedAttempt, isOpen } = stop
+  const rejected = stop.deliveries.find(({ status }) => status === 'rejected')
+  return (
+    <Page bar={bar} footer={<StopActions stop={stop} />}>
+      <StopCard stop={stop} isOpened />
+      {state === 'cancelled' && (
+        <Notice tone="error" title={t('doNotDeliver')} text={order.error} />
+      )}
+      {isOpen && rejected && (
+        <Notice tone="error" title={t('rejected')} text={describeRejection(rejected)} />
+      )}
+      {isOpen && failedAttempt && (
+        <Notice
+          tone="waiting"
+          title={`${t('failedAttempt')}: ${format.dateTime(failedAttempt.postedAt ?? failedAttempt.createdAt)}`}
+          text={failedAttempt.reason}
+        />
+      )}
+      <FlagNotices flags={delivery?.flags ?? []} />
+      {!!order.comment && (
+        <Notice
+          icon="chatbox-outline"
+          title={t('commentBy', { name: order.authorName })}
+          text={order.comment}
+        />
+      )}
+      <Card className="gap-2.5">
+        <SectionTitle title={t(delivery ? 'handedOver' : 'goods')} icon="cube-outline" />
+        <GoodsList lines={delivery?.lines ?? goodsDue(order.lines)} />
+        <Divider />
+        <LabelValue
+          inline
+          label={t(delivery ? 'deliveredValue' : 'common:total')}
+          value={format.money(stop.value)}
+        />
+        {stop.paid > 0 && (
+          <LabelValue inline label={t('paid')} value={format.money(stop.paid)} tone="success" />
+        )}
+        {!!delivery?.reason && <LabelValue label={t('common:reason')} value={delivery.reason} />}
+      </Card>
+      {stop.payments.filter(stands).map(({ id, method, status, amount }) => (
+        <Card key={id}>
+          <ListRow
+            icon={METHOD_ICONS[method]}
+            hue="emerald"
+            title={t(`common:paymentMethod.${method}`)}
+            subtitle={t(`common:status.${status}`)}
+            trailing={format.money(amount)}
+            onPress={() => goTo('Document', { type: 'payment', id })}
+          />
+        </Card>
+      ))}
+    </Page>
+  )
+}

@@ -1,4 +1,9 @@
 import type { Feature } from '../feature'
 import { orderKind } from './orderKind'
+import { forgetOldTerms, keepReplacedTerms } from './replacedTerms'
 
-export const ordersFeature: Feature = { documents: { order: orderKind } }
+export const ordersFeature: Feature = {
+  documents: { order: orderKind },
+  reactions: keepReplacedTerms,
+  jobs: [forgetOldTerms],
+}

@@ -11,6 +11,7 @@ import { z } from 'zod'
 import type { OrgWriter } from '../../storage/orgWriter'
 import { requireEverHeld, type DocumentKind } from '../documents/kind'
 import { loadOrderFacts } from './facts'
+import { pricesOnPhone } from './pricesOnPhone'
 import { orderRefusal } from './refusals'
 
 async function findForwarderId(org: OrgWriter, login: string): Promise<string> {
@@ -52,7 +53,9 @@ export const orderKind: DocumentKind<'order'> = {
       const label = { name: product?.name ?? '', unit: product?.unit ?? null }
       return { ...line, ...label, expectedPrice: quote?.price ?? line.price }
     })
-    const undercuts = lines.some(({ price, expectedPrice }) => price < expectedPrice)
+    const below = lines.filter(({ price, expectedPrice }) => price < expectedPrice)
+    const known = facts.contract ? await pricesOnPhone(org, upload, facts.contract, below) : []
+    const undercuts = below.some(({ price }, line) => !known[line]?.some((was) => was <= price))
     return {
       fields: { customerId: body.customerId, lines, flags: undercuts ? ['price_below_rule'] : [] },
       forBackOffice: {

@@ -76,7 +76,7 @@ export const workdayEntities = {
     fields: {
       id: f.id,
       onHand: f.orElse(f.signedMoney, 0),
-      /** The last hand-in that left nothing owing. */
+      /** The last settlement that left nothing owing. */
       clearedAt: f.optional(f.instant),
     },
   }),

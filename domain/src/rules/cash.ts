@@ -30,10 +30,10 @@ export function withPayment(taking: Taking, payment: Payment): Taking {
 /** Cash still with its author that no payment accounts for: all that a manager can write off. */
 export function unbackedCash(
   taking: Taking & Pick<Row<'cashTakings'>, 'countedAt'>,
-  balance: Pick<Row<'cashBalances'>, 'clearedAt'> | undefined,
+  balance: Row<'cashBalances'> | undefined,
 ): Money {
   const isHandedIn = taking.countedAt <= (balance?.clearedAt ?? '')
-  return isHandedIn ? 0 : taking.held - taking.backed
+  return isHandedIn ? 0 : Math.min(taking.held - taking.backed, Math.max(0, balance?.onHand ?? 0))
 }
 
 /** A difference stays in the cash on hand, unless the manager writes it off. */

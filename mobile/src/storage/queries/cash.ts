@@ -78,7 +78,9 @@ export async function cashAccount(workspace: Workspace, userId: string) {
     name: user?.name,
     onHand: await cashOnHand(workspace, userId),
     unsent: userId === me.id ? await uncountedCash(workspace) : 0,
-    unbacked: takings.map((taking) => ({ ...taking, amount: unbackedCash(taking, balance) })),
+    unbacked: takings
+      .map((taking) => ({ ...taking, amount: unbackedCash(taking, balance) }))
+      .filter(({ amount }) => amount > 0),
     settlements,
   }
 }

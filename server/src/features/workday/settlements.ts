@@ -8,7 +8,6 @@ import { moneyToWire, type Money } from '@sales/domain/rules/money'
 import type { OrgWriter } from '../../storage/orgWriter'
 import type { Member } from '../access/callers'
 import { audit } from '../admin/audit'
-import { recount } from './takings'
 
 type Settlement = Row<'cashSettlements'>
 
@@ -33,11 +32,15 @@ async function record(
   org: OrgWriter,
   manager: Member,
   fields: Omit<Settlement, 'at' | 'managerName'>,
-  details: Record<string, Money>,
+  details: Record<string, Money> & { onHand: Money },
 ) {
   const { userId, expected, note, paymentId } = fields
   const settlement = { ...fields, at: org.now, managerName: manager.name }
+  const { onHand } = details
   await org.put('cashSettlements', [settlement])
+  await org.put('cashBalances', [
+    { id: userId, onHand, clearedAt: onHand <= 0 ? org.now : undefined },
+  ])
   const amounts = Object.entries(details).map(([key, amount]) => [key, moneyToWire(amount)])
   await audit(org, {
     action: paymentId ? 'cash_written_off' : 'cash_handed_in',
@@ -64,9 +67,6 @@ export async function confirmHandIn(org: OrgWriter, manager: Member, handIn: Han
   if ((balance?.onHand ?? 0) !== expected) {
     throw conflict('cash_changed', 'The cash on hand has changed. Check it and confirm again')
   }
-  await org.put('cashBalances', [
-    { id: userId, onHand, clearedAt: onHand <= 0 ? org.now : undefined },
-  ])
   const note = handIn.note?.trim() || null
   return record(org, manager, { ...fields, note }, { onHand, received, difference, writtenOff })
 }
@@ -88,9 +88,7 @@ export async function writeOffCash(
   if (writtenOff === 0) {
     throw conflict('nothing_to_write_off', 'This cash is handed in, written off or accounted for')
   }
-  await recount(org, [
-    { ...taking, change: ({ taken, backed }) => ({ taken, backed, held: backed }) },
-  ])
+  await org.patch('cashTakings', [{ id: paymentId, held: taking.held - writtenOff }])
   const expected = balance?.onHand ?? 0
   const fields = { id, userId, paymentId, expected, received: 0, writtenOff, note: note.trim() }
   return record(org, manager, fields, { onHand: expected - writtenOff, writtenOff })

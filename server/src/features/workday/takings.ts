@@ -10,8 +10,8 @@ interface Recount extends Pick<Row<'cashTakings'>, 'id' | 'userId' | 'customerNa
   change(taking: Taking): Taking
 }
 
-/** The one way in which a taking changes, so that its owner's balance always moves with it. */
-export async function recount(org: OrgWriter, recounts: readonly Recount[]) {
+/** Changes takings, and moves their owners' balances by as much. */
+async function recount(org: OrgWriter, recounts: readonly Recount[]) {
   const known = await org.findMany(
     'cashTakings',
     recounts.map(({ id }) => id),

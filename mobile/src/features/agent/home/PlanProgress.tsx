@@ -20,7 +20,7 @@ export function PlanProgress({ today }: { today: Day }) {
     <ProgressLine
       testID="plan-progress"
       label={t('monthPlan')}
-      figure={percent === null ? '—' : format.percent(percent)}
+      figure={percent === null ? '' : format.percent(percent)}
       note={pending > 0 ? `${sold} · ${t('pending', { amount: format.amount(pending) })}` : sold}
       value={target ? actual / target : 0}
       pending={target ? pending / target : 0}

@@ -2,9 +2,9 @@ import * as React from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { AppButton } from '../../../components/ui/AppButton'
 import { Divider } from '../../../components/ui/Divider'
 import { HeroCard } from '../../../components/ui/HeroCard'
+import { IconButton } from '../../../components/ui/IconButton'
 import { LabelValue } from '../../../components/ui/LabelValue'
 import { Touchable } from '../../../components/ui/Touchable'
 import { useFormat } from '../../../hooks/useFormat'
@@ -35,6 +35,7 @@ export function DayCard({ kind, children }: Props) {
   const { drafts, queued } = useLiveQuery(countOwnUnsent).data ?? { drafts: 0, queued: 0 }
 
   const shiftText = shift ? t('onShift', { time: format.time(shift.startedAt) }) : t('offShift')
+  const syncedText = syncedAt ? format.ago(syncedAt, now.getTime()) : t('neverSynced')
   const unsent = [
     drafts > 0 && t('drafts', { count: drafts }),
     queued > 0 && t('queued', { count: queued }),
@@ -64,22 +65,19 @@ export function DayCard({ kind, children }: Props) {
         )}
         <LabelValue
           label={t('lastSync')}
-          value={syncedAt ? format.ago(syncedAt, now.getTime()) : t('neverSynced')}
+          value={sync.refreshing ? t('syncing') : syncedText}
           className="flex-1"
         />
-      </View>
-      <View className="flex-row items-end gap-2">
-        <ShiftButton small className="flex-1" />
-        <AppButton
-          small
-          kind="secondary"
+        <IconButton
+          kind="soft"
+          hue="deep"
           icon="sync-outline"
           label={t('syncNow')}
-          busy={sync.refreshing}
+          disabled={sync.refreshing}
           onPress={sync.onRefresh}
-          className={worksShifts ? '' : 'flex-1'}
         />
       </View>
+      <ShiftButton small />
     </HeroCard>
   )
 }

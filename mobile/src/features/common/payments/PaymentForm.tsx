@@ -68,13 +68,12 @@ export function PaymentForm({ initial, stored }: Props) {
   const debt = payer?.customer?.debt
   const order = payer?.orders.find((each) => each.id === form.orderId)
   const owed: Money = order?.unpaid ?? debt ?? 0
-  const debtText =
-    debt === undefined
-      ? null
-      : t(debt < 0 ? 'prepaid' : 'debt', { amount: format.money(Math.abs(debt)) })
+  const debtText = debt
+    ? t(debt < 0 ? 'prepaid' : 'debt', { amount: format.money(Math.abs(debt)) })
+    : null
   const orderOptions = (payer?.orders ?? []).map((each) => ({
     value: each.id,
-    label: `${titleOf(each)} · ${format.shortDay(each.postedDay ?? each.deliveryDate)} · ${format.money(each.value)}`,
+    label: `${titleOf(each)} · ${format.shortDay(each.postedDay ?? each.deliveryDate)} · ${format.amount(each.value)}`,
   }))
 
   return (

@@ -1,5 +1,6 @@
+import * as React from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { View, type TextInput } from 'react-native'
 
 import { AppText } from '../../../components/ui/AppText'
 import { Input } from '../../../components/ui/Input'
@@ -10,10 +11,11 @@ type Props = {
   value: string
   onChange: (reason: string) => void
   error?: string
+  ref?: React.Ref<TextInput>
 }
 
 /** One tap for a usual reason, and a field for any other. The back office gets the words. */
-export function ReasonField({ usual, value, onChange, error }: Props) {
+export function ReasonField({ usual, value, onChange, error, ref }: Props) {
   const { t } = useTranslation()
   return (
     <>
@@ -31,6 +33,7 @@ export function ReasonField({ usual, value, onChange, error }: Props) {
         ))}
       </View>
       <Input
+        ref={ref}
         label={t('reason')}
         value={value}
         onChangeText={onChange}

@@ -1,5 +1,6 @@
 import * as React from 'react'
 import { useTranslation } from 'react-i18next'
+import type { TextInput } from 'react-native'
 
 import { AppButton } from '../../../components/ui/AppButton'
 import { Sheet } from '../../../components/ui/Sheet'
@@ -29,9 +30,11 @@ export function ReasonSheet({
   const { t } = useTranslation('day')
   const [reason, setReason] = React.useState('')
   const [isMissing, setMissing] = React.useState(false)
+  // Focusing it brings the error into view below a long list.
+  const field = React.useRef<TextInput>(null)
   const submit = useAction(async () => {
     setMissing(!reason.trim())
-    if (!reason.trim()) return
+    if (!reason.trim()) return field.current?.focus()
     await onConfirm(reason)
     setReason('')
     sheet.onClose()
@@ -50,6 +53,7 @@ export function ReasonSheet({
     >
       {children}
       <ReasonField
+        ref={field}
         usual={usual}
         value={reason}
         onChange={setReason}

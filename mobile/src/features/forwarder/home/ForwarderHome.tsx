@@ -37,7 +37,7 @@ export function ForwarderHome() {
 
   return (
     <Page bar={<GreetingBar />} {...refresh}>
-      <DayCard>
+      <DayCard kind="red">
         <ProgressLine
           testID="stops-left"
           label={t('stopsLeft')}

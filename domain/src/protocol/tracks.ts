@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { splitByShift, trackLengthMetres } from '../rules/tracking'
 import { clientIdValue, dayValue, geoValue, idValue, instantValue } from './values'
 
 export const MAX_TRACK_POINTS = 5000
@@ -45,5 +46,10 @@ const memberTrack = trackReply.extend({
   metres: z.number(),
 })
 export type MemberTrack = z.output<typeof memberTrack>
+
+export function measureTrack(userId: string, track: Track): MemberTrack {
+  const metres = splitByShift(track.points).reduce((sum, leg) => sum + trackLengthMetres(leg), 0)
+  return { ...track, userId, pointCount: track.points.length, metres: Math.round(metres) }
+}
 
 export const teamTracksReply = z.object({ items: z.array(memberTrack) })

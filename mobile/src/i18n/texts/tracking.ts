@@ -28,9 +28,10 @@ export const tracking = defineTexts({
     map: {
       label: 'Tracks on {{day}}',
       view: { map: 'Map', list: 'List' },
+      noShift: 'No shift',
       needsConnection: 'The map needs connection',
       needsConnectionText:
-        'Tracks are kept on the server. Shifts and visits below are as of the last sync.',
+        'Tracks are kept on the server. The list shows shifts as of the last sync.',
       noKey: 'This build of the app has no map, so tracks are shown as a list.',
       noTrack: 'No track on this day',
       noTrackText: 'A track appears once someone starts a shift and their phone has a signal.',
@@ -76,9 +77,10 @@ export const tracking = defineTexts({
     map: {
       label: 'Маршруты за {{day}}',
       view: { map: 'Карта', list: 'Список' },
+      noShift: 'Без смены',
       needsConnection: 'Для карты нужна связь',
       needsConnectionText:
-        'Маршруты хранятся на сервере. Смены и визиты ниже — на момент последней синхронизации.',
+        'Маршруты хранятся на сервере. В списке — смены на момент последней синхронизации.',
       noKey: 'В этой сборке приложения нет карты, поэтому маршруты показаны списком.',
       noTrack: 'За этот день маршрута нет',
       noTrackText: 'Маршрут появится, когда сотрудник начнёт смену и его телефон выйдет на связь.',

@@ -8,7 +8,7 @@ import {
   type OrderAssignment,
   type PlanTarget,
 } from '@sales/domain/protocol/team'
-import { teamTracksReply, trackReply } from '@sales/domain/protocol/tracks'
+import { measureTrack, teamTracksReply, trackReply } from '@sales/domain/protocol/tracks'
 import type { Day } from '@sales/domain/rules/calendar'
 import { z } from 'zod'
 
@@ -39,12 +39,17 @@ export function setPlanTarget({ api, organisation }: Connected, target: PlanTarg
   return api.post('/admin/plan-targets', body, anyReply)
 }
 
-export function fetchTrack({ api, organisation }: Connected, userId: string, date: Day) {
-  return api.get('/tracks', { orgId: organisation.id, userId, date }, trackReply)
-}
-
-export async function fetchTeamTracks({ api, organisation }: Connected, date: Day) {
-  return (await api.get('/team/tracks', { orgId: organisation.id, date }, teamTracksReply)).items
+/** One member's whole track or, with no member, an overview of everyone's. */
+export async function fetchTracks(
+  { api, organisation }: Connected,
+  day: Day,
+  userId: string | null,
+) {
+  const query = { orgId: organisation.id, date: day }
+  const tracks = userId
+    ? [measureTrack(userId, await api.get('/tracks', { ...query, userId }, trackReply))]
+    : (await api.get('/team/tracks', query, teamTracksReply)).items
+  return { day, userId, tracks }
 }
 
 /** Where the server cannot be asked, its last answer stays. */

@@ -2,13 +2,22 @@ import type { DocumentRow } from '@sales/domain/entities/entity'
 import { DOCUMENT_TYPES, DOCUMENTS, type DocumentType } from '@sales/domain/protocol/documents'
 import { can } from '@sales/domain/rules/access'
 import { addDays } from '@sales/domain/rules/calendar'
+import type { Money } from '@sales/domain/rules/money'
 import { sql } from 'kysely'
 
 import { anyDocument } from '../schema'
 import { todayIn, type Workspace } from '../workspace'
+import { supervisedIds } from './team'
 
 /** A flag on a document that needs no decision is shown for this long, or until it is seen. */
 const FLAG_DAYS = 7
+
+const POSTED_AMOUNTS: Partial<Record<DocumentType, unknown>> = {
+  order: sql`total`,
+  return: sql`total`,
+  delivery: sql`total`,
+  payment: sql`amount`,
+}
 
 export type Call = 'decide' | 'look'
 
@@ -18,19 +27,24 @@ export interface CalledDocument extends Pick<
 > {
   type: DocumentType
   call: Call
+  amount: Money | null
 }
 
 /** The team's documents of one type that wait for this manager, or are flagged to them. */
 function calling(workspace: Workspace, type: DocumentType) {
   const { db, me } = workspace
-  const team = db.selectFrom('users').select('id').where('supervisorId', '=', me.id)
+  const team = supervisedIds(workspace)
   const since = addDays(todayIn(workspace), -FLAG_DAYS)
   const isWaiting = sql<boolean>`status = 'sent' and waitsFor = 'person'`
   const isFlagged = sql<boolean>`postedDay >= ${since} and flags != '[]' and status != 'rejected'
     and (id, revision) not in ${db.selectFrom('seenFlags').select(['id', 'revision'])}`
   return anyDocument(db)
     .selectFrom(DOCUMENTS[type].entity)
-    .select(['id', 'revision', 'authorId', 'authorName', 'customerName', 'postedAt', 'flags'])
+    .select(['id', 'revision', 'authorId', 'authorName', 'postedAt', 'flags'])
+    .select(
+      sql<string>`${sql.ref(type === 'customer' ? 'name' : 'customerName')}`.as('customerName'),
+    )
+    .select(sql<Money | null>`${POSTED_AMOUNTS[type] ?? null}`.as('amount'))
     .select(sql<Call>`iif(${isWaiting}, 'decide', 'look')`.as('call'))
     .where(sql<boolean>`((${isWaiting}) or (${isFlagged}))`)
     .$if(!can(me.role, 'administer'), (query) => query.where('authorId', 'in', team))

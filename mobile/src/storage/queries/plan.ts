@@ -1,4 +1,5 @@
 import type { TargetKind } from '@sales/domain/entities/team'
+import type { PlanTarget } from '@sales/domain/protocol/team'
 import { monthOf } from '@sales/domain/rules/calendar'
 import { sumMoney } from '@sales/domain/rules/money'
 import { daysOfMonth, type Month } from '@sales/domain/rules/periods'
@@ -7,6 +8,7 @@ import { sql } from 'kysely'
 
 import { todayIn, type Workspace } from '../workspace'
 import { salesBy, salesByProduct } from './sales'
+import { listTeam } from './team'
 
 /** An agent, a product or a customer, with its progress. */
 export interface PlanLine extends Progress {
@@ -62,7 +64,7 @@ export async function monthPlan(workspace: Workspace, userId?: string, month?: M
 }
 
 /** Whatever has a target comes first, the furthest behind at the top; then the rest, by sales. */
-export async function planLines(
+async function planLines(
   workspace: Workspace,
   kind: TargetKind,
   agentIds: readonly string[],
@@ -79,6 +81,40 @@ export async function planLines(
   const rank = ({ percent }: Progress) => percent ?? Number.MAX_SAFE_INTEGER
   return ids
     .map((id) => ({ id, name: names.get(id) ?? sold.get(id)?.name ?? '', ...progress(id) }))
-    .filter((line) => kind === 'total' || line.target !== null || line.actual || line.pending)
     .sort((a, b) => rank(a) - rank(b) || b.actual - a.actual)
+}
+
+/** One agent's plan or, with no agent, the whole team's. */
+export async function readPlanPage(
+  workspace: Workspace,
+  { agentId, month, kind }: { agentId: string | null; month: Month; kind: TargetKind },
+) {
+  const agents = await listTeam(workspace, 'takeOrders')
+  const agentIds = agentId ? [agentId] : agents.map(({ id }) => id)
+  const left = new Set(agents.filter(({ active }) => !active).map(({ id }) => id))
+  const lines = await planLines(workspace, kind, agentIds, month)
+  return {
+    kind,
+    agents,
+    total: (await teamPlan(workspace, agentIds, month)).total,
+    lines: lines.filter(
+      ({ id, target, actual, pending }) =>
+        target !== null || actual || pending || (kind === 'total' && !left.has(id)),
+    ),
+  }
+}
+
+export async function findTarget({ db }: Workspace, subject: Omit<PlanTarget, 'targetAmount'>) {
+  const { agentId, month, kind, refId = null } = subject
+  const target = await db
+    .selectFrom('planTargets')
+    .select('targetAmount')
+    .where((eb) => eb.and({ agentId, month, kind, refId }))
+    .executeTakeFirst()
+  const named = await db
+    .selectFrom(SUBJECTS[kind])
+    .select('name')
+    .where('id', '=', refId ?? agentId)
+    .executeTakeFirst()
+  return { name: named?.name, targetAmount: target?.targetAmount ?? null }
 }

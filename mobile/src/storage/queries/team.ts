@@ -1,8 +1,10 @@
 import type { Row } from '@sales/domain/entities/registry'
+import { MAX_ASSIGNED } from '@sales/domain/protocol/team'
 import { can, manages, type Ability } from '@sales/domain/rules/access'
+import { weekdayOf } from '@sales/domain/rules/calendar'
 import { sql } from 'kysely'
 
-import type { Workspace } from '../workspace'
+import { todayIn, type Workspace } from '../workspace'
 import { matchesSearch } from './matching'
 
 export type TeamMember = Row<'users'>
@@ -17,6 +19,10 @@ export async function listTeam({ db, me }: Workspace, ability: Ability, typed = 
     .execute()
   return people.filter((person) => manages(me, person) && can(person.role, ability))
 }
+
+/** A subquery. An admin's team is everyone, so it narrows only a supervisor's queries. */
+export const supervisedIds = ({ db, me }: Workspace) =>
+  db.selectFrom('users').select('id').where('supervisorId', '=', me.id)
 
 /** How many customers each agent has: of all, or of the given ones. */
 export async function countCustomersByAgent({ db }: Workspace, customerIds?: readonly string[]) {
@@ -42,4 +48,28 @@ export async function listAssignableAgents(workspace: Workspace, customerIds: re
       customerCount: load.get(id) ?? 0,
       hasAll: held.get(id) === customerIds.length,
     }))
+}
+
+export interface HandOverFilter {
+  /** Null is the customers who have no agent; left out, it is everyone's. */
+  agentId?: string | null
+  search?: string
+  onlyToday?: boolean
+}
+
+export function listCustomersToHandOver(workspace: Workspace, filter: HandOverFilter) {
+  const holds = (column: string, value: unknown) =>
+    sql<boolean>`${value} in (select value from json_each(${sql.ref(column)}))`
+  return workspace.db
+    .selectFrom('customers')
+    .select(['id', 'name', 'address', 'agentIds'])
+    .where(matchesSearch(filter.search ?? ''))
+    .$if(filter.agentId === null, (query) => query.where(sql<boolean>`agentIds = '[]'`))
+    .$if(Boolean(filter.agentId), (query) => query.where(holds('agentIds', filter.agentId)))
+    .$if(Boolean(filter.onlyToday), (query) =>
+      query.where(holds('visitDays', weekdayOf(todayIn(workspace)))),
+    )
+    .orderBy('search')
+    .limit(MAX_ASSIGNED)
+    .execute()
 }

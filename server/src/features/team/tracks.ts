@@ -1,6 +1,6 @@
 import type { Row } from '@sales/domain/entities/registry'
 import { Refusal } from '@sales/domain/protocol/refusal'
-import type { MemberTrack, TrackUpload } from '@sales/domain/protocol/tracks'
+import { measureTrack, type MemberTrack, type TrackUpload } from '@sales/domain/protocol/tracks'
 import { addDays, addMs, DAY_MS, type Day } from '@sales/domain/rules/calendar'
 import { spanOfDay } from '@sales/domain/rules/periods'
 import {
@@ -8,7 +8,6 @@ import {
   splitByShift,
   thinTrack,
   TRACK_RETENTION_DAYS,
-  trackLengthMetres,
 } from '@sales/domain/rules/tracking'
 import type { ServerContext } from '../../context'
 import type { OrgWriter } from '../../storage/orgWriter'
@@ -115,15 +114,9 @@ export async function readTrack(db: Database, reader: Member, userId: string, da
 export async function readOverview(db: Database, reader: Member, userIds: string[], day: Day) {
   const items: MemberTrack[] = []
   for (const userId of userIds) {
-    const { points, visits } = await readTrack(db, reader, userId, day)
-    const legs = splitByShift(points)
-    items.push({
-      userId,
-      visits,
-      points: legs.flatMap((leg) => thinTrack(leg, OVERVIEW_POINTS)),
-      pointCount: points.length,
-      metres: Math.round(legs.reduce((sum, leg) => sum + trackLengthMetres(leg), 0)),
-    })
+    const track = measureTrack(userId, await readTrack(db, reader, userId, day))
+    const points = splitByShift(track.points).flatMap((leg) => thinTrack(leg, OVERVIEW_POINTS))
+    items.push({ ...track, points })
   }
   return items
 }

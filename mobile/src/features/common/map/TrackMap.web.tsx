@@ -1,0 +1,102 @@
+import { distanceMetres, splitByShift, type Position } from '@sales/domain/rules/tracking'
+import * as React from 'react'
+import { View } from 'react-native'
+
+import { hues, palette } from '../../../theme/palette'
+import { markersOf, regionOf, type DrawnTrack, type TrackMapProps } from './mapShapes'
+import { useDistanceText } from './useDistanceText'
+
+export const canShowMap = true
+
+const SCALE_BAR_PIXELS = 80
+const LETTERING = { fontSize: 12, fontWeight: 600, fontFamily: 'sans-serif' }
+
+type Project = (position: Position) => readonly [x: number, y: number]
+
+/** A browser draws the tracks to scale, north up, without tiles: those would be a third party's. */
+export function TrackMap({ tracks, label }: TrackMapProps) {
+  const distanceText = useDistanceText()
+  const [{ width, height }, setSize] = React.useState({ width: 0, height: 0 })
+  const { latitude, longitude, latitudeDelta, longitudeDelta } = regionOf(tracks)
+  const narrowing = Math.cos((latitude * Math.PI) / 180)
+  const perDegree = Math.min(height / latitudeDelta, width / (longitudeDelta * narrowing))
+  const project: Project = ({ lat, lon }) => [
+    width / 2 + (lon - longitude) * narrowing * perDegree,
+    height / 2 - (lat - latitude) * perDegree,
+  ]
+  const barMetres = distanceMetres(
+    { lat: 0, lon: 0 },
+    { lat: SCALE_BAR_PIXELS / perDegree, lon: 0 },
+  )
+
+  return (
+    <View
+      className="absolute inset-0 bg-line-soft"
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+      testID="track-map"
+    >
+      {perDegree > 0 && (
+        <svg role="img" aria-label={label} width={width} height={height}>
+          {tracks.map((track) => (
+            <TrackLayer key={track.userId} track={track} project={project} width={width} />
+          ))}
+          <g transform={`translate(16 ${height - 14})`} fill={palette.ink.label}>
+            <path d={`M0 -5V0H${SCALE_BAR_PIXELS}V-5`} fill="none" stroke={palette.ink.label} />
+            <text x={SCALE_BAR_PIXELS + 8} {...LETTERING}>
+              {distanceText(barMetres)}
+            </text>
+          </g>
+        </svg>
+      )}
+    </View>
+  )
+}
+
+type LayerProps = { track: DrawnTrack; project: Project; width: number }
+
+function TrackLayer({ track, project, width }: LayerProps) {
+  const colour = hues[track.hue]
+  const last = track.points.at(-1)
+  const end = last && project(last)
+  const side = end && end[0] > width / 2 ? -1 : 1
+  return (
+    <g>
+      {splitByShift(track.points).map((leg) => (
+        <polyline
+          key={leg[0]?.ts}
+          data-testid="track-line"
+          points={leg.map(project).join(' ')}
+          fill="none"
+          stroke={colour}
+          strokeWidth={3}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+      ))}
+      {markersOf(track).map(({ id, geo, number, customerName }) => (
+        <g key={id} transform={`translate(${project(geo)})`} data-testid="visit-marker">
+          <title>{customerName}</title>
+          <circle r={11} fill={palette.white} stroke={colour} strokeWidth={2} />
+          <text y={4} textAnchor="middle" fill={palette.ink.DEFAULT} {...LETTERING}>
+            {number}
+          </text>
+        </g>
+      ))}
+      {end && (
+        <g transform={`translate(${end})`} stroke={palette.white} strokeWidth={3}>
+          <circle r={7} fill={colour} />
+          <text
+            x={side * 6}
+            y={-15}
+            textAnchor={side < 0 ? 'end' : 'start'}
+            paintOrder="stroke"
+            fill={palette.ink.DEFAULT}
+            {...LETTERING}
+          >
+            {track.name}
+          </text>
+        </g>
+      )}
+    </g>
+  )
+}

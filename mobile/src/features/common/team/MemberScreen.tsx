@@ -1,0 +1,102 @@
+import * as React from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { AppButton } from '../../../components/ui/AppButton'
+import { EmptyView } from '../../../components/ui/EmptyView'
+import { FailureView } from '../../../components/ui/FailureView'
+import { LoadingView } from '../../../components/ui/LoadingView'
+import { Page } from '../../../components/ui/Page'
+import { SegmentedTabs } from '../../../components/ui/SegmentedTabs'
+import { useLiveQuery } from '../../../hooks/useLiveQuery'
+import { usePagedLimit } from '../../../hooks/usePagedLimit'
+import { useRefresh } from '../../../hooks/useRefresh'
+import { goTo } from '../../../navigation/navigator'
+import { ScreenBar } from '../../../navigation/ScreenBar'
+import type { ScreenProps } from '../../../navigation/types'
+import { listDocuments } from '../../../storage/queries/documents'
+import { findThreadWith } from '../../../storage/queries/memberDay'
+import { findMemberDay, type MemberDay } from '../../../storage/queries/teamDay'
+import { CustomerRows } from '../customers/CustomerRows'
+import { DocumentCard } from '../documents/DocumentCard'
+import { MemberEvents } from './MemberEvents'
+import { MemberSummary } from './MemberSummary'
+import { useFreshContacts } from './useFreshContacts'
+
+const TABS = ['day', 'customers', 'documents'] as const
+
+export function MemberScreen({ id }: ScreenProps<'Member'>) {
+  const { t } = useTranslation(['team', 'shell'])
+  const { data: member, error } = useLiveQuery(findMemberDay, id)
+  const { data: threadId } = useLiveQuery(findThreadWith, id)
+  useFreshContacts()
+  const chat = threadId && {
+    icon: 'chatbubbles-outline' as const,
+    label: t('member.chat'),
+    onPress: () => goTo('Chat'),
+  }
+  return (
+    <Page
+      {...useRefresh()}
+      bar={
+        <ScreenBar title={member?.name ?? t('shell:screen.Team')} actions={chat ? [chat] : []} />
+      }
+    >
+      {member && <MemberBody member={member} />}
+      {member === null && <EmptyView icon="person-outline" hue="idle" title={t('member.gone')} />}
+      {member === undefined && (error ? <FailureView /> : <LoadingView />)}
+    </Page>
+  )
+}
+
+function MemberBody({ member }: { member: MemberDay }) {
+  const { t } = useTranslation('team')
+  const [tab, setTab] = React.useState<(typeof TABS)[number]>('day')
+  const tabs = TABS.filter((name) => name !== 'customers' || !member.delivers)
+  return (
+    <>
+      <MemberSummary member={member} />
+      <SegmentedTabs
+        value={tab}
+        onChange={setTab}
+        options={tabs.map((value) => ({ value, label: t(`member.tab.${value}`) }))}
+      />
+      {tab === 'day' && <MemberEvents userId={member.id} />}
+      {tab === 'customers' && (
+        <>
+          <AppButton
+            kind="secondary"
+            icon="swap-horizontal"
+            label={t('member.reassign')}
+            onPress={() => goTo('Reassign', { agentId: member.id })}
+          />
+          <CustomerRows agentId={member.id} />
+        </>
+      )}
+      {tab === 'documents' && <MemberDocuments authorId={member.id} />}
+    </>
+  )
+}
+
+function MemberDocuments({ authorId }: { authorId: string }) {
+  const { t } = useTranslation(['team', 'customers'])
+  const { limit, showMore } = usePagedLimit({ authorId })
+  const { data: documents, error } = useLiveQuery(listDocuments, { authorId, limit })
+  if (!documents) return error ? <FailureView /> : <LoadingView />
+  if (documents.length === 0) {
+    return <EmptyView icon="receipt-outline" hue="idle" title={t('member.noDocuments')} />
+  }
+  return (
+    <>
+      {documents.map((document) => (
+        <DocumentCard key={document.id} document={document} />
+      ))}
+      {documents.length === limit && (
+        <AppButton
+          kind="link"
+          label={t('customers:showMore')}
+          onPress={() => showMore(documents)}
+        />
+      )}
+    </>
+  )
+}

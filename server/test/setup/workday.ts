@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto'
-import { ok } from './company'
+import { ok } from './people'
 
 /** An accepted order for 10 of milk at 95.00, in the forwarder's hands. */
-export async function dispatchOrder({ agent, backOffice }, result = {}) {
-  const order = agent.order({ lines: [{ productId: 'milk', qty: 10, price: '95.00' }] })
+export async function dispatchOrder({ agent, backOffice }, result = {}, fields = {}) {
+  const order = agent.order({ lines: [{ productId: 'milk', qty: 10, price: '95.00' }], ...fields })
   ok(await agent.upload('order', order))
   await backOffice.accept(order, { forwarderLogin: 'forwarder', ...result })
   return order

@@ -1,4 +1,3 @@
-import { stands } from '@sales/domain/rules/cash'
 import { goodsDue } from '@sales/domain/rules/delivery'
 import { useTranslation } from 'react-i18next'
 
@@ -40,6 +39,8 @@ export function DeliveryScreen({ orderId }: ScreenProps<'Delivery'>) {
   }
 
   const { order, state, delivery, failedAttempt, isOpen } = stop
+  // A rejected payment is shown too, or its money could be asked for again.
+  const payments = stop.payments.filter(({ deletedAt }) => !deletedAt)
   const rejected = stop.deliveries.find(({ status }) => status === 'rejected')
   return (
     <Page bar={bar} footer={<StopActions stop={stop} />}>
@@ -79,7 +80,7 @@ export function DeliveryScreen({ orderId }: ScreenProps<'Delivery'>) {
         )}
         {!!delivery?.reason && <LabelValue label={t('common:reason')} value={delivery.reason} />}
       </Card>
-      {stop.payments.filter(stands).map(({ id, method, status, amount }) => (
+      {payments.map(({ id, method, status, amount }) => (
         <Card key={id}>
           <ListRow
             icon={METHOD_ICONS[method]}

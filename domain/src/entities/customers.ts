@@ -7,12 +7,14 @@ import { defineDocument, defineEntity } from './entity'
 /** Rows that come from a back office are read-only in the app. */
 const source = f.orElse(f.oneOf(['backOffice', 'app']), 'backOffice')
 
+export const MAX_CONTACTS = 50
+
 export const customerDetailFields = {
   name: f.name,
   taxId: f.optional(f.text(50)),
   address: f.optional(f.text(500)),
   geo: f.optional(f.geo),
-  contacts: f.list(z.object({ name: textValue(200), phone: textValue(50) }), 50),
+  contacts: f.list(z.object({ name: textValue(200), phone: textValue(50) }), MAX_CONTACTS),
   category: f.optional(f.text(100)),
   /** 1 is Monday. */
   visitDays: f.list(z.int().min(1).max(7), 7),

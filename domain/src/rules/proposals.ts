@@ -15,6 +15,30 @@ export function changedDetails(before: CustomerDetails, after: CustomerDetails):
   )
 }
 
+/** Details as typed, without stray spaces and blank contacts. */
+export function tidyDetails(typed: CustomerDetails): CustomerDetails {
+  return {
+    name: typed.name.trim(),
+    taxId: typed.taxId?.trim() || null,
+    address: typed.address?.trim() || null,
+    geo: typed.geo,
+    contacts: typed.contacts
+      .map(({ name, phone }) => ({ name: name.trim(), phone: phone.trim() }))
+      .filter(({ name, phone }) => name || phone),
+    category: typed.category?.trim() || null,
+    visitDays: [...typed.visitDays].sort(),
+  }
+}
+
+/** `base`, with the named details taken from `source`. */
+export function withDetails(
+  base: CustomerDetails,
+  source: CustomerDetails,
+  fields: readonly DetailField[],
+) {
+  return detailsOf(Object.fromEntries(fields.map((field) => [field, source[field]])), base)
+}
+
 /** Only what its author changed, and of that only what nobody else has changed since. */
 export function applyCorrection(
   current: CustomerDetails,
@@ -23,7 +47,7 @@ export function applyCorrection(
 ): CustomerDetails {
   const overtaken = changedDetails(seen, current)
   const standing = changedDetails(seen, proposed).filter((field) => !overtaken.includes(field))
-  return detailsOf(Object.fromEntries(standing.map((field) => [field, proposed[field]])), current)
+  return withDetails(current, proposed, standing)
 }
 
 type Identity = Pick<CustomerDetails, 'taxId' | 'contacts'>

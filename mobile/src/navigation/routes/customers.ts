@@ -1,5 +1,12 @@
+import { ContractEditorScreen } from '../../features/admin/terms/ContractEditorScreen'
+import { CustomerEditorScreen } from '../../features/admin/terms/CustomerEditorScreen'
+import { DefaultTermsScreen } from '../../features/admin/terms/DefaultTermsScreen'
+import { SpecialPriceEditorScreen } from '../../features/admin/terms/SpecialPriceEditorScreen'
+import { ProposalScreen } from '../../features/agent/proposals/ProposalScreen'
+import { ChangeLogScreen } from '../../features/common/customers/ChangeLogScreen'
 import { CustomerScreen } from '../../features/common/customers/CustomerScreen'
 import { CustomersScreen } from '../../features/common/customers/CustomersScreen'
+import { PriceListScreen } from '../../features/common/customers/PriceListScreen'
 import type { Routes } from '../types'
 
 declare global {
@@ -20,4 +27,11 @@ declare global {
 export const customersRoutes: Routes = {
   Customers: { screen: CustomersScreen, list: true },
   Customer: { screen: CustomerScreen },
+  PriceList: { screen: PriceListScreen, ability: 'seePrices' },
+  CustomerChanges: { screen: ChangeLogScreen, ability: 'manageTeam' },
+  CustomerProposal: { screen: ProposalScreen, ability: 'proposeCustomers' },
+  CustomerEditor: { screen: CustomerEditorScreen, ability: 'administer' },
+  ContractEditor: { screen: ContractEditorScreen, ability: 'administer' },
+  SpecialPriceEditor: { screen: SpecialPriceEditorScreen, ability: 'administer' },
+  DefaultTerms: { screen: DefaultTermsScreen, ability: 'administer' },
 }

@@ -1,7 +1,10 @@
 import type { CustomerDetails } from '@sales/domain/entities/customers'
-import { findLikelyDuplicates } from '@sales/domain/rules/proposals'
+import { detailsOf, findLikelyDuplicates } from '@sales/domain/rules/proposals'
 
+import type { ProposalDraft } from '../commands/proposals'
+import { findDocument } from '../documents'
 import type { Workspace } from '../workspace'
+import { findCustomer } from './customers'
 
 const MOST_DUPLICATES = 3
 
@@ -17,4 +20,26 @@ export async function listLikelyDuplicates(
     .where('id', '!=', exceptId)
     .execute()
   return findLikelyDuplicates(identity, customers).slice(0, MOST_DUPLICATES)
+}
+
+/** What a proposal's form starts from: its draft, the customer to correct, or nothing. */
+export async function findProposalDraft(
+  workspace: Workspace,
+  id: string,
+  customerId: string | null,
+): Promise<ProposalDraft | null> {
+  const draft = await findDocument(workspace, 'customer', id)
+  if (draft) {
+    const { correctionOf, detailsBefore: before } = draft
+    return {
+      id,
+      correctionOf,
+      detailsBefore: before && detailsOf(before),
+      details: detailsOf(draft),
+    }
+  }
+  const customer = customerId ? await findCustomer(workspace, customerId) : null
+  if (customerId && !customer) return null
+  const details = detailsOf(customer ?? { name: '' })
+  return { id, correctionOf: customerId, detailsBefore: customer && details, details }
 }

@@ -3,6 +3,7 @@ import {
   EDITED_LIST_NAMES,
   EDITED_LISTS,
   noteBody,
+  MAX_LOG_PAGE,
   termsBody,
   type EditedRow,
 } from '@sales/domain/protocol/customerBody'
@@ -78,7 +79,7 @@ export const customersFeature: Feature = {
           summary: 'Who changed what in a customer and its terms, newest first',
           params,
           querystring: inOrganisation.extend({
-            limit: z.coerce.number().int().min(1).max(1000).default(100),
+            limit: z.coerce.number().int().min(1).max(MAX_LOG_PAGE).default(100),
             before: z.coerce.number().int().min(0).optional(),
           }),
           response: { 200: changeLogReply },

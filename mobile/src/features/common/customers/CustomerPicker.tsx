@@ -12,11 +12,12 @@ type Props = { visible: boolean; onPick: (customerId: string) => void; onClose: 
 function Choices({ onPick }: Pick<Props, 'onPick'>) {
   const { t } = useTranslation('customers')
   const [search, setSearch] = React.useState('')
-  const { items, error, showMore } = useCustomerList({ search })
+  const { items, error, pageKey, showMore } = useCustomerList({ search })
   return (
     <>
       <SearchBand value={search} onChangeText={setSearch} placeholder={t('searchHint')} />
       <RecordList
+        key={pageKey}
         items={items}
         error={error}
         keyOf={({ id }) => id}

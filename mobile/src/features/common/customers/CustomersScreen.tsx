@@ -21,7 +21,7 @@ export function CustomersScreen() {
   const [filters, setFilters] = React.useState<CustomerFilter[]>([])
   const [options, setOptions] = React.useState(DEFAULT_OPTIONS)
   const [choosing, setChoosing] = React.useState(false)
-  const { items, error, showMore } = useCustomerList({ search, filters, ...options })
+  const { items, error, pageKey, showMore } = useCustomerList({ search, filters, ...options })
   const proposes = useCan('proposeCustomers')
   const administers = useCan('administer')
   const offered = useCan('seePrices') ? CUSTOMER_FILTERS : (['overdue'] as const)
@@ -78,6 +78,7 @@ export function CustomersScreen() {
       }
     >
       <RecordList
+        key={pageKey}
         {...useRefresh()}
         items={items}
         error={error}

@@ -11,10 +11,13 @@ import { LabelValue } from '../../../components/ui/LabelValue'
 import { ListRow } from '../../../components/ui/ListRow'
 import { SectionTitle } from '../../../components/ui/SectionTitle'
 import { StackedBar } from '../../../components/ui/StackedBar'
+import { useAction } from '../../../hooks/useAction'
 import { useFormat } from '../../../hooks/useFormat'
 import { goTo } from '../../../navigation/navigator'
-import { useCan } from '../../../state/session'
+import { shareFile } from '../../../services/device/shareFile'
+import { useCan, useWorkspace } from '../../../state/session'
 import type { CustomerCard } from '../../../storage/queries/customerCard'
+import { statementFile } from './customerFiles'
 
 const BAND_HUES = {
   notDue: 'emerald',
@@ -112,6 +115,8 @@ export function DebtSection({ card }: Props) {
   const { t } = useTranslation('customers')
   const format = useFormat()
   const seesAccount = useCan('seePrices')
+  const workspace = useWorkspace()
+  const share = useAction(async () => shareFile(await statementFile(workspace, card, format)))
   const { bands, prepaid, open } = card.ageing
   const parts = AGEING_BANDS.map((band) => ({
     label: t(`band.${band}`),
@@ -133,6 +138,15 @@ export function DebtSection({ card }: Props) {
       </Card>
       {open.length > 0 && <OpenInvoices card={card} />}
       {seesAccount && <ExposureCard card={card} />}
+      {seesAccount && (
+        <AppButton
+          kind="secondary"
+          icon="share-outline"
+          label={t('statement.share')}
+          busy={share.busy}
+          onPress={share.run}
+        />
+      )}
     </>
   )
 }

@@ -1,15 +1,18 @@
 import * as React from 'react'
 
 import { useLiveQuery } from '../../../hooks/useLiveQuery'
+import { usePagedLimit } from '../../../hooks/usePagedLimit'
 import { listCustomers, type CustomerSearch } from '../../../storage/queries/customers'
 
-const PAGE = 30
-
-/** A first page, which grows as its end is reached. */
-export function useCustomerList({ search, ...query }: CustomerSearch) {
-  const [limit, setLimit] = React.useState(PAGE)
-  const deferred = React.useDeferredValue(search)
-  const { data, error } = useLiveQuery(listCustomers, { ...query, search: deferred, limit })
-  const hasMore = data?.length === limit
-  return { items: data, error, hasMore, showMore: () => hasMore && setLimit(limit + PAGE) }
+export function useCustomerList(query: CustomerSearch) {
+  const filter = { ...query, search: React.useDeferredValue(query.search) }
+  const { limit, pageKey, showMore } = usePagedLimit(filter)
+  const { data, error } = useLiveQuery(listCustomers, { ...filter, limit })
+  return {
+    items: data,
+    error,
+    pageKey,
+    hasMore: data?.length === limit,
+    showMore: () => showMore(data),
+  }
 }

@@ -1,10 +1,13 @@
 import type { CustomerDetails } from '@sales/domain/entities/customers'
 import type { Row } from '@sales/domain/entities/registry'
+import type { Geo } from '@sales/domain/protocol/values'
 import type { DetailField } from '@sales/domain/rules/proposals'
 import { useTranslation } from 'react-i18next'
 
 import { useFormat } from '../../../hooks/useFormat'
 import type { CardContract } from '../../../storage/queries/customerCard'
+
+export const positionText = ({ lat, lon }: Geo) => `${lat.toFixed(5)}, ${lon.toFixed(5)}`
 
 /** How a customer's details and terms read, wherever they are shown. */
 export function useCustomerWords() {
@@ -35,7 +38,7 @@ export function useCustomerWords() {
         .sort()
         .map((day) => format.weekday(day))
         .join(', ')
-    if (field === 'geo') return geo ? `${geo.lat.toFixed(5)}, ${geo.lon.toFixed(5)}` : ''
+    if (field === 'geo') return geo ? positionText(geo) : ''
     return details[field] ?? ''
   }
 

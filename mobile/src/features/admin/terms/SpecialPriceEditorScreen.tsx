@@ -27,8 +27,8 @@ function SpecialPriceForm({ customerId, row }: Props) {
     defaultValues: {
       id,
       customerId,
-      target: row?.groupId ? 'groupId' : 'productId',
-      figure: row?.price === null ? 'discountPct' : 'price',
+      target: row?.groupId ? ('groupId' as const) : ('productId' as const),
+      figure: row?.price === null ? ('discountPct' as const) : ('price' as const),
       contractId: row?.contractId ?? '',
       productId: row?.productId ?? '',
       groupId: row?.groupId ?? '',

@@ -1,3 +1,4 @@
+import * as React from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { AppButton } from '../../../components/ui/AppButton'
@@ -11,6 +12,7 @@ import { goTo } from '../../../navigation/navigator'
 import { canOpenMaps, dialPhone, openInMaps } from '../../../services/device/outsideApps'
 import { useCan } from '../../../state/session'
 import type { CustomerCard } from '../../../storage/queries/customerCard'
+import { AssignAgentsSheet } from '../team/AssignAgentsSheet'
 import { NotesCard } from './NotesCard'
 import { useCustomerWords } from './useCustomerWords'
 
@@ -20,6 +22,7 @@ export function DetailsSection({ card: { customer, agentNames } }: { card: Custo
   const proposes = useCan('proposeCustomers')
   const administers = useCan('administer')
   const managesTeam = useCan('manageTeam')
+  const [assigning, setAssigning] = React.useState(false)
   const { id, contacts, agentIds } = customer
   const place = customer.address || words.detail('geo', customer)
   const unseen = agentIds.length - agentNames.length
@@ -62,6 +65,15 @@ export function DetailsSection({ card: { customer, agentNames } }: { card: Custo
           />
         ))}
         <LabelValue inline label={t('field.agentIds')} value={agents.join(', ') || '—'} />
+        {managesTeam && (
+          <AppButton
+            kind="secondary"
+            small
+            icon="person-add-outline"
+            label={t('action.assign')}
+            onPress={() => setAssigning(true)}
+          />
+        )}
         {proposes && (
           <AppButton
             kind="secondary"
@@ -99,6 +111,13 @@ export function DetailsSection({ card: { customer, agentNames } }: { card: Custo
         />
       )}
       <NotesCard customerId={id} />
+      {managesTeam && (
+        <AssignAgentsSheet
+          customerIds={[id]}
+          visible={assigning}
+          onClose={() => setAssigning(false)}
+        />
+      )}
     </>
   )
 }

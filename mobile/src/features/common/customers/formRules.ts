@@ -33,13 +33,13 @@ function describe(issue: z.core.$ZodIssue): string {
 
 /** Holds a form's row to the very schema and rule that the server will, and words each fault. */
 export function checkedBy<Checked extends object>(
-  body: z.ZodObject,
+  body: z.ZodType<object>,
   findProblem?: (row: Checked) => { field: string; code: TermsProblem['code'] } | null,
 ) {
   return (row: Checked, context: z.RefinementCtx) => {
     const report = (path: PropertyKey[], message: string) =>
       context.addIssue({ code: 'custom', path, message })
-    for (const issue of z.safeEncode(body, { ...row }).error?.issues ?? [])
+    for (const issue of z.safeEncode(body, row).error?.issues ?? [])
       report(issue.path, describe(issue))
     const problem = findProblem?.(row)
     if (problem) report([problem.field], t(`problem.${problem.code}`))

@@ -100,7 +100,6 @@ export const customers = defineTexts({
     },
     call: 'Call {{whom}}',
     openInMaps: 'Open in maps',
-    cannotOpen: 'No app on this device can open that.',
     notes: {
       title: 'Notes',
       new: 'New note',
@@ -220,7 +219,6 @@ export const customers = defineTexts({
     },
     call: 'Позвонить: {{whom}}',
     openInMaps: 'Открыть на карте',
-    cannotOpen: 'На устройстве нет подходящего приложения.',
     notes: {
       title: 'Заметки',
       new: 'Новая заметка',

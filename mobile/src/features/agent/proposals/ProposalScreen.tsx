@@ -8,7 +8,7 @@ import { toast } from '../../../components/ui/toast'
 import { useAction } from '../../../hooks/useAction'
 import { useLiveQuery } from '../../../hooks/useLiveQuery'
 import { describeError } from '../../../i18n/describeError'
-import { goBack, replaceWith } from '../../../navigation/navigator'
+import { replaceWith } from '../../../navigation/navigator'
 import { ScreenBar } from '../../../navigation/ScreenBar'
 import type { ScreenProps } from '../../../navigation/types'
 import { useWorkspace } from '../../../state/session'
@@ -19,9 +19,7 @@ import { DuplicateNotices } from '../../common/customers/DuplicateNotices'
 import { PendingPage } from '../../common/customers/PendingPage'
 import { useDetailsForm } from '../../common/customers/useDetailsForm'
 
-type Props = { opened: ProposalDraft; onPosted: () => void }
-
-function ProposalForm({ opened, onPosted }: Props) {
+function ProposalForm({ opened }: { opened: ProposalDraft }) {
   const { t } = useTranslation('customers')
   const workspace = useWorkspace()
   // Kept from the first render: a sync meanwhile must not pass for the author's own change.
@@ -47,7 +45,7 @@ function ProposalForm({ opened, onPosted }: Props) {
     form.handleSubmit(async (details) => {
       if (!(await confirmDistinct())) return
       await postProposal(workspace, { ...draft, details })
-      onPosted()
+      replaceWith('Document', { type: 'customer', id: draft.id })
     })(),
   )
 
@@ -73,7 +71,5 @@ export function ProposalScreen({ id: givenId, customerId }: ScreenProps<'Custome
   const [id] = React.useState(() => givenId ?? newId())
   const loaded = useLiveQuery(findProposalDraft, id, customerId ?? null)
   if (!loaded.data) return <PendingPage title={t('list.customers')} {...loaded} />
-  // A draft is opened from its document's screen, which is then already underneath.
-  const onPosted = givenId ? goBack : () => replaceWith('Document', { type: 'customer', id })
-  return <ProposalForm opened={loaded.data} onPosted={onPosted} />
+  return <ProposalForm opened={loaded.data} />
 }

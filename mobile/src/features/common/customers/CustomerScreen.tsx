@@ -10,6 +10,7 @@ import { ScreenBar } from '../../../navigation/ScreenBar'
 import type { ScreenProps } from '../../../navigation/types'
 import { useCan } from '../../../state/session'
 import { findCustomerCard } from '../../../storage/queries/customerCard'
+import { VisitControls } from '../visits/VisitControls'
 import { ActionTiles, OrderButtons } from './CardActions'
 import { CardSummary } from './CardSummary'
 import { DebtSection } from './DebtSection'
@@ -37,6 +38,7 @@ export function CustomerScreen({ id }: ScreenProps<'Customer'>) {
       testID="customer-card"
     >
       <CardSummary card={card} />
+      <VisitControls customerId={id} />
       <ActionTiles card={card} />
       <SegmentedTabs
         options={TABS.map((value) => ({ value, label: t(`tab.${value}`) }))}

@@ -17,7 +17,7 @@ import { NotesCard } from './NotesCard'
 import { useCustomerWords } from './useCustomerWords'
 
 export function DetailsSection({ card: { customer, agentNames } }: { card: CustomerCard }) {
-  const { t } = useTranslation('customers')
+  const { t } = useTranslation(['customers', 'day'])
   const words = useCustomerWords()
   const proposes = useCan('proposeCustomers')
   const administers = useCan('administer')
@@ -29,7 +29,7 @@ export function DetailsSection({ card: { customer, agentNames } }: { card: Custo
   const agents = [...agentNames, ...(unseen > 0 ? [t('otherAgents', { count: unseen })] : [])]
 
   async function leaveFor(opening: Promise<boolean>) {
-    if (!(await opening)) toast(t('cannotOpen'), { tone: 'error' })
+    if (!(await opening)) toast(t('day:noApp'), { tone: 'error' })
   }
 
   return (

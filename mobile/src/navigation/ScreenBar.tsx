@@ -59,7 +59,8 @@ export function GreetingBar() {
     <>
       <HomeBar
         name={me.name}
-        greeting={organisation.name}
+        greeting={t('shell:greeting', { name: me.name.split(' ')[0] })}
+        organisation={organisation.name}
         roleName={t(`role.${me.role}`)}
         actions={useShellActions()}
       />

@@ -103,8 +103,9 @@ export class Shelf {
           .$if(hasOrigin(entity), (query) => query.where('origin', '=', 'server'))
           .execute()
       }
-      await db.deleteFrom('cursors').execute()
-      await db.deleteFrom('lastSync').execute()
+      for (const table of ['cursors', 'lastSync', 'teamContacts'] as const) {
+        await db.deleteFrom(table).execute()
+      }
     })
   }
 

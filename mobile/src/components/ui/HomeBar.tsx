@@ -5,9 +5,15 @@ import { Avatar } from './Avatar'
 import { BrandBar } from './BrandBar'
 import type { IconAction } from './IconButton'
 
-type Props = { name: string; greeting: string; roleName: string; actions?: readonly IconAction[] }
+type Props = {
+  name: string
+  greeting: string
+  organisation: string
+  roleName: string
+  actions?: readonly IconAction[]
+}
 
-export function HomeBar({ name, greeting, roleName, actions }: Props) {
+export function HomeBar({ name, greeting, organisation, roleName, actions }: Props) {
   return (
     <BrandBar actions={actions}>
       <Avatar name={name} size={48} hue="white" />
@@ -21,9 +27,9 @@ export function HomeBar({ name, greeting, roleName, actions }: Props) {
         >
           {greeting}
         </AppText>
-        <View className="rounded-full bg-gold px-2 py-0.5">
-          <AppText variant="caption" weight="bold" tone="onGold" className="uppercase">
-            {roleName}
+        <View className="max-w-full rounded-full bg-gold px-2 py-0.5">
+          <AppText variant="caption" weight="bold" tone="onGold" numberOfLines={1}>
+            {roleName} · {organisation}
           </AppText>
         </View>
       </View>

@@ -7,6 +7,7 @@ export const shell = defineTexts({
     firstSync: 'Loading your data…',
     syncFailed: 'Sync failed: {{reason}}',
     switchOrganisation: 'Switch organisation',
+    greeting: 'Hello, {{name}}',
     pickFromList: 'Choose something from the list',
     startFailed: {
       title: 'Your data could not be opened',
@@ -46,6 +47,7 @@ export const shell = defineTexts({
     firstSync: 'Загружаем ваши данные…',
     syncFailed: 'Обмен не удался: {{reason}}',
     switchOrganisation: 'Сменить организацию',
+    greeting: 'Привет, {{name}}',
     pickFromList: 'Выберите что-нибудь в списке',
     startFailed: {
       title: 'Не удалось открыть ваши данные',

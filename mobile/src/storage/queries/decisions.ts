@@ -31,7 +31,7 @@ export interface CalledDocument extends Pick<
 }
 
 /** The team's documents of one type that wait for this manager, or are flagged to them. */
-function calling(workspace: Workspace, type: DocumentType) {
+function calling(workspace: Workspace, type: DocumentType, withFlagged = true) {
   const { db, me } = workspace
   const team = supervisedIds(workspace)
   const since = addDays(todayIn(workspace), -FLAG_DAYS)
@@ -46,7 +46,7 @@ function calling(workspace: Workspace, type: DocumentType) {
     )
     .select(sql<Money | null>`${POSTED_AMOUNTS[type] ?? null}`.as('amount'))
     .select(sql<Call>`iif(${isWaiting}, 'decide', 'look')`.as('call'))
-    .where(sql<boolean>`((${isWaiting}) or (${isFlagged}))`)
+    .where(withFlagged ? sql<boolean>`((${isWaiting}) or (${isFlagged}))` : isWaiting)
     .$if(!can(me.role, 'administer'), (query) => query.where('authorId', 'in', team))
 }
 
@@ -57,16 +57,18 @@ export async function callOf(workspace: Workspace, type: DocumentType, id: strin
 }
 
 /** Oldest first. */
-export async function listCalledDocuments(workspace: Workspace): Promise<CalledDocument[]> {
+async function listCalledDocuments(workspace: Workspace, withFlagged: boolean) {
   const found: CalledDocument[] = []
   for (const type of DOCUMENT_TYPES) {
-    for (const row of await calling(workspace, type).execute()) found.push({ ...row, type })
+    for (const row of await calling(workspace, type, withFlagged).execute())
+      found.push({ ...row, type })
   }
   return found.sort((a, b) => Date.parse(a.postedAt ?? '') - Date.parse(b.postedAt ?? ''))
 }
 
-export async function listDecisions(workspace: Workspace) {
-  const documents = await listCalledDocuments(workspace)
+/** Flags are found by reading a week of documents, so leave them out where they are not shown. */
+export async function listDecisions(workspace: Workspace, { withFlagged = true } = {}) {
+  const documents = await listCalledDocuments(workspace, withFlagged)
   const creditRequests = await workspace.db
     .selectFrom('creditRequests')
     .selectAll()
@@ -79,7 +81,6 @@ export async function listDecisions(workspace: Workspace) {
     flagged: documents.filter(({ call }) => call === 'look'),
   }
 }
-export type Decisions = Awaited<ReturnType<typeof listDecisions>>
 
 export async function countDecisions(workspace: Workspace): Promise<number> {
   const { creditRequests, waiting, flagged } = await listDecisions(workspace)

@@ -38,7 +38,7 @@ async function readPlan(
   const sold =
     kind === 'product'
       ? await salesByProduct(workspace, scope)
-      : await salesBy(workspace, kind === 'total' ? 'authorId' : 'customerId', scope)
+      : await salesBy(workspace, kind === 'total' ? 'agentId' : 'customerId', scope)
   const progress = (id: string) => progressOf(targets.get(id) ?? null, sold.get(id)?.sales ?? [])
   return { targets, sold, progress }
 }

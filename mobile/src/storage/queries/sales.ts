@@ -20,12 +20,18 @@ const TABLES = [
   ['return', 'returns'],
 ] as const
 
+/** A return made from an order is taken off that order's agent, whoever collected the goods. */
+const SELLERS = {
+  orders: sql<string>`authorId`,
+  returns: sql<string>`authorId`,
+}
+
 function postedIn({ db }: Workspace, table: 'orders' | 'returns', scope: SalesScope) {
   return db
     .selectFrom(table as 'orders')
     .where('postedDay', '>=', scope.first)
     .where('postedDay', '<=', scope.last)
-    .where('authorId', 'in', scope.agentIds)
+    .where(SELLERS[table], 'in', scope.agentIds)
 }
 
 function add(found: SalesByKey, { key, name }: { key: string | null; name: string }, sale: Sale) {
@@ -37,21 +43,22 @@ function add(found: SalesByKey, { key, name }: { key: string | null; name: strin
 /** The database adds up the columns, so a large team's month comes back as a few rows. */
 export async function salesBy(
   workspace: Workspace,
-  key: 'authorId' | 'customerId' | 'postedDay',
+  key: 'agentId' | 'customerId' | 'postedDay',
   scope: SalesScope,
 ): Promise<SalesByKey> {
   const found: SalesByKey = new Map()
   for (const [kind, table] of TABLES) {
     const ofOrders = (column: string) =>
       kind === 'order' ? sql<number | null>`sum(${sql.ref(column)})` : sql<null>`null`
+    const keyValue = key === 'agentId' ? SELLERS[table] : sql.ref<string>(key)
     const rows = await postedIn(workspace, table, scope)
-      .select([`${key} as key`, 'customerName as name', 'status'])
+      .select([keyValue.as('key'), 'customerName as name', 'status'])
       .select([
         sql<number>`sum(total)`.as('total'),
         ofOrders('confirmedTotal').as('confirmedTotal'),
         ofOrders('shortfall').as('shortfall'),
       ])
-      .groupBy([key, 'status'])
+      .groupBy(['key', 'status'])
       .$if(kind === 'order', (query) => query.groupBy(sql`confirmedTotal is null`))
       .execute()
     for (const row of rows) {
@@ -73,11 +80,14 @@ type LineGroup = Parameters<typeof lineValue>[0] & {
 export async function salesByProduct(workspace: Workspace, scope: SalesScope) {
   const found: SalesByKey = new Map()
   for (const [kind, table] of TABLES) {
-    const documents = postedIn(workspace, table, scope).select(['status', 'lines'])
+    // A shortfall counts from its delivery's acceptance, in the lines as in the order's total.
+    const fellShort = (kind === 'order' ? sql`shortfall > 0` : sql`0`).as('fellShort')
+    const documents = postedIn(workspace, table, scope).select(['status', 'lines', fellShort])
     const { rows } = await sql<LineGroup>`
       select status, value ->> 'productId' as key, value ->> 'price' as price,
         value ->> 'qty' as qty, value ->> 'confirmedQty' as confirmedQty,
-        value ->> 'deliveredQty' as deliveredQty, value ->> 'name' as name, count(*) as count
+        iif(fellShort, value ->> 'deliveredQty', null) as deliveredQty,
+        value ->> 'name' as name, count(*) as count
       from ${documents}, json_each(lines) group by 1, 2, 3, 4, 5, 6
     `.execute(workspace.db)
     for (const row of rows) {

@@ -11,7 +11,7 @@ import { forwarderLoads } from './dispatch'
 import { teamPlan } from './plan'
 import { visitCountsByUser } from './route'
 import { salesBy } from './sales'
-import { countCustomersByAgent, listTeam } from './team'
+import { countCustomersByAgent, listTeam, type TeamMember } from './team'
 
 const CHART_DAYS = 14
 
@@ -45,11 +45,10 @@ async function deliveredByUser({ db }: Workspace, day: Day) {
   return new Map(rows.map(({ authorId, count }) => [authorId, count]))
 }
 
-/** Every agent and forwarder of the team, in a fixed number of queries, the most urgent first. */
-export async function teamDay(workspace: Workspace, typed = '') {
+/** Takes the same number of queries for any number of people. */
+async function daysOf(workspace: Workspace, people: readonly TeamMember[]) {
   const { db, organisation, now } = workspace
   const today = todayIn(workspace)
-  const people = await listTeam(workspace, 'workShifts', typed)
   const agentIds = people.map(({ id }) => id)
   const shifts = new Map((await shiftsOn(workspace, today)).map((shift) => [shift.userId, shift]))
   const known = await db.selectFrom('teamContacts').selectAll().execute()
@@ -58,11 +57,11 @@ export async function teamDay(workspace: Workspace, typed = '') {
   const loads = await forwarderLoads(workspace)
   const delivered = await deliveredByUser(workspace, today)
   const cash = await cashOnHandByUser(workspace)
-  const sales = await salesBy(workspace, 'authorId', { agentIds, first: today, last: today })
+  const sales = await salesBy(workspace, 'agentId', { agentIds, first: today, last: today })
   const plan = await teamPlan(workspace, agentIds)
   const anyoneLeft = people.some(({ active }) => !active)
   const customers = anyoneLeft ? await countCustomersByAgent(workspace) : undefined
-  const { waiting, creditRequests } = await listDecisions(workspace)
+  const { waiting, creditRequests } = await listDecisions(workspace, { withFlagged: false })
   const askers = [
     ...waiting.map((one) => one.authorId),
     ...creditRequests.map((one) => one.agentId),
@@ -90,8 +89,14 @@ export async function teamDay(workspace: Workspace, typed = '') {
     }
     return { ...day, concerns: concernsOf(day, moment) }
   })
+  return { plan: plan.total, members }
+}
+
+/** The team's agents and forwarders, the most urgent first. */
+export async function teamDay(workspace: Workspace, typed = '') {
+  const { plan, members } = await daysOf(workspace, await listTeam(workspace, 'workShifts', typed))
   return {
-    plan: plan.total,
+    plan,
     members: members
       .filter(({ active, concerns }) => active || concerns.length > 0)
       .sort((a, b) => urgencyOf(b.concerns) - urgencyOf(a.concerns)),
@@ -101,7 +106,8 @@ export type TeamDay = Awaited<ReturnType<typeof teamDay>>
 export type MemberDay = TeamDay['members'][number]
 
 export async function findMemberDay(workspace: Workspace, id: string) {
-  return (await teamDay(workspace)).members.find((member) => member.id === id) ?? null
+  const people = (await listTeam(workspace, 'workShifts')).filter((person) => person.id === id)
+  return (await daysOf(workspace, people)).members[0] ?? null
 }
 
 export async function teamSalesByDay(workspace: Workspace) {

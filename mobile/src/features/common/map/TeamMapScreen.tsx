@@ -30,7 +30,7 @@ export function TeamMapScreen(params: ScreenProps<'TeamMap'>) {
   const [userId, setUserId] = React.useState(params.userId ?? null)
   const [wantsMap, setWantsMap] = React.useState(true)
   const { members, drawn, isOffline, error, reload } = useTeamTracks(day, userId)
-  const showsMap = canShowMap && wantsMap && !isOffline && !error
+  const showsMap = canShowMap() && wantsMap && !isOffline && !error
 
   const actions = [
     { icon: 'refresh' as const, label: t('common:refresh'), onPress: reload },
@@ -51,7 +51,7 @@ export function TeamMapScreen(params: ScreenProps<'TeamMap'>) {
           text={t('map.needsConnectionText')}
         />
       )}
-      {!canShowMap && <AppText tone="muted">{t('map.noKey')}</AppText>}
+      {!canShowMap() && <AppText tone="muted">{t('map.noKey')}</AppText>}
       {userId && (
         <AppButton
           kind="secondary"
@@ -71,7 +71,7 @@ export function TeamMapScreen(params: ScreenProps<'TeamMap'>) {
       bar={
         <ScreenBar
           title={t('shell:screen.TeamMap')}
-          actions={actions.slice(0, canShowMap ? 2 : 1)}
+          actions={actions.slice(0, canShowMap() ? 2 : 1)}
         />
       }
     >

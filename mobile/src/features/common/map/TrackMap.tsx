@@ -9,13 +9,13 @@ import { hues, palette } from '../../../theme/palette'
 import { markersOf, regionOf, type DrawnTrack, type TrackMapProps } from './mapShapes'
 
 /** Android's map crashes the app when it is mounted without a key. */
-export const canShowMap =
+export const canShowMap = () =>
   Platform.OS !== 'android' || Constants.expoConfig?.extra?.hasAndroidMapsKey === true
 
 const coordinateOf = ({ lat, lon }: Position) => ({ latitude: lat, longitude: lon })
 
 export function TrackMap({ tracks, label }: TrackMapProps) {
-  if (!canShowMap) return null
+  if (!canShowMap()) return null
   return (
     <MapView
       aria-label={label}

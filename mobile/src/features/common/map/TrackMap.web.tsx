@@ -2,11 +2,11 @@ import { distanceMetres, splitByShift, type Position } from '@sales/domain/rules
 import * as React from 'react'
 import { View } from 'react-native'
 
-import { hues, palette } from '../../../theme/palette'
+import { hues, palette, translucent } from '../../../theme/palette'
 import { markersOf, regionOf, type DrawnTrack, type TrackMapProps } from './mapShapes'
 import { useDistanceText } from './useDistanceText'
 
-export const canShowMap = true
+export const canShowMap = () => true
 
 const SCALE_BAR_PIXELS = 80
 const LETTERING = { fontSize: 12, fontWeight: 600, fontFamily: 'sans-serif' }
@@ -37,8 +37,12 @@ export function TrackMap({ tracks, label }: TrackMapProps) {
     >
       {perDegree > 0 && (
         <svg role="img" aria-label={label} width={width} height={height}>
-          {tracks.map((track) => (
-            <TrackLayer key={track.userId} track={track} project={project} width={width} />
+          {[Lines, LastPosition, Visits].map((Layer, level) => (
+            <g key={level}>
+              {tracks.map((track) => (
+                <Layer key={track.userId} track={track} project={project} width={width} />
+              ))}
+            </g>
           ))}
           <g transform={`translate(16 ${height - 14})`} fill={palette.ink.label}>
             <path d={`M0 -5V0H${SCALE_BAR_PIXELS}V-5`} fill="none" stroke={palette.ink.label} />
@@ -54,49 +58,52 @@ export function TrackMap({ tracks, label }: TrackMapProps) {
 
 type LayerProps = { track: DrawnTrack; project: Project; width: number }
 
-function TrackLayer({ track, project, width }: LayerProps) {
-  const colour = hues[track.hue]
+function Lines({ track, project }: LayerProps) {
+  return splitByShift(track.points).map((leg) => (
+    <polyline
+      key={leg[0]?.ts}
+      data-testid="track-line"
+      points={leg.map(project).join(' ')}
+      fill="none"
+      stroke={hues[track.hue]}
+      strokeWidth={3}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    />
+  ))
+}
+
+function LastPosition({ track, project, width }: LayerProps) {
   const last = track.points.at(-1)
-  const end = last && project(last)
-  const side = end && end[0] > width / 2 ? -1 : 1
+  if (!last) return null
+  const [x, y] = project(last)
+  const isAtRight = x > width / 2
   return (
-    <g>
-      {splitByShift(track.points).map((leg) => (
-        <polyline
-          key={leg[0]?.ts}
-          data-testid="track-line"
-          points={leg.map(project).join(' ')}
-          fill="none"
-          stroke={colour}
-          strokeWidth={3}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        />
-      ))}
-      {markersOf(track).map(({ id, geo, number, customerName }) => (
-        <g key={id} transform={`translate(${project(geo)})`} data-testid="visit-marker">
-          <title>{customerName}</title>
-          <circle r={11} fill={palette.white} stroke={colour} strokeWidth={2} />
-          <text y={4} textAnchor="middle" fill={palette.ink.DEFAULT} {...LETTERING}>
-            {number}
-          </text>
-        </g>
-      ))}
-      {end && (
-        <g transform={`translate(${end})`} stroke={palette.white} strokeWidth={3}>
-          <circle r={7} fill={colour} />
-          <text
-            x={side * 6}
-            y={-15}
-            textAnchor={side < 0 ? 'end' : 'start'}
-            paintOrder="stroke"
-            fill={palette.ink.DEFAULT}
-            {...LETTERING}
-          >
-            {track.name}
-          </text>
-        </g>
-      )}
+    <g transform={`translate(${x} ${y})`} stroke={palette.white} strokeWidth={3}>
+      <circle r={16} fill={translucent(hues[track.hue], 0.3)} stroke="none" />
+      <circle r={7} fill={hues[track.hue]} />
+      <text
+        x={isAtRight ? -20 : 20}
+        y={4}
+        textAnchor={isAtRight ? 'end' : 'start'}
+        paintOrder="stroke"
+        fill={palette.ink.DEFAULT}
+        {...LETTERING}
+      >
+        {track.name}
+      </text>
     </g>
   )
+}
+
+function Visits({ track, project }: LayerProps) {
+  return markersOf(track).map(({ id, geo, number, customerName }) => (
+    <g key={id} transform={`translate(${project(geo)})`} data-testid="visit-marker">
+      <title>{customerName}</title>
+      <circle r={11} fill={palette.white} stroke={hues[track.hue]} strokeWidth={2} />
+      <text y={4} textAnchor="middle" fill={palette.ink.DEFAULT} {...LETTERING}>
+        {number}
+      </text>
+    </g>
+  ))
 }

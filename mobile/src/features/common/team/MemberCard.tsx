@@ -40,13 +40,17 @@ export function MemberCard({ member }: { member: MemberDay }) {
         )}
       </View>
       <ConcernTags concerns={member.concerns} />
-      <View className="grow" />
-      <View className="-mt-2.5 flex-row flex-wrap justify-between gap-x-4 gap-y-1 border-t border-line-soft pt-2.5">
-        <LabelValue label={wording.callsLabel} value={wording.calls} />
+      <View className="mt-auto flex-row flex-wrap gap-x-3 gap-y-1 border-t border-line-soft pt-2.5">
+        <LabelValue className="min-w-[68px]" label={wording.callsLabel} value={wording.calls} />
         {!member.delivers && (
           <LabelValue label={t('figures.sales')} value={format.money(member.sales)} />
         )}
-        <LabelValue align="right" label={t('figures.cash')} value={format.money(member.cash)} />
+        <LabelValue
+          className="grow"
+          align="right"
+          label={t('figures.cash')}
+          value={format.money(member.cash)}
+        />
       </View>
     </Card>
   )

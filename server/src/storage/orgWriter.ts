@@ -37,6 +37,8 @@ export function recordChange(changes: Changes, entity: EntityName, change: Chang
 export class OrgWriter {
   readonly orgId: string
   private changes: Changes = new Map()
+  /** To phones these are deletions, but nothing has happened that a feature should react to. */
+  readonly retirements: Changes = new Map()
   readonly commitListeners: (() => void)[] = []
 
   constructor(
@@ -107,7 +109,7 @@ export class OrgWriter {
           !before || columns.some((column) => toStored(before[column]) !== toStored(after[column])),
       )
 
-    const incoming = [...columns, 'version'].map((column) => [
+    const incoming = [...columns, 'version', 'retired'].map((column) => [
       column,
       sql.ref(`excluded.${column}`),
     ])
@@ -142,6 +144,26 @@ export class OrgWriter {
       recordChange(this.changes, name, { id, before: before as AnyRow, after: null })
     }
     return [...existing.values()]
+  }
+
+  /** Takes rows off the phones and keeps them here. */
+  async retire(entity: EntityName, rows: readonly AnyRow[]) {
+    await this.counters.lock(entityOf(entity).lane)
+    await inSlices(rows, (slice) =>
+      anyEntity(this.db)
+        .updateTable(entity)
+        .set({ retired: true })
+        .where('orgId', '=', this.orgId)
+        .where(
+          'id',
+          'in',
+          slice.map(({ id }) => id),
+        )
+        .execute(),
+    )
+    for (const before of rows) {
+      recordChange(this.retirements, entity, { id: before.id, before, after: null })
+    }
   }
 
   /** For what must not happen if the transaction fails, such as telling a phone. */

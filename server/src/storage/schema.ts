@@ -15,8 +15,13 @@ import { coreTables } from './tables'
 
 const ownTables = { ...coreTables, ...featureTables }
 
-/** `version` is the change number of the row's last change. */
-const entityColumns = { orgId: f.id, version: f.integer }
+const entityColumns = {
+  orgId: f.id,
+  /** The change number of the row's last change. */
+  version: f.integer,
+  /** Kept here, but no longer on phones. Any change brings the row back to them. */
+  retired: f.flag,
+}
 
 export type Schema = SchemaOf<typeof ownTables> & {
   [Name in EntityName]: ColumnsOf<FieldsOf<Name>> & ColumnsOf<typeof entityColumns>

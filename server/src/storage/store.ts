@@ -80,7 +80,7 @@ export class Store {
 
   /** A reaction may change further rows, so this goes round until nothing is new. */
   private async react(org: OrgWriter): Promise<Changes> {
-    const all: Changes = new Map()
+    const all = org.retirements
     for (let round = org.takeChanges(); round.size > 0; round = org.takeChanges()) {
       for (const [entity, byId] of round) {
         const changes = [...byId.values()]

@@ -1,8 +1,10 @@
 import { DOCUMENT_TYPES, DOCUMENTS } from '@sales/domain/protocol/documents'
+import { ACCEPTED_STATUSES } from '@sales/domain/rules/lifecycle'
+import { firstDayOnPhones } from '@sales/domain/rules/retention'
 
 import { queueDocument } from '../../storage/documents'
 import { anyDocument } from '../../storage/schema'
-import type { Workspace } from '../../storage/workspace'
+import { todayIn, type Workspace } from '../../storage/workspace'
 
 /**
  * After a reset has been pulled to its end, an own document that did not come back is one that the
@@ -12,6 +14,13 @@ export async function resendLostDocuments(workspace: Workspace) {
   const db = anyDocument(workspace.db)
   const lost = []
   for (const type of DOCUMENT_TYPES) {
+    // One that is old enough may simply have been retired meanwhile.
+    await db
+      .deleteFrom(DOCUMENTS[type].entity)
+      .where('origin', '=', 'unconfirmed')
+      .where('postedDay', '<', firstDayOnPhones(todayIn(workspace)))
+      .where('status', 'in', ACCEPTED_STATUSES)
+      .execute()
     const rows = await db
       .updateTable(DOCUMENTS[type].entity)
       .set({ origin: 'phone' })

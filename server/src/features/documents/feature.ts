@@ -1,11 +1,15 @@
 import { MAX_DOCUMENT_BYTES } from '@sales/domain/protocol/documentBody'
 import { DOCUMENT_TYPES, DOCUMENTS, uploadReply } from '@sales/domain/protocol/documents'
 import { idValue } from '@sales/domain/protocol/values'
+import { DAY_MS } from '@sales/domain/rules/calendar'
 import { z } from 'zod'
 import type { Feature } from '../feature'
 import { discardDocument, receiveDocument } from './receive'
+import { retireOldWork } from './retire'
 
 export const documentsFeature: Feature = {
+  jobs: [{ name: 'retire old work', everyMs: DAY_MS, run: retireOldWork }],
+
   routes(api, server) {
     for (const type of DOCUMENT_TYPES) {
       const { ability, body } = DOCUMENTS[type]

@@ -100,7 +100,10 @@ export class Stream {
   private live(after: number) {
     const { entity, member, priceTypeIds } = this
     const position = sql.ref<number>(this.fromFeed ? 'feed.seq' : 'row.version')
-    const conditions = [sql`"row"."orgId" = ${member.orgId}`, sql`${position} > ${after}`]
+    const conditions = [
+      sql`"row"."orgId" = ${member.orgId} and "row".retired = 0`,
+      sql`${position} > ${after}`,
+    ]
     if (this.fromFeed) {
       conditions.push(
         sql`feed."orgId" = ${member.orgId} and feed.audience = ${member.id}`,

@@ -67,6 +67,7 @@ export class Audiences {
         .where('orgId', '=', orgId)
         .where('customerId', 'in', slice)
         .where('forwarderId', 'is not', null)
+        .where('retired', '=', false)
         .$narrowType<{ forwarderId: string }>()
         .execute(),
     )

@@ -65,6 +65,7 @@ export async function publishChanges(org: OrgWriter, changes: Changes): Promise<
       .selectFrom(entity)
       .select([...new Set(['id', customer, ...people])])
       .where('orgId', '=', orgId)
+      .where('retired', '=', false)
     return {
       all: () => query.execute() as Promise<AnyRow[]>,
       by: (column: string, values: Iterable<string>) =>

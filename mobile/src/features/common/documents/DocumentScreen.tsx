@@ -1,0 +1,105 @@
+import type { DocumentType } from '@sales/domain/protocol/documents'
+import { isEditable } from '@sales/domain/rules/lifecycle'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { AppButton } from '../../../components/ui/AppButton'
+import { Card } from '../../../components/ui/Card'
+import { Divider } from '../../../components/ui/Divider'
+import { EmptyView } from '../../../components/ui/EmptyView'
+import { FailureView } from '../../../components/ui/FailureView'
+import { LabelValue } from '../../../components/ui/LabelValue'
+import { ListRow } from '../../../components/ui/ListRow'
+import { LoadingView } from '../../../components/ui/LoadingView'
+import { Page } from '../../../components/ui/Page'
+import { StatusPill } from '../../../components/ui/StatusPill'
+import { useFormat } from '../../../hooks/useFormat'
+import { useLiveQuery } from '../../../hooks/useLiveQuery'
+import { goTo } from '../../../navigation/navigator'
+import { ScreenBar } from '../../../navigation/ScreenBar'
+import type { ScreenProps } from '../../../navigation/types'
+import { useWorkspace } from '../../../state/session'
+import type { StoredDocument } from '../../../storage/documents'
+import { findDocumentWithOutbox } from '../../../storage/queries/documents'
+import { DecisionActions } from '../decisions/DecisionActions'
+import { DOCUMENT_LOOKS } from './documentLooks'
+import { partsOf } from './documentParts'
+import { DocumentProgress } from './DocumentProgress'
+import { useDeleteDocument } from './useDeleteDocument'
+
+type Shown = { type: DocumentType; document: StoredDocument<DocumentType> }
+
+function DocumentHeading({ type, document }: Shown) {
+  const { t } = useTranslation(['documents', 'common'])
+  const format = useFormat()
+  const { customerId, backOfficeNumber } = document
+  return (
+    <Card className="gap-2">
+      <ListRow
+        {...DOCUMENT_LOOKS[type]}
+        title={'name' in document ? document.name : document.customerName}
+        subtitle={format.dateTime(document.postedAt ?? document.createdAt)}
+        trailing={<StatusPill status={document.status} />}
+        chevron={false}
+        onPress={type === 'customer' ? undefined : () => goTo('Customer', { id: customerId })}
+      />
+      <Divider />
+      {!!backOfficeNumber && <LabelValue inline label={t('number')} value={backOfficeNumber} />}
+      <LabelValue inline label={t('author')} value={document.authorName} />
+    </Card>
+  )
+}
+
+function AuthorActions({ type, document }: Shown) {
+  const { t } = useTranslation(['documents', 'common'])
+  const remove = useDeleteDocument(type, document)
+  const { edit } = partsOf(type)
+  return (
+    <View className="flex-row gap-2">
+      <AppButton
+        kind="destructive"
+        className={edit ? '' : 'flex-1'}
+        label={t('common:delete')}
+        onPress={remove.run}
+      />
+      {edit && (
+        <AppButton
+          className="flex-1"
+          label={t(document.status === 'rejected' ? 'editAgain' : 'common:edit')}
+          onPress={() => edit(document)}
+        />
+      )}
+    </View>
+  )
+}
+
+/** The frame that all types share, around each type's own details. */
+export function DocumentScreen({ type, id }: ScreenProps<'Document'>) {
+  const { t } = useTranslation(['documents', 'common'])
+  const { me } = useWorkspace()
+  const { data, error } = useLiveQuery(findDocumentWithOutbox, type, id)
+  const document = data?.document
+  const { Details } = partsOf(type)
+  const kind = document && 'deliveryDate' in document ? document.type : type
+  const isMineToChange = document?.authorId === me.id && isEditable(document.status)
+
+  return (
+    <Page
+      bar={<ScreenBar title={t(`common:documentType.${kind}`)} />}
+      footer={isMineToChange && <AuthorActions type={type} document={document} />}
+    >
+      {data === undefined && (error ? <FailureView /> : <LoadingView />)}
+      {data === null && (
+        <EmptyView icon="receipt-outline" title={t('gone.title')} text={t('gone.text')} />
+      )}
+      {data && (
+        <>
+          <DocumentHeading type={type} document={data.document} />
+          <DocumentProgress document={data.document} failure={data.failure} />
+          <Details document={data.document} />
+          <DecisionActions type={type} document={data.document} />
+        </>
+      )}
+    </Page>
+  )
+}

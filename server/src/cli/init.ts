@@ -3,7 +3,9 @@ import { Writable } from 'node:stream'
 import { parseOrRefuse } from '@sales/domain/protocol/refusal'
 import { newUserBody, organisationSettings } from '@sales/domain/protocol/session'
 import type { Command } from 'commander'
+import { createInvite, publicUrl } from '../features/access/invites'
 import { createOrganisation } from '../features/admin/organisations'
+import type { ServerContext } from '../context'
 import { withContext } from './withContext'
 
 interface Options {
@@ -27,6 +29,21 @@ async function askPassword(): Promise<string> {
   }
 }
 
+async function printInvite(server: ServerContext, adminId: string, login: string) {
+  const { link, telegramUrl } = await createInvite(server, null, adminId, publicUrl(server))
+  if (telegramUrl) {
+    console.log(`With the server running, open this in Telegram and press Start: ${telegramUrl}`)
+  } else {
+    const cause = server.messenger.bot
+      ? 'The Telegram bot does not answer'
+      : 'TELEGRAM_BOT_TOKEN is not set'
+    console.log(
+      `${cause}, so no code can be sent yet. To sign in without one: sales-agent recover ${login}`,
+    )
+  }
+  console.log(`The invite's page, which also gives the app this server's address: ${link}`)
+}
+
 export function addInitCommand(program: Command) {
   program
     .command('init')
@@ -36,7 +53,7 @@ export function addInitCommand(program: Command) {
       '--login <LOGIN>',
       "the admin's login; the password comes from ADMIN_PASSWORD or a prompt",
     )
-    .option('--chat-id <ID>', "the admin's Telegram chat")
+    .option('--chat-id <ID>', "the admin's Telegram chat; without it, an invite is printed")
     .option('--time-zone <ZONE>', 'the zone in which days are judged', 'UTC')
     .option('--currency <CODE>', 'the currency of all amounts', 'USD')
     .action(async ({ org, login, chatId, timeZone, currency }: Options) => {
@@ -51,8 +68,9 @@ export function addInitCommand(program: Command) {
         messengerChatId: chatId,
       })
       await withContext(async (server) => {
-        const { id } = await createOrganisation(server, settings, admin)
+        const { id, adminId } = await createOrganisation(server, settings, admin)
         console.log(`Created ${settings.name} with the id ${id}, and its admin ${admin.login}.`)
+        if (!chatId) await printInvite(server, adminId, admin.login)
       })
     })
 }

@@ -57,7 +57,7 @@ export async function endSessions(db: Database, userId: string) {
 }
 
 export async function forgetExpired({ db, now }: ServerContext) {
-  for (const table of ['sessions', 'pendingSignIns'] as const) {
+  for (const table of ['sessions', 'pendingSignIns', 'oneTimeCodes', 'invites'] as const) {
     await db.deleteFrom(table).where('expiresAt', '<=', now().toISOString()).execute()
   }
 }

@@ -29,6 +29,24 @@ export const accessTables = {
     indexes: [['userId']],
   }),
 
+  /** A code from an admin or the operator, which stands in for the messenger's. One a user. */
+  oneTimeCodes: defineTable({
+    fields: { userId: f.id, codeHash: f.text(), expiresAt: f.instant },
+    key: ['userId'],
+  }),
+
+  invites: defineTable({
+    fields: { userId: f.id, tokenHash: f.text(), expiresAt: f.instant },
+    key: ['userId'],
+    unique: [['tokenHash']],
+  }),
+
+  /** Which process does work that only one may do at a time. */
+  leases: defineTable({
+    fields: { name: f.text(), holder: f.text(), expiresAt: f.instant },
+    key: ['name'],
+  }),
+
   sessions: defineTable({
     fields: { id: f.id, userId: f.id, generation: f.integer, expiresAt: f.instant },
     key: ['id'],

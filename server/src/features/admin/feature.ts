@@ -1,16 +1,51 @@
+import {
+  account,
+  administeredOrganisation,
+  invite,
+  listOf,
+  oneTimeCode,
+} from '@sales/domain/protocol/admin'
 import { newUserBody, organisationSettings, userChangesBody } from '@sales/domain/protocol/session'
 import { idValue } from '@sales/domain/protocol/values'
+import { MINUTE_MS, DAY_MS } from '@sales/domain/rules/calendar'
 import { z } from 'zod'
+import { createInvite, publicUrl } from '../access/invites'
+import { issueOneTimeCode } from '../access/oneTimeCodes'
 import { replaceExchangeKey } from '../exchange/keys'
 import type { Feature } from '../feature'
-import { changeOrganisation, createOrganisation } from './organisations'
+import { findAccount, listAccounts } from './accounts'
+import { reportStalledExchanges } from './health'
+import { addMonitoringRoutes } from './monitoringRoutes'
+import { changeOrganisation, createOrganisation, listOrganisations } from './organisations'
+import { forgetOldSyncLog } from './syncLog'
+import { logTraffic } from './traffic'
 import { changeUser, createUser, resetDevice } from './users'
 
 const config = { access: 'administer' } as const
 const params = z.object({ id: idValue })
 
 export const adminFeature: Feature = {
+  jobs: [
+    { name: 'report stalled exchanges', everyMs: 5 * MINUTE_MS, run: reportStalledExchanges },
+    { name: 'forget the old sync log', everyMs: DAY_MS, run: forgetOldSyncLog },
+  ],
+
   routes(api, server) {
+    logTraffic(api, server)
+    addMonitoringRoutes(api, server)
+
+    api.get(
+      '/admin/organisations',
+      {
+        config,
+        schema: {
+          summary: "The caller's organisations",
+          response: { 200: listOf(administeredOrganisation) },
+        },
+      },
+      async ({ caller }) => ({ items: await listOrganisations(server.db, caller.id) }),
+    )
+
     api.post(
       '/admin/organisations',
       {
@@ -42,6 +77,57 @@ export const adminFeature: Feature = {
         const admin = await request.memberOf(request.params.id)
         return { key: await server.store.write(admin.orgId, replaceExchangeKey, admin.id) }
       },
+    )
+
+    api.get(
+      '/admin/users',
+      {
+        config,
+        schema: {
+          summary: "An organisation's users, with their devices",
+          querystring: z.object({ orgId: idValue }),
+          response: { 200: listOf(account) },
+        },
+      },
+      async (request) => ({
+        items: await listAccounts(server, await request.memberOf(request.query.orgId)),
+      }),
+    )
+
+    api.get(
+      '/admin/users/:id',
+      {
+        config,
+        schema: { summary: 'A user, with their device', params, response: { 200: account } },
+      },
+      (request) => findAccount(server, request.caller, request.params.id),
+    )
+
+    api.post(
+      '/admin/users/:id/invite',
+      {
+        config,
+        schema: {
+          summary: "Replace a user's invite, which links their Telegram",
+          params,
+          response: { 200: invite },
+        },
+      },
+      (request) =>
+        createInvite(server, request.caller, request.params.id, publicUrl(server, request)),
+    )
+
+    api.post(
+      '/admin/users/:id/one-time-code',
+      {
+        config,
+        schema: {
+          summary: "Issue a sign-in code in place of the messenger's",
+          params,
+          response: { 200: oneTimeCode },
+        },
+      },
+      (request) => issueOneTimeCode(server, request.caller, request.params.id),
     )
 
     api.post(

@@ -25,6 +25,7 @@ export async function mirrorMember(org: OrgWriter, userId: string, belongs: bool
     throw new Refusal(
       'last_admin',
       `${org.organisation.name} would be left with no active admin. Appoint another one first`,
+      { organisation: org.organisation.name },
     )
   }
   const managers = managersOf(members)

@@ -4,6 +4,8 @@ import { hash } from '@node-rs/argon2'
 import type { ServerContext } from '../../context'
 import { rooms } from '../../realtime/realtime'
 import { createCounters } from '../../storage/feed/counters'
+import type { Database } from '../../storage/schema'
+import { organisationsOf } from '../access/callers'
 import { audit } from './audit'
 import { mirrorMember } from './membership'
 import { insertAccount } from './users'
@@ -59,4 +61,26 @@ export function changeOrganisation(
     },
     actorId,
   )
+}
+
+export async function listOrganisations(db: Database, adminId: string) {
+  const organisations = await organisationsOf(db, adminId)
+  const ids = organisations.map(({ id }) => id)
+  const keys = await db
+    .selectFrom('exchangeKeys')
+    .select(['orgId', 'createdAt'])
+    .where('orgId', 'in', ids)
+    .execute()
+  const staff = await db
+    .selectFrom('users')
+    .select((eb) => ['orgId', eb.fn.countAll<number>().as('count')])
+    .where('orgId', 'in', ids)
+    .where('active', '=', true)
+    .groupBy('orgId')
+    .execute()
+  return organisations.map((organisation) => ({
+    ...organisation,
+    activeUsers: staff.find(({ orgId }) => orgId === organisation.id)?.count ?? 0,
+    keyCreatedAt: keys.find(({ orgId }) => orgId === organisation.id)?.createdAt ?? null,
+  }))
 }

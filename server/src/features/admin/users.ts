@@ -14,11 +14,15 @@ import { mirrorMember } from './membership'
 
 type NewAccount = Omit<NewUser, 'orgIds' | 'password'> & { passwordHash: string }
 
-const orgIdsOf = async (db: Database, userId: string) =>
+export const orgIdsOf = async (db: Database, userId: string) =>
   (await organisationsOf(db, userId)).map(({ id }) => id)
 
 const loginTaken = (login: string) =>
-  new Refusal('conflict', `The login ${login} is taken`, { field: 'login', reason: 'login_taken' })
+  new Refusal('conflict', `The login ${login} is taken`, {
+    field: 'login',
+    reason: 'login_taken',
+    login,
+  })
 
 export async function insertAccount(db: Database, account: NewAccount): Promise<string> {
   const { login, name, role, supervisorId, messengerChatId, passwordHash } = account
@@ -36,6 +40,9 @@ export async function insertAccount(db: Database, account: NewAccount): Promise<
   if (!inserted) throw loginTaken(login)
   return inserted.id
 }
+
+const dropSockets = (server: ServerContext, [org]: OrgWriter[], userId: string) =>
+  org?.afterCommit(() => server.realtime.disconnect(rooms.account(userId)))
 
 /** The account as the audit log may show it. */
 async function describeUser(db: Database, userId: string) {
@@ -84,7 +91,7 @@ async function checkSupervisor(db: Database, userId: string) {
  * Opens every organisation that the user is in or is joining. An admin must administer them all;
  * the operator, who has no caller, may change anyone.
  */
-async function withUserOrganisations<Result>(
+export async function withUserOrganisations<Result>(
   server: ServerContext,
   admin: Caller | null,
   { userId, joining = [] }: { userId?: string; joining?: readonly string[] },
@@ -95,7 +102,9 @@ async function withUserOrganisations<Result>(
   const shared = current.filter((id) => administered.includes(id))
   if (userId && shared.length === 0) throw new Refusal('not_found', 'No such user')
   if (shared.length < current.length) {
-    throw new Refusal('forbidden', 'This user also belongs to an organisation that is not yours')
+    throw new Refusal('forbidden', 'This user also belongs to an organisation that is not yours', {
+      reason: 'shared_user',
+    })
   }
   if (admin) {
     // One lapsed organisation must not keep an admin from, say, deactivating someone.
@@ -106,15 +115,20 @@ async function withUserOrganisations<Result>(
     const orgs = []
     for (const orgId of [...new Set([...current, ...joining])].sort()) orgs.push(await open(orgId))
     if (userId && String(await orgIdsOf(db, userId)) !== String(current)) {
-      throw new Refusal('conflict', 'Someone else has just changed this user. Try again')
+      throw new Refusal('conflict', 'Someone else has just changed this user. Try again', {
+        reason: 'user_changed_meanwhile',
+      })
     }
-    if (userId) orgs[0]?.afterCommit(() => server.realtime.disconnect(rooms.account(userId)))
     return work(orgs, db)
   }, admin?.id)
 }
 
-export async function createUser(server: ServerContext, admin: Caller | null, user: NewUser) {
-  const passwordHash = await hash(user.password)
+export async function createUser(
+  server: ServerContext,
+  admin: Caller | null,
+  user: NewUser | (NewAccount & Pick<NewUser, 'orgIds'>),
+) {
+  const passwordHash = 'passwordHash' in user ? user.passwordHash : await hash(user.password)
   return withUserOrganisations(server, admin, { joining: user.orgIds }, async (orgs, db) => {
     const id = await insertAccount(db, { ...user, passwordHash })
     for (const org of orgs) await mirrorMember(org, id, true)
@@ -140,12 +154,23 @@ export async function changeUser(
     }
     await db
       .updateTable('accounts')
-      .set({ ...fields, id: userId, passwordHash })
+      .set({
+        ...fields,
+        id: userId,
+        passwordHash,
+        ...(fields.messengerChatId === '' && { messengerChatId: null }),
+      })
       .where('id', '=', userId)
       .execute()
     for (const org of orgs) await mirrorMember(org, userId, orgIds?.includes(org.orgId) ?? true)
     if (orgIds || fields.supervisorId) await checkSupervisor(db, userId)
-    if (password || fields.active === false) await endSessions(db, userId)
+    if (password || fields.active === false) {
+      await endSessions(db, userId)
+      await db.deleteFrom('oneTimeCodes').where('userId', '=', userId).execute()
+    }
+    if (fields.active === false)
+      await db.deleteFrom('invites').where('userId', '=', userId).execute()
+    dropSockets(server, orgs, userId)
 
     const after = await describeUser(db, userId)
     const action = password ? 'password_set' : 'user_changed'
@@ -163,6 +188,7 @@ export function resetDevice(server: ServerContext, admin: Caller | null, userId:
       .where('id', '=', userId)
       .execute()
     await endSessions(db, userId)
+    dropSockets(server, orgs, userId)
     for (const org of orgs) {
       await audit(org, { action: 'device_reset', subjectId: userId, before: { deviceId } })
     }

@@ -29,6 +29,7 @@ export async function recordContact({ db, now }: ServerContext, member: Member, 
   const contact = {
     lastContactAt: at,
     unsent,
+    unsentSince: unsent ? (last?.unsentSince ?? at) : null,
     lastSyncedAt: visit.caughtUp ? at : undefined,
     outboxEmptyAt: visit.unsent === 0 ? at : undefined,
   }

@@ -11,6 +11,8 @@ export const syncTables = {
       /** When the phone last had everything that there was to pull. */
       lastSyncedAt: f.optional(f.instant),
       unsent: f.optional(f.integer),
+      /** When the phone first reported what is still unsent. */
+      unsentSince: f.optional(f.instant),
       outboxEmptyAt: f.optional(f.instant),
     },
     key: ['orgId', 'userId'],

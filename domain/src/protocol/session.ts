@@ -46,6 +46,8 @@ export const organisationSettings = z.object({
   cashFreesCredit: z.boolean(),
 })
 
+export type OrganisationSettings = z.output<typeof organisationSettings>
+
 export const organisation = organisationSettings.extend({
   id: z.string(),
   timeZone: z.string(),

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next'
+
+import { Card } from '../../../components/ui/Card'
+import { ListRow } from '../../../components/ui/ListRow'
+import { SectionTitle } from '../../../components/ui/SectionTitle'
+import { useLiveQuery } from '../../../hooks/useLiveQuery'
+import { goTo } from '../../../navigation/navigator'
+import { lastSyncTime } from '../../../storage/queries/syncState'
+import { findSetupProgress } from '../../../storage/queries/users'
+
+const STEPS = [
+  { step: 'users', open: () => goTo('UserEditor') },
+  { step: 'products', open: () => goTo('Imports') },
+  { step: 'customers', open: () => goTo('Imports') },
+] as const
+
+/** Leads a new organisation's admin to its first working day, and then goes away. */
+export function SetupCard() {
+  const { t } = useTranslation('admin')
+  const { data: done } = useLiveQuery(findSetupProgress)
+  const { data: syncedAt } = useLiveQuery(lastSyncTime)
+  if (!syncedAt || !done || STEPS.every(({ step }) => done[step])) return null
+  return (
+    <Card className="gap-3">
+      <SectionTitle icon="flag-outline" title={t('home.setup')} />
+      {STEPS.map(({ step, open }) => (
+        <ListRow
+          key={step}
+          icon={done[step] ? 'checkmark-circle' : 'ellipse-outline'}
+          hue={done[step] ? 'success' : 'brand'}
+          title={t(`home.step.${step}`)}
+          subtitle={done[step] ? null : t(`home.stepNote.${step}`)}
+          onPress={open}
+        />
+      ))}
+    </Card>
+  )
+}

@@ -27,7 +27,7 @@ import { CopyableValue } from '../../common/profile/CopyableValue'
 import { problemOf, showAtField } from '../../common/profile/fieldProblems'
 import { AwaitingServer } from '../AwaitingServer'
 import { useFirstAnswer } from '../useFirstAnswer'
-import { useLeaveGuard } from '../useLeaveGuard'
+import { useLeaveGuard } from '../../common/customers/useLeaveGuard'
 import { ExchangeKeyCard } from './ExchangeKeyCard'
 
 function Subscription({

@@ -11,7 +11,7 @@ import { goBack, replaceWith } from '../../../navigation/navigator'
 import { changeUser, createUser } from '../../../services/api/admin'
 import { useWorkspace } from '../../../state/session'
 import { showAtField } from '../../common/profile/fieldProblems'
-import { useLeaveGuard } from '../useLeaveGuard'
+import { useLeaveGuard } from '../../common/customers/useLeaveGuard'
 
 const creating = newUserBody.omit({ messengerChatId: true })
 const editing = creating.extend({ password: z.string() })

@@ -1,10 +1,6 @@
 export const en = {
   never: 'never',
   lastContact: 'Last contact',
-  leave: {
-    question: 'Leave without saving?',
-    confirm: 'Leave',
-  },
   home: {
     users: 'Active users',
     unsent: 'Unsent on phones',

@@ -1,10 +1,6 @@
 export const ru = {
   never: 'не было',
   lastContact: 'Последняя связь',
-  leave: {
-    question: 'Выйти без сохранения?',
-    confirm: 'Выйти',
-  },
   home: {
     users: 'Сотрудники',
     unsent: 'Не отправлено',

@@ -56,7 +56,7 @@ export function ProfileScreen() {
           hue="amber"
           title={t('profile.notifications')}
           subtitle={t('profile.notificationsNote')}
-          onPress={() => goTo('NotificationSettings')}
+          onPress={() => goTo('Inbox')}
         />
         <Divider />
         <ListRow

@@ -34,7 +34,7 @@ export async function findCustomerCard(workspace: Workspace, id: string) {
     .execute()
   const specials = await db
     .selectFrom('specialPrices')
-    .select(['validFrom', 'validTo'])
+    .select(['contractId', 'validFrom', 'validTo'])
     .where('customerId', '=', id)
     .execute()
   const agents = await db
@@ -56,10 +56,13 @@ export async function findCustomerCard(workspace: Workspace, id: string) {
         ...contract,
         isValid: isValidOn(contract, today),
         validity: validityOf(contract, today),
+        specialPriceCount: specials.filter(
+          (special) =>
+            (special.contractId ?? contract.id) === contract.id && isValidOn(special, today),
+        ).length,
         credit: creditUnder(contract.creditLimit, account.exposure),
       }))
       .sort((a, b) => Number(b.isValid) - Number(a.isValid)),
-    specialPriceCount: specials.filter((special) => isValidOn(special, today)).length,
     /** Only the agents whom this user may see. */
     agentNames: agents.map(({ name }) => name),
     hasOrders: anOrder !== undefined,

@@ -66,5 +66,5 @@ export function CustomerEditorScreen({ id }: ScreenProps<'CustomerEditor'>) {
   const { t } = useTranslation('customers')
   const loaded = useLiveQuery(findEditedCustomer, id)
   if (!loaded.data) return <PendingPage title={t('list.customers')} {...loaded} />
-  return <CustomerForm row={loaded.data.row} />
+  return <CustomerForm key={loaded.data.row?.id} row={loaded.data.row} />
 }

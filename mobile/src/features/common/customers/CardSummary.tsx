@@ -18,10 +18,10 @@ export function CardSummary({ card }: { card: CustomerCard }) {
   const format = useFormat()
   const words = useCustomerWords()
   const seesPrices = useCan('seePrices')
-  const { customer, ageing, credit, account, specialPriceCount } = card
+  const { customer, ageing, credit, account } = card
   const usable = seesPrices ? card.contracts.filter(({ isValid }) => isValid) : []
   const underWay = account.exposure - customer.debt
-  const specials = specialPriceCount > 0 && t('specialCount', { count: specialPriceCount })
+  const specials = (count: number) => count > 0 && t('specialCount', { count })
 
   return (
     <>
@@ -46,8 +46,14 @@ export function CardSummary({ card }: { card: CustomerCard }) {
           <ListRow
             key={contract.id}
             icon="pricetags-outline"
-            title={words.prices(contract)}
-            subtitle={[t('contractNumber', contract), specials].filter(Boolean).join(' · ')}
+            title={
+              contract.priceTypeName
+                ? t('pricesAre', { prices: words.prices(contract) })
+                : words.prices(contract)
+            }
+            subtitle={[t('contractNumber', contract), specials(contract.specialPriceCount)]
+              .filter(Boolean)
+              .join(' · ')}
             accessibilityLabel={`${t('priceList.title')}: ${words.prices(contract)}, ${contract.number}`}
             onPress={() => goTo('PriceList', { customerId: customer.id, contractId: contract.id })}
           />

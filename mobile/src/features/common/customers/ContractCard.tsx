@@ -75,6 +75,16 @@ export function ContractCard({ contract, exposure }: Props) {
           </View>
         </View>
       )}
+      {seesPrices && contract.isValid && (
+        <AppButton
+          kind="secondary"
+          small
+          icon="pricetags-outline"
+          label={t('priceList.title')}
+          accessibilityLabel={`${t('priceList.title')}: ${title}`}
+          onPress={() => goTo('PriceList', { customerId, contractId: id })}
+        />
+      )}
       {administers &&
         (contract.source === 'app' ? (
           <AppButton

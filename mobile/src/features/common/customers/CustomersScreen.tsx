@@ -6,14 +6,23 @@ import type { IconAction } from '../../../components/ui/IconButton'
 import { Page } from '../../../components/ui/Page'
 import { RecordList } from '../../../components/ui/RecordList'
 import { SearchBand } from '../../../components/ui/SearchBand'
+import { useLiveQuery } from '../../../hooks/useLiveQuery'
 import { useRefresh } from '../../../hooks/useRefresh'
 import { goTo } from '../../../navigation/navigator'
 import { ScreenBar } from '../../../navigation/ScreenBar'
-import { useCan } from '../../../state/session'
+import { useCan, useWorkspace } from '../../../state/session'
 import { CUSTOMER_FILTERS, type CustomerFilter } from '../../../storage/queries/customers'
+import { listDocuments } from '../../../storage/queries/documents'
+import { DocumentCard } from '../documents/DocumentCard'
 import { CustomerRow } from './CustomerRow'
 import { DEFAULT_OPTIONS, ListOptionsSheet } from './ListOptionsSheet'
 import { useCustomerList } from './useCustomerList'
+
+const OPEN_PROPOSALS = {
+  types: ['customer'],
+  statuses: ['draft', 'queued', 'sent', 'rejected'],
+  limit: 3,
+} as const
 
 export function CustomersScreen() {
   const { t } = useTranslation('customers')
@@ -23,6 +32,10 @@ export function CustomersScreen() {
   const [choosing, setChoosing] = React.useState(false)
   const { items, error, pageKey, showMore } = useCustomerList({ search, filters, ...options })
   const proposes = useCan('proposeCustomers')
+  const { data: proposals = [] } = useLiveQuery(listDocuments, {
+    ...OPEN_PROPOSALS,
+    authorId: useWorkspace().me.id,
+  })
   const administers = useCan('administer')
   const offered = useCan('seePrices') ? CUSTOMER_FILTERS : (['overdue'] as const)
   const isNarrowed = Boolean(options.category || options.agentId)
@@ -82,6 +95,12 @@ export function CustomersScreen() {
         {...useRefresh()}
         items={items}
         error={error}
+        header={
+          proposes &&
+          search === '' &&
+          proposals.length > 0 &&
+          proposals.map((document) => <DocumentCard key={document.id} document={document} />)
+        }
         keyOf={({ id }) => id}
         renderItem={(customer) => (
           <CustomerRow customer={customer} showsLastOrder={showsLastOrder} />

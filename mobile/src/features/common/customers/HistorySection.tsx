@@ -17,7 +17,7 @@ import { goTo } from '../../../navigation/navigator'
 import { useCan } from '../../../state/session'
 import { findBuyingHabits, type CustomerCard } from '../../../storage/queries/customerCard'
 import { listDocuments } from '../../../storage/queries/documents'
-import { DocumentCard } from '../documents/DocumentCard'
+import { HistoryRow } from './HistoryRow'
 
 const FIRST_PAGE = 10
 
@@ -91,10 +91,12 @@ export function HistorySection({ card }: Props) {
   return (
     <>
       {seesSales && card.hasOrders && <BuyingHabits card={card} />}
-      <SectionTitle title={t('history.timeline')} />
-      {documents.slice(0, limit).map((document) => (
-        <DocumentCard key={document.id} document={document} />
-      ))}
+      <Card className="gap-3">
+        <SectionTitle icon="time-outline" title={t('history.timeline')} />
+        {documents.slice(0, limit).map((document) => (
+          <HistoryRow key={document.id} document={document} />
+        ))}
+      </Card>
       {documents.length > limit && (
         <AppButton kind="link" label={t('showMore')} onPress={() => setLimit(limit * 2)} />
       )}

@@ -19,7 +19,7 @@ export async function attemptSignIn(
 ) {
   const { request, messenger } = installation
   const { pendingToken } = ok(await request('POST', '/auth/login', { login, password: PASSWORD }))
-  const code = messenger.lastCode(chatIdOf(login))
+  const code = await messenger.lastCode(chatIdOf(login))
   return request('POST', '/auth/code', { pendingToken, code, deviceId })
 }
 

@@ -49,6 +49,7 @@ export const payments = defineTexts({
       refunded: 'Given back to the customer',
     },
     refusal: {
+      already_settled: 'This is already recorded. Close the form to see it.',
       cash_changed: 'The cash on hand has just changed. Check the amount and confirm again.',
       nothing_to_write_off: 'That cash is already handed in, written off or accounted for.',
     },
@@ -103,6 +104,7 @@ export const payments = defineTexts({
       refunded: 'Возвращено клиенту',
     },
     refusal: {
+      already_settled: 'Это уже записано. Закройте форму, чтобы увидеть запись.',
       cash_changed: 'Сумма на руках только что изменилась. Проверьте её и подтвердите снова.',
       nothing_to_write_off: 'Эти наличные уже сданы, списаны или учтены в оплате.',
     },

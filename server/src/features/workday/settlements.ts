@@ -24,7 +24,7 @@ async function findRepeat(org: OrgWriter, sent: Partial<Settlement> & { id: stri
   const earlier = await org.find('cashSettlements', sent.id)
   if (!earlier) return undefined
   const isSame = Object.entries(sent).every(([key, value]) => Object(earlier)[key] === value)
-  if (!isSame) throw new Refusal('conflict', 'Another settlement has this id')
+  if (!isSame) throw conflict('already_settled', 'A settlement with this id is already recorded')
   return rowToWire('cashSettlements', earlier)
 }
 

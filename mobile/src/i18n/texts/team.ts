@@ -166,7 +166,7 @@ export const team = defineTexts({
     },
     contact: {
       last: 'На связи {{ago}}',
-      never: 'На связи ещё не был',
+      never: 'Связи ещё не было',
       unsent: 'не отправлено: {{number}}',
     },
     concern: {
@@ -231,10 +231,10 @@ export const team = defineTexts({
       title_few: 'Назначить {{count}} заказа',
       title_many: 'Назначить {{count}} заказов',
       title_other: 'Назначить {{count}} заказа',
-      load_one: '{{count}} заказ в доставке',
-      load_few: '{{count}} заказа в доставке',
-      load_many: '{{count}} заказов в доставке',
-      load_other: '{{count}} заказа в доставке',
+      load_one: '{{count}} заказ к доставке',
+      load_few: '{{count}} заказа к доставке',
+      load_many: '{{count}} заказов к доставке',
+      load_other: '{{count}} заказа к доставке',
       nobody: 'Никому',
       nobodyNote: 'Вернуть в неназначенные',
       otherTeam: 'Экспедитор другой команды',

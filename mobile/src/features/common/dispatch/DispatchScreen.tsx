@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { AppButton } from '../../../components/ui/AppButton'
-import { AppText } from '../../../components/ui/AppText'
 import { Card } from '../../../components/ui/Card'
 import { CheckRow } from '../../../components/ui/CheckRow'
+import { LabelValue } from '../../../components/ui/LabelValue'
 import { Page } from '../../../components/ui/Page'
 import { RecordList } from '../../../components/ui/RecordList'
 import { SearchBand } from '../../../components/ui/SearchBand'
@@ -76,16 +76,20 @@ export function DispatchScreen() {
       <Card padded={false} className="px-4 py-1.5" testID="dispatch-order">
         <CheckRow
           label={entry.customerName}
-          note={[entry.backOfficeNumber, entry.address].filter(Boolean).join(' · ')}
-          trailing={<AppText variant="strong">{format.money(entry.value)}</AppText>}
+          note={entry.address ?? undefined}
           value={selection.ticked.has(entry.id)}
           onChange={(isOn) => selection.set([entry.id], isOn)}
         />
-        {entry.forwarderId && (
-          <View className="pb-2 pl-9">
+        <View className="gap-1.5 pb-1.5 pl-9">
+          <LabelValue
+            inline
+            label={entry.backOfficeNumber ?? ''}
+            value={format.money(entry.value)}
+          />
+          {entry.forwarderId && (
             <Tag icon="car-outline" label={entry.forwarderName ?? t('dispatch.otherTeam')} />
-          </View>
-        )}
+          )}
+        </View>
       </Card>
     )
   }

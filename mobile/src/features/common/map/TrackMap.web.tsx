@@ -9,6 +9,7 @@ import { useDistanceText } from './useDistanceText'
 export const canShowMap = () => true
 
 const SCALE_BAR_PIXELS = 80
+const LABEL_LETTERS = 18
 const LETTERING = { fontSize: 12, fontWeight: 600, fontFamily: 'sans-serif' }
 
 type Project = (position: Position) => readonly [x: number, y: number]
@@ -90,7 +91,9 @@ function LastPosition({ track, project, width }: LayerProps) {
         fill={palette.ink.DEFAULT}
         {...LETTERING}
       >
-        {track.name}
+        {track.name.length > LABEL_LETTERS
+          ? `${track.name.slice(0, LABEL_LETTERS - 1)}…`
+          : track.name}
       </text>
     </g>
   )

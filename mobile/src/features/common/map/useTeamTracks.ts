@@ -7,6 +7,7 @@ import { Unreachable } from '../../../services/api/unreachable'
 import { useSyncStatus } from '../../../state/session'
 import { listTeam } from '../../../storage/queries/team'
 import { shiftsOn } from '../../../storage/queries/teamDay'
+import { useEveryMinute } from '../team/useEveryMinute'
 import { positionsOf, TRACK_HUES, type DrawnTrack } from './mapShapes'
 import type { TrackedMember } from './TrackCard'
 
@@ -16,6 +17,7 @@ export function useTeamTracks(day: Day, userId: string | null) {
   const { data: people } = useLiveQuery(listTeam, 'workShifts')
   const { data: shifts = [] } = useLiveQuery(shiftsOn, day)
   const { data: reply, error, reload } = useServerQuery(fetchTracks, day, userId)
+  useEveryMinute(reload)
   // The last reply stays while the next loads, and must not pass for another day's.
   const tracks = reply?.day === day && reply.userId === userId ? reply.tracks : undefined
 

@@ -41,15 +41,15 @@ export function MemberCard({ member }: { member: MemberDay }) {
       </View>
       <ConcernTags concerns={member.concerns} />
       <View className="mt-auto flex-row flex-wrap gap-x-3 gap-y-1 border-t border-line-soft pt-2.5">
-        <LabelValue className="min-w-[68px]" label={wording.callsLabel} value={wording.calls} />
+        <LabelValue className="min-w-14" label={wording.callsLabel} value={wording.calls} />
         {!member.delivers && (
-          <LabelValue label={t('figures.sales')} value={format.money(member.sales)} />
+          <LabelValue label={t('figures.sales')} value={format.amount(member.sales)} />
         )}
         <LabelValue
           className="grow"
           align="right"
           label={t('figures.cash')}
-          value={format.money(member.cash)}
+          value={format.amount(member.cash)}
         />
       </View>
     </Card>

@@ -84,6 +84,7 @@ export function ReassignScreen({ agentId: firstAgentId }: ScreenProps<'Reassign'
               <CheckRow
                 label={t('selectAll')}
                 note={t('customerCount', { count: shownIds.length })}
+                disabled={shownIds.length === 0}
                 value={selection.hasAll(shownIds)}
                 onChange={(isOn) => selection.set(shownIds, isOn)}
               />

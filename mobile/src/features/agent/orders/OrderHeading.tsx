@@ -65,6 +65,7 @@ export function OrderHeading({ order, buyer }: Props) {
             label={t('contract')}
             value={contractId}
             options={contracts}
+            placeholder={buyer === undefined ? t('common:loading') : undefined}
             error={buyer && !isUsable ? t('chooseValidContract') : undefined}
             onChange={(chosen) => changeBuyer(workspace, id, customerId, chosen).catch(showFailure)}
           />

@@ -29,15 +29,10 @@ export function OfferRow({ offer, onPress, qty = 0, control, children }: Props) 
   const price = offer.terms ? (quote?.price ?? null) : offer.basePrice
   const inStock = offer.stockQty > 0
 
-  const pricing = (
-    <View className="flex-1">
-      {price !== null && (
-        <AppText variant="subheading" tone="brand">
-          {format.money(price)}
-        </AppText>
-      )}
-      {offer.terms && <PriceReason offer={offer} quote={quote} />}
-    </View>
+  const priceText = price !== null && (
+    <AppText variant="subheading" tone="brand" className="shrink">
+      {format.money(price)}
+    </AppText>
   )
 
   return (
@@ -57,12 +52,13 @@ export function OfferRow({ offer, onPress, qty = 0, control, children }: Props) 
                   : t('outOfStock')}
               </AppText>
             </AppText>
-            {!control && <View className="flex-row">{pricing}</View>}
+            {!control && priceText}
+            {offer.terms && <PriceReason offer={offer} quote={quote} />}
           </View>
         </Touchable>
         {!!control && (
           <View className="flex-row items-center gap-2">
-            {pricing}
+            <View className="flex-1">{priceText}</View>
             {control}
           </View>
         )}

@@ -1,12 +1,16 @@
 import { z } from 'zod'
 import { MUTABLE_KINDS, NOTIFICATION_KINDS } from '../notifications/kinds'
-import type { MessageBody } from '../protocol/chat'
+import type { DocumentType } from '../protocol/documents'
 import { moneyValue, quantityValue, textValue } from '../protocol/values'
 import * as f from '../tables/fields'
 import { defineEntity } from './entity'
 
 /** Only the server makes a message of a credit request. */
-export type Attachment = NonNullable<MessageBody['attachment']> | { kind: 'credit'; id: string }
+export type Attachment =
+  | { kind: 'customer' | 'product'; id: string }
+  | { kind: 'document'; type: DocumentType; id: string }
+  | { kind: 'photo'; id: string }
+  | { kind: 'credit'; id: string }
 
 export const requestedLine = z.object({
   name: textValue(300),

@@ -20,6 +20,9 @@ export const SQLITE_COLUMN_TYPES: ColumnTypes = {
   real: 'real',
 }
 
+export const indexName = (table: string, columns: readonly string[]) =>
+  [table, ...columns].join('_')
+
 const constrain = (field: Field) => (column: ColumnDefinitionBuilder) => {
   if (field.fallback === null) return column
   return field.required
@@ -62,7 +65,7 @@ export function planMigration(
     }
     for (const columns of [...indexes, ...unique]) {
       const index = schema
-        .createIndex([table, ...columns].join('_'))
+        .createIndex(indexName(table, columns))
         .ifNotExists()
         .on(table)
         .columns([...columns])

@@ -3,6 +3,7 @@ import packageJson from '../../../package.json'
 import { addDemoCommand } from '../demo/command'
 import { addImportCommands } from '../features/imports/commands'
 import { addInitCommand } from './init'
+import { addRecoverCommand } from './recover'
 import { addServeCommand } from './serve'
 import { addSubscriptionCommand } from './subscription'
 
@@ -13,6 +14,7 @@ const program = new Command('sales-agent')
 addDemoCommand(program)
 addInitCommand(program)
 addServeCommand(program)
+addRecoverCommand(program)
 addSubscriptionCommand(program)
 addImportCommands(program)
 

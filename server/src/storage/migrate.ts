@@ -5,6 +5,7 @@ import {
 } from '@sales/domain/tables/migration'
 import { sql } from 'kysely'
 import { isPostgres } from './database'
+import { guideQueryPlanner } from './plannerStats'
 import { TABLES, type Database } from './schema'
 
 const POSTGRES_COLUMN_TYPES: ColumnTypes = {
@@ -36,6 +37,7 @@ export async function migrate(db: Database): Promise<void> {
           : { types: SQLITE_COLUMN_TYPES, tableOptions: 'strict, without rowid' },
       )
       for (const statement of statements) await statement.execute()
+      if (!postgres) await guideQueryPlanner(connection)
       await sql`commit`.execute(connection)
     } catch (error) {
       await sql`rollback`.execute(connection)

@@ -43,7 +43,11 @@ export function resumeOrder(workspace: Workspace, id: string): Promise<void> {
       deliveryDate: order.deliveryDate < todayIn(inner) ? tomorrow(inner) : order.deliveryDate,
     }
     const unanswered = { confirmedTotal: null, shortfall: 0, invoiced: false, forwarderId: null }
-    await updateDraft(inner, 'order', id, { ...draft, ...unanswered })
+    const isReady =
+      order.postedAt === null &&
+      draft.contractId === order.contractId &&
+      draft.deliveryDate === order.deliveryDate
+    if (!isReady) await updateDraft(inner, 'order', id, { ...draft, ...unanswered })
     await repriceDraft(inner, { id, ...draft })
   })
 }

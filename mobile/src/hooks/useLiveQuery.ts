@@ -3,6 +3,9 @@ import * as React from 'react'
 import { useEngine } from '../state/session'
 import type { Workspace } from '../storage/workspace'
 
+/** True under a screen that another covers. Its queries rest, so as not to queue ahead of that one's. */
+export const IsCovered = React.createContext(false)
+
 export interface Loaded<Data> {
   /** Undefined until the first result. While new arguments load, it is still the last result. */
   data: Data | undefined
@@ -22,14 +25,15 @@ export function useLiveQuery<Data, Args extends unknown[]>(
   const run = React.useEffectEvent((db: Workspace['db']) => query({ ...connected, db }, ...args))
   const argumentsKey = JSON.stringify(args)
 
-  React.useEffect(
-    () =>
-      shelf.watch(
-        (db) => run(db),
-        (data) => setLoaded({ data, error: null }),
-        (error) => setLoaded(({ data }) => ({ data, error })),
-      ),
-    [shelf, query, argumentsKey],
-  )
+  const isCovered = React.useContext(IsCovered)
+
+  React.useEffect(() => {
+    if (isCovered) return
+    return shelf.watch(
+      (db) => run(db),
+      (data) => setLoaded({ data, error: null }),
+      (error) => setLoaded(({ data }) => ({ data, error })),
+    )
+  }, [shelf, query, argumentsKey, isCovered])
   return loaded
 }

@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { EmptyView } from '../components/ui/EmptyView'
+import { IsCovered } from '../hooks/useLiveQuery'
 import { useWorkspace } from '../state/session'
 import { RouteScreen } from './RouteScreen'
 import { routesFor } from './routeTable'
@@ -29,7 +30,9 @@ function SplitStack({ lists, children }: Props) {
       <View className="flex-1 flex-row bg-page">
         {state.routes.map((route) => (
           <View key={route.key} className={paneOf(route)}>
-            {descriptors[route.key]?.render()}
+            <IsCovered value={route !== top && route !== list}>
+              {descriptors[route.key]?.render()}
+            </IsCovered>
           </View>
         ))}
         {top === list && (

@@ -1,7 +1,10 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs'
+import { useIsFocused } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import type * as React from 'react'
 
 import { TabBar } from '../components/ui/TabBar'
+import { IsCovered } from '../hooks/useLiveQuery'
 import { useWorkspace } from '../state/session'
 import { MENUS } from './menus'
 import { TABS } from './navigator'
@@ -11,6 +14,14 @@ import { useMenuItems } from './useMenuItems'
 
 const Stack = createNativeStackNavigator()
 const Tab = createBottomTabNavigator()
+
+function PhoneScreen(props: React.ComponentProps<typeof RouteScreen>) {
+  return (
+    <IsCovered value={!useIsFocused()}>
+      <RouteScreen {...props} />
+    </IsCovered>
+  )
+}
 
 function RoleTabBar({ state, navigation }: BottomTabBarProps) {
   const items = useMenuItems(MENUS[useWorkspace().me.role].tabs, (name) =>
@@ -26,15 +37,20 @@ function useRoutes(where: 'tabs' | 'pushed') {
 }
 
 function Tabs() {
+  const isCovered = !useIsFocused()
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
-      tabBar={(props) => <RoleTabBar {...props} />}
+      tabBar={(props) => (
+        <IsCovered value={isCovered}>
+          <RoleTabBar {...props} />
+        </IsCovered>
+      )}
     >
       {useRoutes('tabs').map(([name, definition]) => (
         <Tab.Screen key={name} name={name}>
           {({ route }) => (
-            <RouteScreen definition={definition} params={route.params} isPushed={false} />
+            <PhoneScreen definition={definition} params={route.params} isPushed={false} />
           )}
         </Tab.Screen>
       ))}
@@ -49,7 +65,7 @@ export function PhoneLayout() {
       <Stack.Screen name={TABS} component={Tabs} />
       {useRoutes('pushed').map(([name, definition]) => (
         <Stack.Screen key={name} name={name}>
-          {({ route }) => <RouteScreen definition={definition} params={route.params} isPushed />}
+          {({ route }) => <PhoneScreen definition={definition} params={route.params} isPushed />}
         </Stack.Screen>
       ))}
     </Stack.Navigator>

@@ -59,7 +59,7 @@ export function GreetingBar() {
     <>
       <HomeBar
         name={me.name}
-        greeting={t('shell:greeting', { name: me.name.split(' ')[0] })}
+        greeting={t('shell:greeting', { name: me.name.replace(/ .*/, '') })}
         organisation={organisation.name}
         roleName={t(`role.${me.role}`)}
         actions={useShellActions()}

@@ -36,7 +36,6 @@ test('an agent visits and takes a payment offline, and all of it arrives', async
   await amount.fill('13,75')
   await tap(page, 'Post')
   await expect(shown(page, 'payment-amount')).toHaveText('13.75 UZS')
-  await expect(page.getByRole('button', { name: /^Print/ })).toBeVisible()
 
   await page.reload()
   await tap(page, 'Continue visit')
@@ -122,9 +121,6 @@ test('a forwarder loads, fails once, delivers in full and is asked only for what
   await tap(page, 'Record the attempt')
   await expect(page.getByText(/^Failed attempt/)).toBeVisible()
   await tap(page, 'Deliver in full')
-  await tap(page, 'Take a return')
-  await expect(page.getByRole('heading', { name: 'Return', exact: true })).toBeVisible()
-  await tap(page, 'Back')
   await tap(page, 'Take payment')
   await expect(page.getByLabel('Amount', { exact: true })).toHaveValue('500.00')
   await expect
@@ -134,4 +130,20 @@ test('a forwarder loads, fails once, delivers in full and is asked only for what
       { outcome: 'failed', reason: 'Closed' },
       { outcome: 'delivered', lines: [{ qty: 6 }] },
     ])
+})
+
+test('a delivery offers a return, and its payment a receipt', async ({ company, openApp }) => {
+  await dispatchOrder(company, {}, { deliveryDate: today() })
+  const page = await openApp('forwarder')
+  await page
+    .getByRole('button', { name: /Corner Shop/ })
+    .first()
+    .click()
+  await tap(page, 'Deliver in full')
+  await tap(page, 'Take payment')
+  await tap(page, 'Post')
+  await expect(page.getByRole('button', { name: /^Print/ })).toBeVisible()
+  await tap(page, 'Back')
+  await tap(page, 'Take a return')
+  await expect(page.getByRole('heading', { name: 'Return', exact: true })).toBeVisible()
 })

@@ -9,6 +9,7 @@ import { TintedIcon } from '../../../components/ui/TintedIcon'
 import { useFormat } from '../../../hooks/useFormat'
 import { FlagNotices } from '../deliveries/FlagNotices'
 import { LinkedOrder } from '../deliveries/LinkedOrder'
+import { PrintReceiptButton } from '../printer/PrintReceiptButton'
 import { METHOD_ICONS } from './methodIcons'
 
 export function PaymentDetails({ document }: { document: Row<'payments'> }) {
@@ -28,6 +29,7 @@ export function PaymentDetails({ document }: { document: Row<'payments'> }) {
           <Tag tone="success" icon="print-outline" label={t('payments:printed')} />
         )}
       </Card>
+      <PrintReceiptButton payment={document} />
       {status === 'rejected' && method === 'cashRegister' && (
         <Notice
           tone="waiting"

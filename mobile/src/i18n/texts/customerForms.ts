@@ -68,6 +68,7 @@ export const customerForms = defineTexts({
     proposal: {
       correct: 'Suggest a correction',
       correction: 'Correction',
+      openCard: 'Open the customer',
       was: 'Was: {{value}}',
       send: 'Send for approval',
       hint: 'Once accepted, the customer is yours, with a contract.',
@@ -163,6 +164,7 @@ export const customerForms = defineTexts({
     proposal: {
       correct: 'Предложить исправление',
       correction: 'Исправление данных',
+      openCard: 'Открыть карточку',
       was: 'Было: {{value}}',
       send: 'Отправить на проверку',
       hint: 'После проверки клиент появится у вас вместе с договором.',

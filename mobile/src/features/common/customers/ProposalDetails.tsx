@@ -3,12 +3,14 @@ import { changedDetails, DETAIL_FIELDS, detailsOf } from '@sales/domain/rules/pr
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { AppButton } from '../../../components/ui/AppButton'
 import { AppText } from '../../../components/ui/AppText'
 import { Card } from '../../../components/ui/Card'
 import { LabelValue } from '../../../components/ui/LabelValue'
 import { Notice } from '../../../components/ui/Notice'
 import { SectionTitle } from '../../../components/ui/SectionTitle'
 import { useLiveQuery } from '../../../hooks/useLiveQuery'
+import { goTo } from '../../../navigation/navigator'
 import { listLikelyDuplicates } from '../../../storage/queries/proposals'
 import { DuplicateNotices } from './DuplicateNotices'
 import { useCustomerWords } from './useCustomerWords'
@@ -24,11 +26,11 @@ export function ProposalDetails({ document }: Props) {
   const fields = before
     ? changedDetails(before, document)
     : DETAIL_FIELDS.filter((field) => words.detail(field, document))
-  const isOpen = !before && status !== 'accepted'
+  const isAwaited = !before && status !== 'accepted'
   return (
     <>
-      {isOpen && duplicates && <DuplicateNotices duplicates={duplicates} />}
-      {isOpen && duplicates?.length === 0 && flags.includes('likely_duplicate') && (
+      {isAwaited && duplicates && <DuplicateNotices duplicates={duplicates} />}
+      {isAwaited && duplicates?.length === 0 && flags.includes('likely_duplicate') && (
         <Notice
           tone="waiting"
           title={t('duplicate.elsewhere')}
@@ -51,6 +53,14 @@ export function ProposalDetails({ document }: Props) {
           </View>
         ))}
       </Card>
+      {!isAwaited && (
+        <AppButton
+          kind="secondary"
+          icon="storefront-outline"
+          label={t('proposal.openCard')}
+          onPress={() => goTo('Customer', { id: customerId })}
+        />
+      )}
     </>
   )
 }

@@ -23,7 +23,9 @@ const TABLES = [
 /** A return made from an order is taken off that order's agent, whoever collected the goods. */
 const SELLERS = {
   orders: sql<string>`authorId`,
-  returns: sql<string>`authorId`,
+  returns: sql<string>`coalesce(
+    (select sold.authorId from ${sql.table('orders')} as sold where sold.id = orderId), authorId
+  )`,
 }
 
 function postedIn({ db }: Workspace, table: 'orders' | 'returns', scope: SalesScope) {

@@ -7,6 +7,8 @@ import { ProposalDetails } from '../customers/ProposalDetails'
 import { DeliveryDetails } from '../deliveries/DeliveryDetails'
 import { OrderDetails } from '../orders/OrderDetails'
 import { PaymentDetails } from '../payments/PaymentDetails'
+import { ReportDetails } from '../reports/ReportDetails'
+import { ReturnDetails } from '../returns/ReturnDetails'
 import { VisitDetails } from '../visits/VisitDetails'
 
 interface Parts<Type extends DocumentType> {
@@ -18,9 +20,9 @@ interface Parts<Type extends DocumentType> {
 const PARTS: { [Type in DocumentType]: Parts<Type> } = {
   order: { Details: OrderDetails, edit: ({ id }) => replaceWith('OrderEditor', { id }) },
   payment: { Details: PaymentDetails, edit: ({ id }) => replaceWith('PaymentEditor', { id }) },
-  return: { Details: () => null, edit: ({ id }) => replaceWith('ReturnEditor', { id }) },
+  return: { Details: ReturnDetails, edit: ({ id }) => replaceWith('ReturnEditor', { id }) },
   'outlet-report': {
-    Details: () => null,
+    Details: ReportDetails,
     edit: ({ id }) => replaceWith('ReportEditor', { id }),
   },
   delivery: {

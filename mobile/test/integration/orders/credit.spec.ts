@@ -1,6 +1,7 @@
 import { ok } from '@sales/server/test/company'
 import { expect, test } from 'vitest'
 
+import { setQuantity } from '../../../src/storage/commands/orderLines'
 import { postOrder } from '../../../src/storage/commands/postOrder'
 import { createDraft, postDocument } from '../../../src/storage/documents'
 import { findAccount } from '../../../src/storage/queries/exposure'
@@ -68,4 +69,28 @@ test('an order of 60 is an exposure of 60 from queued to delivered', async () =>
   )
   await phone.sync()
   expect(await standing()).toEqual(['delivered', 6000])
+})
+
+test('an approval lets that order past the limit on both sides, up to the total asked for', async () => {
+  const { phone, draft, order, installation, orgId, agent } = await startSelling(AT_ONE)
+  const id = await draft({ milk: 1201 })
+  const request = {
+    id: 'r',
+    agentId: agent.id,
+    orderId: id,
+    customerId: 'shop',
+    contractId: 'shop-contract',
+    total: 120000,
+  }
+  await installation.context.store.write(orgId, (org) =>
+    org.put('creditRequests', [
+      { ...request, status: 'approved', createdAt: org.now, decidedAt: org.now },
+    ]),
+  )
+  await phone.sync()
+  expect(await excessOf(postOrder(phone.workspace, id))).toBe(20100)
+  await setQuantity(phone.workspace, id, 'milk', 1200)
+  await postOrder(phone.workspace, id)
+  await phone.sync()
+  expect((await order(id)).status).toBe('sent')
 })

@@ -1,3 +1,4 @@
+import { PROTOCOL_HEADER } from '@sales/domain/protocol/version'
 import { addDays, DAY_MS } from '@sales/domain/rules/calendar'
 import { expect, test } from 'vitest'
 
@@ -16,7 +17,11 @@ import {
 import { postOrder } from '../../../src/storage/commands/postOrder'
 import { repriceAllDrafts } from '../../../src/storage/commands/repricing'
 import { listOffers } from '../../../src/storage/queries/catalogue'
-import { countNeedingAttention, listDocuments } from '../../../src/storage/queries/documents'
+import {
+  countNeedingAttention,
+  findDocumentWithOutbox,
+  listDocuments,
+} from '../../../src/storage/queries/documents'
 import { todayIn } from '../../../src/storage/workspace'
 import { startSelling } from '../../setup/drafting'
 
@@ -205,4 +210,24 @@ test.each([
   }))
   const { phone } = await startSelling({ products })
   expect(await listOffers(phone.workspace, { search })).toMatchObject([{ name }])
+})
+
+test('a document that keeps failing shows its error and next try, and holds up no other', async () => {
+  const { phone, post } = await startSelling()
+  const [failing, next] = [await post({ milk: 1 }), await post({ milk: 2 })]
+  const broken = {
+    status: 500,
+    body: JSON.stringify({ error: { code: 'internal', message: 'Disk full' } }),
+    headers: { 'content-type': 'application/json', [PROTOCOL_HEADER]: '1' },
+  }
+  phone.network.fateOf = ({ body }) => (body.includes(failing) ? broken : 'pass')
+  await phone.sync()
+
+  const { failure } = await findDocumentWithOutbox(phone.workspace, 'order', failing)
+  expect(failure).toMatchObject({ lastError: 'Disk full', retryAt: expect.any(String) })
+  expect(await listDocuments(phone.workspace, { statuses: ['queued'] })).toMatchObject([
+    { id: failing, sendError: 'Disk full' },
+  ])
+  expect(await listDocuments(phone.workspace, { statuses: ['sent'] })).toMatchObject([{ id: next }])
+  expect(await countNeedingAttention(phone.workspace)).toBe(1)
 })

@@ -64,7 +64,7 @@ export const payments = defineTexts({
     method: 'Способ оплаты',
     forOrder: 'По заказу',
     noOrder: 'Без привязки к заказу',
-    printed: 'Квитанция напечатана',
+    printed: 'Чек напечатан',
     cashStays: 'Наличные по-прежнему учтены',
     cashStaysText: 'Сумма числится на руках, пока её не сдадут или руководитель её не спишет.',
     cash: 'Касса',

@@ -1,3 +1,4 @@
+import { can } from '@sales/domain/rules/access'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
@@ -5,7 +6,7 @@ import { AppButton } from '../../../components/ui/AppButton'
 import { ShortcutTile } from '../../../components/ui/ShortcutTile'
 import { TileGrid } from '../../../components/ui/TileGrid'
 import { goTo } from '../../../navigation/navigator'
-import { useCan } from '../../../state/session'
+import { useWorkspace } from '../../../state/session'
 import type { CustomerCard } from '../../../storage/queries/customerCard'
 
 type Props = { card: CustomerCard }
@@ -38,46 +39,38 @@ export function OrderButtons({ card }: Props) {
   )
 }
 
+// prettier-ignore
+const DOCUMENT_TILES = [
+  { ability: 'takePayments', type: 'payment',       route: 'PaymentEditor', hue: 'emerald', icon: 'cash-outline' },
+  { ability: 'takeReturns',  type: 'return',        route: 'ReturnEditor',  hue: 'amber',   icon: 'return-down-back-outline' },
+  { ability: 'fileReports',  type: 'outlet-report', route: 'ReportEditor',  hue: 'violet',  icon: 'clipboard-outline' },
+] as const
+
 export function ActionTiles({ card }: Props) {
   const { t } = useTranslation(['customers', 'common'])
+  const { role } = useWorkspace().me
   const customerId = card.customer.id
-  const tiles = [
-    useCan('takePayments') && (
-      <ShortcutTile
-        key="payment"
-        icon="cash-outline"
-        hue="emerald"
-        label={t('common:documentType.payment')}
-        onPress={() => goTo('PaymentEditor', { customerId })}
-      />
-    ),
-    useCan('takeReturns') && (
-      <ShortcutTile
-        key="return"
-        icon="return-down-back-outline"
-        hue="amber"
-        label={t('common:documentType.return')}
-        onPress={() => goTo('ReturnEditor', { customerId })}
-      />
-    ),
-    useCan('fileReports') && (
-      <ShortcutTile
-        key="report"
-        icon="clipboard-outline"
-        hue="violet"
-        label={t('action.report')}
-        onPress={() => goTo('ReportEditor', { customerId })}
-      />
-    ),
-    useCan('takeOrders') && card.hasOrders && mayOrder(card) && (
-      <ShortcutTile
-        key="repeat"
-        icon="repeat-outline"
-        hue="blue"
-        label={t('action.repeat')}
-        onPress={() => goTo('OrderEditor', { customerId, fill: 'last' })}
-      />
-    ),
-  ].filter(Boolean)
-  return tiles.length > 0 && <TileGrid columns={tiles.length}>{tiles}</TileGrid>
+  const tiles = DOCUMENT_TILES.filter(({ ability }) => can(role, ability))
+  const repeats = can(role, 'takeOrders') && card.hasOrders && mayOrder(card)
+  if (tiles.length === 0) return null
+  return (
+    <TileGrid columns={tiles.length + Number(repeats)}>
+      {tiles.map(({ type, route, hue, icon }) => (
+        <ShortcutTile
+          key={type}
+          {...{ hue, icon }}
+          label={t(type === 'outlet-report' ? 'action.report' : `common:documentType.${type}`)}
+          onPress={() => goTo(route, { customerId })}
+        />
+      ))}
+      {repeats && (
+        <ShortcutTile
+          icon="repeat-outline"
+          hue="blue"
+          label={t('action.repeat')}
+          onPress={() => goTo('OrderEditor', { customerId, fill: 'last' })}
+        />
+      )}
+    </TileGrid>
+  )
 }

@@ -5,7 +5,7 @@ import { layOutPaymentReceipt, layOutTestReceipt } from '@sales/domain/receipt/l
 import { receiptNumber } from '@sales/domain/receipt/number'
 import { lineAmount, totalOf } from '@sales/domain/rules/money'
 
-import type { formatFor } from '../../i18n/format'
+import type { Format } from '../../i18n/format'
 import { i18n } from '../../i18n/i18n'
 import { markReceiptPrinted } from '../../storage/commands/receipts'
 import type { PrinterChoice } from '../../storage/printerChoice'
@@ -15,7 +15,7 @@ import type { PrintResult } from '../device/printerTypes'
 
 export interface PrintJob {
   printer: PrinterChoice
-  format: ReturnType<typeof formatFor>
+  format: Format
   printBytes(printerId: string, bytes: Uint8Array): Promise<PrintResult>
 }
 
@@ -23,10 +23,6 @@ async function print({ printer, printBytes }: PrintJob, lines: PrintLine[]) {
   const result = await printBytes(printer.id, encodeReceipt(lines, printer.codePage))
   if (!result.ok) throw new Refusal(`printer_${result.reason}`, 'The receipt was not printed')
 }
-
-/** Paper is kept for years, so it never says "today". */
-const stampOf = ({ format }: PrintJob, moment: string) =>
-  `${format.date(moment)} ${format.time(moment)}`
 
 export async function printPaymentReceipt(
   workspace: Workspace,
@@ -50,7 +46,7 @@ export async function printPaymentReceipt(
     // A printer's character sets have no currency signs.
     total: `${format.amount(payment.amount)} ${workspace.organisation.currency}`,
     method: i18n.t(`paymentMethod.${payment.method}`),
-    date: stampOf(job, payment.postedAt ?? payment.createdAt),
+    date: format.dateTime(payment.postedAt ?? payment.createdAt),
     isCopy,
     labels: t('receipt', { returnObjects: true }),
   })
@@ -60,6 +56,6 @@ export async function printPaymentReceipt(
 
 export function printTestReceipt({ organisation, now }: Workspace, job: PrintJob) {
   const labels = i18n.t('printing:testReceipt', { returnObjects: true })
-  const date = stampOf(job, now().toISOString())
+  const date = job.format.dateTime(now().toISOString())
   return print(job, layOutTestReceipt({ organisation: organisation.name, date, labels }))
 }

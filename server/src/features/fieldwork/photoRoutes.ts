@@ -109,7 +109,7 @@ export function addPhotoRoutes(api: Api, server: ServerContext) {
     (request, reply) =>
       sendPhoto(reply, { ...request.params, ...request.query }, async ({ id, orgId }) => {
         const claims = orgId === request.exchangeOrgId ? await claimsOn(db, id) : []
-        return claims.some(({ entity }) => entity !== 'threads')
+        return claims.some(({ entity }) => entity !== 'messages')
       }),
   )
 }

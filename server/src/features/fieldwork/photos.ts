@@ -43,7 +43,7 @@ export async function storePhoto(
   throw new Refusal('conflict', 'Another photo has this id')
 }
 
-/** Gives photos the scope of a document or a thread. Only their uploader can. */
+/** Gives photos the scope of a document or a message. Only their uploader can. */
 export async function claimPhotos(
   { db, orgId }: OrgWriter,
   uploaderId: string,

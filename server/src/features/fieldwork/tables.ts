@@ -20,7 +20,7 @@ export const fieldworkTables = {
   photoClaims: defineTable({
     fields: {
       photoId: f.id,
-      entity: f.oneOf(['returns', 'outletReports', 'threads']),
+      entity: f.oneOf(['returns', 'outletReports', 'messages']),
       rowId: f.id,
     },
     key: ['photoId', 'entity', 'rowId'],

@@ -10,6 +10,7 @@ import { useAction } from '../../hooks/useAction'
 import { findInvitation, isOurServer } from '../../services/api/access'
 import { useSession } from '../../state/session'
 import { AccessFrame } from './AccessFrame'
+import { InviteScanner } from './InviteScanner'
 
 type Props = {
   /** An address, or the invite that opened the app. */
@@ -35,6 +36,12 @@ export function ServerStep({ initial, onDone }: Props) {
 
   return (
     <AccessFrame title={t('server.title')} subtitle={t('server.subtitle')}>
+      <InviteScanner
+        onInvite={(link) => {
+          setTyped(link)
+          setProblem(undefined)
+        }}
+      />
       <Input
         label={t('server.address')}
         icon="globe-outline"

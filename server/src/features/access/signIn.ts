@@ -6,6 +6,7 @@ import type { z } from 'zod'
 import type { ServerContext } from '../../context'
 import { randomToken, sha256 } from '../../storage/secrets'
 import { countAttempts, refuseIfExhausted, type Attempt } from './attempts'
+import { alertAdmins } from './alerts'
 import { hasOneTimeCode, randomCode, spendOneTimeCode } from './oneTimeCodes'
 import { loadProfile, openSession } from './sessions'
 
@@ -88,6 +89,8 @@ export async function checkCode(
   const now = server.now()
   const tokenHash = sha256(pendingToken)
 
+  const alerts: Parameters<typeof alertAdmins>[1][] = []
+
   // Refusals are returned, not thrown, so that a wrong code stays counted and a used one spent.
   const outcome = await server.db.transaction().execute(async (db) => {
     const pendingRow = db.selectFrom('pendingSignIns').where('tokenHash', '=', tokenHash)
@@ -114,10 +117,12 @@ export async function checkCode(
       const lockedUntil = wrongCodes === 0 ? addMs(now, LOCK_MS) : null
       await update.set({ wrongCodes, lockedUntil }).execute()
       if (!lockedUntil) return wrongCode(WRONG_CODES_TO_LOCK - wrongCodes)
+      alerts.push({ kind: 'sign_in_locked', user: account })
       return locked(lockedUntil, now)
     }
     await db.deleteFrom('pendingSignIns').where('tokenHash', '=', tokenHash).execute()
     if ((account.deviceId ?? deviceId) !== deviceId) {
+      alerts.push({ kind: 'device_refused', user: account })
       return new Refusal('device_not_registered', 'This account is bound to another device', {
         deviceId,
       })
@@ -129,6 +134,7 @@ export async function checkCode(
 
   if (outcome instanceof Refusal) {
     await countAttempts(server, ['failuresFromAddress', address])
+    for (const alert of alerts) await alertAdmins(server, alert)
     throw outcome
   }
   return {

@@ -14,6 +14,7 @@ import { issueOneTimeCode } from '../access/oneTimeCodes'
 import { replaceExchangeKey } from '../exchange/keys'
 import type { Feature } from '../feature'
 import { findAccount, listAccounts } from './accounts'
+import { reportStalledExchanges } from './health'
 import { addMonitoringRoutes } from './monitoringRoutes'
 import { changeOrganisation, createOrganisation, listOrganisations } from './organisations'
 import { forgetOldSyncLog } from './syncLog'
@@ -24,7 +25,10 @@ const config = { access: 'administer' } as const
 const params = z.object({ id: idValue })
 
 export const adminFeature: Feature = {
-  jobs: [{ name: 'forget the old sync log', everyMs: DAY_MS, run: forgetOldSyncLog }],
+  jobs: [
+    { name: 'report stalled exchanges', everyMs: 5 * MINUTE_MS, run: reportStalledExchanges },
+    { name: 'forget the old sync log', everyMs: DAY_MS, run: forgetOldSyncLog },
+  ],
 
   routes(api, server) {
     logTraffic(api, server)

@@ -3,6 +3,7 @@ import { addMs, DAY_MS } from '@sales/domain/rules/calendar'
 import { isExchangeStalled } from '@sales/domain/rules/health'
 import type { ServerContext } from '../../context'
 import type { Member } from '../access/callers'
+import { notifyAdmins } from '../notifications/notify'
 import { listAccounts } from './accounts'
 
 async function exchangeState({ db, now }: ServerContext, orgId: string) {
@@ -56,5 +57,27 @@ export async function readHealth(server: ServerContext, admin: Member): Promise<
     devices: (await listAccounts(server, admin))
       .filter(({ active }) => active)
       .map((account) => ({ ...account, errors: ofPhones.get(account.id) ?? 0 })),
+  }
+}
+
+/** One notification a stall, however long it lasts. */
+export async function reportStalledExchanges(server: ServerContext) {
+  const organisations = await server.db
+    .selectFrom('organisations')
+    .select('id')
+    .where('subscriptionActive', '=', true)
+    .execute()
+  for (const { id: orgId } of organisations) {
+    const { stalled, reported, waiting } = await exchangeState(server, orgId)
+    if (stalled === reported) continue
+    await server.store.write(orgId, async (org) => {
+      const stallReportedAt = stalled ? org.now : null
+      await org.db
+        .insertInto('backOfficeContacts')
+        .values({ orgId, stallReportedAt })
+        .onConflict((conflict) => conflict.column('orgId').doUpdateSet({ stallReportedAt }))
+        .execute()
+      if (stalled) await notifyAdmins(org, { kind: 'exchange_stalled', params: { waiting } })
+    })
   }
 }

@@ -87,7 +87,7 @@ export type AuditEntry = z.output<typeof auditEntry>
 
 export const auditPage = z.object({
   items: z.array(auditEntry),
-  /** The names of the users, customers and organisations whose ids the entries hold. */
+  /** The names of the people, customers, goods and organisations whose ids the entries hold. */
   names: z.record(z.string(), z.string()),
 })
 export type AuditPage = z.output<typeof auditPage>

@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient'
 import * as React from 'react'
 import { Image, KeyboardAvoidingView, ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -16,7 +17,7 @@ export function AccessFrame({ title, subtitle, children }: Props) {
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: palette.white }}>
       <View className="absolute inset-0 overflow-hidden">
-        <View className="h-1/3 bg-brand/5" />
+        <LinearGradient colors={[palette.brand.wash, palette.white]} style={{ height: '45%' }} />
         <View className="absolute -right-20 -top-20 h-64 w-64 rounded-full bg-brand/5" />
         <View className="absolute -left-12 top-36 h-40 w-40 rounded-full bg-gold/10" />
       </View>

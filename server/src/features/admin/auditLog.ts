@@ -5,6 +5,7 @@ import { organisationsOf, type Member } from '../access/callers'
 
 /** A bulk change may list thousands of ids, of which a reader sees the first few. */
 const NAMED_PER_LIST = 5
+const NAMED_TABLES = ['priceTypes', 'productGroups', 'products', 'customers', 'users'] as const
 
 function textsIn(value: unknown): string[] {
   if (typeof value === 'string') return [value]
@@ -30,7 +31,7 @@ export async function readAuditLog(
   const ids = new Set(
     rows.flatMap((row) => [row.subjectId, row.before, row.after].flatMap(textsIn)),
   )
-  const namesFrom = (table: 'users' | 'customers') =>
+  const namesFrom = (table: (typeof NAMED_TABLES)[number]) =>
     inSlices(ids, (slice) =>
       db
         .selectFrom(table)
@@ -40,8 +41,7 @@ export async function readAuditLog(
         .execute(),
     )
   const named = [
-    ...(await namesFrom('customers')),
-    ...(await namesFrom('users')),
+    ...(await Promise.all(NAMED_TABLES.map(namesFrom))).flat(),
     ...(await organisationsOf(db, admin.id)),
   ]
   return {

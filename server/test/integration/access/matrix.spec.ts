@@ -87,7 +87,7 @@ const TABLE = {
   'POST /cash/write-offs':                      '403 403 200 200  403 403 404  403 403 404  401 401',
   'POST /photos':                               '200 200 200 200  200 200 200  404 404 404  401 401',
   'GET /photos/{id}':                           '200 404 200 200  404 404 404  404 404 404  401 401',
-  'GET /photos/{id}/status':                    '200 200 200 200  200 200 200  404 404 404  401 401',
+  'GET /photos/{id}/status':                    '200 200 200 200  200 200 200  200 200 200  401 401',
   'POST /payments/{id}/printed':                '200 404 403 403  404 404 403  404 404 403  401 401',
   'POST /outlet-reports/{id}/review':           '403 403 200 200  403 403 404  403 403 404  401 401',
   'POST /admin/survey-templates':               '403 403 403 200  403 403 403  403 403 404  401 401',
@@ -167,7 +167,12 @@ test.each(Object.entries(TABLE))('%s', async (route, row) => {
     got.push(`${name} ${reply.status}`)
     if (!/^(rival|strange|nobody)/.test(name)) continue
     const told = Buffer.isBuffer(reply.body) ? String(reply.body) : JSON.stringify(reply.body)
-    for (const secret of ['Corner Shop', company.agent.id]) {
+    const secrets = [
+      'Corner Shop',
+      company.agent.id,
+      ...(method === 'GET' ? ['"stored":true'] : []),
+    ]
+    for (const secret of secrets) {
       if (!JSON.stringify([body, query]).includes(secret)) expect(told, name).not.toContain(secret)
     }
   }

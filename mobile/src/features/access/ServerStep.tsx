@@ -45,7 +45,7 @@ export function ServerStep({ initial, onDone }: Props) {
       <Input
         label={t('server.address')}
         icon="globe-outline"
-        placeholder="sales.example.com"
+        placeholder={t('server.example')}
         inputMode="url"
         autoCapitalize="none"
         autoCorrect={false}

@@ -6,6 +6,7 @@ import { rooms } from '../../realtime/realtime'
 import { createCounters } from '../../storage/feed/counters'
 import type { Database } from '../../storage/schema'
 import { organisationsOf } from '../access/callers'
+import { rerouteWaitingDocuments } from '../exchange/standalone/reroute'
 import { audit } from './audit'
 import { mirrorMember } from './membership'
 import { insertAccount } from './users'
@@ -43,13 +44,15 @@ export async function createOrganisation(
   )
 }
 
-export function changeOrganisation(
-  { store, realtime }: ServerContext,
+export async function changeOrganisation(
+  server: ServerContext,
   orgId: string,
   changes: Partial<Omit<Organisation, 'id'>>,
   actorId?: string,
 ): Promise<Organisation> {
-  return store.write(
+  const { store, realtime } = server
+  let isSwitched = false
+  const changed = await store.write(
     orgId,
     async (org) => {
       const before = org.organisation
@@ -57,10 +60,13 @@ export function changeOrganisation(
       await org.db.updateTable('organisations').set(after).where('id', '=', orgId).execute()
       await audit(org, { action: 'organisation_changed', subjectId: orgId, before, after })
       org.afterCommit(() => realtime.disconnect(rooms.organisation(orgId)))
+      isSwitched = before.backOffice !== after.backOffice
       return after
     },
     actorId,
   )
+  if (isSwitched) await rerouteWaitingDocuments(server, orgId)
+  return changed
 }
 
 export async function listOrganisations(db: Database, adminId: string) {

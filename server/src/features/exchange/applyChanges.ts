@@ -17,9 +17,12 @@ export interface Tally {
   deleted: number
 }
 
-type Source = 'backOffice' | 'app'
+/** A file's new rows stay editable in the app, and its known rows stay whose they were. */
+type Source = 'backOffice' | 'app' | 'file'
 
-async function customerRows(org: OrgWriter, customers: NonNullable<ExchangeChanges['customers']>) {
+type Reader = Pick<OrgWriter, 'findBy'>
+
+async function customerRows(org: Reader, customers: NonNullable<ExchangeChanges['customers']>) {
   const fold = (login: string) => login.trim().toLowerCase()
   const logins = customers.flatMap(({ agentLogins }) => agentLogins ?? []).map(fold)
   const users = await org.findBy('users', 'login', logins)
@@ -40,8 +43,8 @@ async function customerRows(org: OrgWriter, customers: NonNullable<ExchangeChang
   })
 }
 
-async function rowsOf(
-  org: OrgWriter,
+export async function storedRowsOf(
+  org: Reader,
   changes: ExchangeChanges,
   list: ExchangeList,
 ): Promise<AnyRow[]> {
@@ -97,17 +100,21 @@ export async function applyChanges(
 ): Promise<Tally> {
   const tally: Tally = { created: 0, updated: 0, unchanged: 0, deleted: 0 }
   for (const list of EXCHANGE_LISTS) {
-    const given = await rowsOf(org, changes, list)
+    const given = await storedRowsOf(org, changes, list)
     if (given.length === 0) continue
-    const rows =
-      'source' in entityOf(list).fields ? given.map((row) => ({ ...row, source })) : given
-    const ids = new Set(rows.map(({ id }) => id))
+    const ids = new Set(given.map(({ id }) => id))
     const contradicted = changes.deleted?.[list]?.findIndex((id) => ids.has(id)) ?? -1
     if (contradicted >= 0) {
       throw invalidAt(['deleted', list, contradicted], 'This row is also listed as changed')
     }
 
     const known = await org.findMany(list, ids)
+    const sourceOf = (id: string) =>
+      source !== 'file' ? source : known.has(id) ? undefined : 'app'
+    const rows =
+      'source' in entityOf(list).fields
+        ? given.map((row) => ({ ...row, source: sourceOf(row.id) }))
+        : given
     const [first] = await findRowProblems(org, list, rows, known)
     if (first) throw invalidAt([list, first.index, first.field], first.problem)
     const changed = await org.patch(list, rows as RowPatch<ExchangeList>[], known)

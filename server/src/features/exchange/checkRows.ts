@@ -13,6 +13,7 @@ export interface RowProblem {
   index: number
   field: string
   problem: string
+  code?: 'required' | keyof typeof TERMS_PROBLEMS
 }
 
 /** The columns that refer to a row of another list. */
@@ -26,10 +27,11 @@ export const REFERENCES: Record<string, ExchangeList> = {
 
 /** Finds what is wrong with rows as they would be once merged with what is known of them. */
 export async function findRowProblems(
-  org: OrgWriter,
+  org: Pick<OrgWriter, 'findMany'>,
   list: ExchangeList,
   rows: readonly AnyRow[],
   known: ReadonlyMap<string, object>,
+  { checkReferences = true } = {},
 ): Promise<RowProblem[]> {
   const { fields } = entityOf(list)
   const problems: RowProblem[] = []
@@ -41,7 +43,7 @@ export async function findRowProblems(
     merged.set(row.id, whole)
     for (const field of required) {
       if (whole[field] === undefined)
-        problems.push({ index, field, problem: 'A new row needs this' })
+        problems.push({ index, field, problem: 'A new row needs this', code: 'required' })
     }
     if (list === 'prices' && earlier && earlier.productId !== row.productId) {
       problems.push({ index, field: 'productId', problem: `Another price has the id ${row.id}` })
@@ -50,7 +52,7 @@ export async function findRowProblems(
   })
 
   for (const [field, target] of Object.entries(REFERENCES)) {
-    if (!(field in fields)) continue
+    if (!checkReferences || !(field in fields)) continue
     // A reference that a row already holds may outlive its target; only a new one is checked.
     const named = rows.map(({ id, [field]: value }) =>
       typeof value === 'string' && value !== (known.get(id) as AnyRow | undefined)?.[field]
@@ -79,7 +81,7 @@ export async function findRowProblems(
         list === 'contracts'
           ? findPeriodProblem(row)
           : findSpecialPriceProblem(row, contracts.get(row.contractId ?? ''))
-      if (found) problems.push({ index, field: found.field, problem: TERMS_PROBLEMS[found.code] })
+      if (found) problems.push({ index, ...found, problem: TERMS_PROBLEMS[found.code] })
     })
   }
   return problems.sort((a, b) => a.index - b.index)

@@ -9,6 +9,8 @@ import { z } from 'zod'
 import type { Feature } from '../feature'
 import { applyChanges } from './applyChanges'
 import { applyResults, listWaitingDocuments, within } from './results'
+import { standaloneReactions } from './standalone/reactions'
+import { rerouteStrandedDocuments } from './standalone/reroute'
 
 const options = { config: { access: 'exchange' }, bodyLimit: 64 * 1024 * 1024 } as const
 const MAX_DOCUMENTS = 1000
@@ -27,6 +29,9 @@ function refuseTooManyRows(changes: unknown) {
 }
 
 export const exchangeFeature: Feature = {
+  reactions: standaloneReactions,
+  jobs: [{ name: 'reroute documents', everyMs: 10_000, run: rerouteStrandedDocuments }],
+
   routes(api, server) {
     api.post(
       '/exchange/changes',

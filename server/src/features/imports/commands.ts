@@ -1,3 +1,57 @@
-import type { Command } from 'commander'
+import { readFile, stat } from 'node:fs/promises'
+import { basename } from 'node:path'
+import {
+  IMPORT_KINDS,
+  IMPORT_LIMITS,
+  type ImportKind,
+  type ImportNote,
+} from '@sales/domain/protocol/imports'
+import { Argument, type Command } from 'commander'
+import { withContext } from '../../cli/withContext'
+import { logSync } from '../admin/syncLog'
+import { fileTooBig, importFile } from './importFile'
 
-export function addImportCommands(_program: Command) {}
+interface Options {
+  org: string
+  dryRun?: boolean
+  encoding?: string
+  map?: string[]
+}
+
+const describe = ({ row, column, message }: ImportNote) =>
+  [row && `row ${row}`, column, message].filter(Boolean).join(': ')
+
+export function addImportCommands(program: Command) {
+  program
+    .command('import')
+    .description('import a file, all or nothing, also while serving')
+    .addArgument(new Argument('<KIND>').choices(IMPORT_KINDS))
+    .argument('<FILE>')
+    .requiredOption('--org <ORG_ID>', 'the organisation')
+    .option('--dry-run', 'report what would change, and store nothing')
+    .option('--encoding <NAME>', 'of a text file, such as windows-1251 (default: UTF-8)')
+    .option('--map <HEADER=FIELD...>', 'what headers mean, where they are not recognised')
+    .action(
+      (kind: ImportKind, path: string, { org, dryRun = false, encoding, map = [] }: Options) =>
+        withContext(async (server) => {
+          if ((await stat(path)).size > IMPORT_LIMITS.bytes) throw fileTooBig()
+          const mapping = Object.fromEntries(map.map((pair) => pair.split(/=(?=[^=]*$)/)))
+          const file = { name: basename(path), bytes: await readFile(path), encoding, mapping }
+          const report = await importFile(server, { orgId: org, actorId: null, kind, file, dryRun })
+          for (const warning of report.warnings) console.log(`warning: ${describe(warning)}`)
+          for (const error of report.errors) console.log(describe(error))
+          if (report.errorCount > 0)
+            throw new Error(`Nothing was imported. Errors: ${report.errorCount}`)
+          const { created, updated, unchanged, deleted } = report
+          if (!dryRun) {
+            await logSync(server, org, {
+              source: 'import',
+              action: kind,
+              counts: { created, updated, unchanged, deleted },
+            })
+          }
+          const counts = `${created} new, ${updated} changed, ${unchanged} unchanged, ${deleted} deleted`
+          console.log(dryRun ? `Would import: ${counts}.` : `Imported: ${counts}.`)
+        }),
+    )
+}

@@ -1,0 +1,84 @@
+import { PRICE_TYPE_COLUMN, SKIPPED_COLUMN } from '@sales/domain/protocol/importColumns'
+import { Headers, withoutUnit } from '../sheets/headers'
+import { labelFinder, productFinder } from '../sheets/references'
+import type { Sheet } from '../sheets/sheet'
+
+type PriceTypes = Awaited<ReturnType<typeof labelFinder>>
+
+const PRICE_WORD = /^(price|цена)[\s:,]+|\s+(price|цена)$/i
+
+/**
+ * In a list with a column per price type, such a column is one that the admin marks, one named
+ * like a known price type, or, where there is no plain price column, any other column of numbers.
+ */
+function findPriceColumns(sheet: Sheet<'prices'>, priceTypes: PriceTypes) {
+  const productHeaders = new Headers('products')
+  const hasNumbers = (index: number) => {
+    const cells = sheet.sampleOf(index)
+    return (
+      cells.filter((cell) => /^\D{0,2}\d[\d\s.,']*\D{0,4}$/.test(String(cell))).length * 2 >
+      cells.length
+    )
+  }
+  return sheet.plan.columns.flatMap((column, index) => {
+    const name = withoutUnit(column.header)
+    if (!name || (column.field && column.field !== PRICE_TYPE_COLUMN)) return []
+    const known = [column.header, name, name.replace(PRICE_WORD, '')]
+      .map(priceTypes.find)
+      .find(Boolean)
+    if (!column.field && !known) {
+      if (productHeaders.fieldOf(name)) column.field = SKIPPED_COLUMN
+      if (column.field || sheet.has('price') || !hasNumbers(index)) return []
+    }
+    column.field = PRICE_TYPE_COLUMN
+    return { index, priceTypeId: known ?? priceTypes.findOrAdd(name, sheet.header.number) }
+  })
+}
+
+export async function planPrices(sheet: Sheet<'prices'>) {
+  const { plan } = sheet
+  plan.counted = ['prices', 'products']
+  const products = await productFinder(plan.org)
+  const priceTypes = await labelFinder(plan, 'priceTypes')
+  const namesType = sheet.has('priceType') || sheet.has('priceTypeId')
+  const priceColumns = namesType ? [] : findPriceColumns(sheet, priceTypes)
+  const baseColumn = namesType || sheet.has('basePrice') ? 'basePrice' : 'price'
+  sheet.needs('sku', 'productId', 'product')
+  if (namesType || (priceColumns.length === 0 && !sheet.has('basePrice'))) sheet.needs('price')
+  if (baseColumn === 'price' && sheet.has('price')) {
+    plan.warnings.add('base_prices', { row: sheet.header.number, column: sheet.headerOf('price') })
+  }
+
+  await sheet.eachRow((row) => {
+    const basePrice = row.money(baseColumn)
+    const prices = priceColumns.map(({ index, priceTypeId }) => ({
+      priceTypeId: priceTypeId as string | null | undefined,
+      price: row.money(index),
+    }))
+    if (namesType) {
+      row.needs('priceType', 'priceTypeId')
+      row.needs('price')
+      const priceTypeId = row.isFilled('priceTypeId')
+        ? row.read('priceTypeId', priceTypes.require)
+        : row.read('priceType', (cell) => priceTypes.findOrAdd(String(cell), row.number))
+      prices.push({ priceTypeId, price: row.money('price') })
+    }
+    const given = prices.filter(({ price }) => typeof price === 'number')
+    // A section's title in a price list has no price, and names no product.
+    if (row.isSound && given.length === 0 && basePrice === undefined) return
+    row.needs('sku', 'productId', 'product')
+    const productId = products.inRow(row)
+    if (!row.isSound) return
+    for (const { priceTypeId, price } of given) {
+      plan.add('prices', row.number, { productId, priceTypeId, price }, 'productId')
+    }
+    if (basePrice !== undefined) {
+      plan.add(
+        'products',
+        row.number,
+        { id: productId, basePrice },
+        namesType ? undefined : 'productId',
+      )
+    }
+  })
+}

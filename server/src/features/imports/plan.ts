@@ -1,0 +1,87 @@
+import { createHash } from 'node:crypto'
+import { priceId } from '@sales/domain/entities/catalogue'
+import type { AnyRow } from '@sales/domain/entities/registry'
+import type { ExchangeList, ExchangeRow } from '@sales/domain/protocol/exchange'
+import type { ColumnReading } from '@sales/domain/protocol/imports'
+import type { OrgWriter } from '../../storage/orgWriter'
+import { Notes } from './notes'
+import type { HeaderMapping } from './sheets/headers'
+import type { Slice } from './slices'
+
+export interface ImportFile {
+  name: string
+  bytes: Buffer
+  encoding?: string
+  mapping?: HeaderMapping
+}
+
+/** An organisation as read outside any transaction, so that a long import locks nothing. */
+export type OrgReader = Pick<OrgWriter, 'db' | 'orgId' | 'organisation' | 'findMany' | 'findBy'>
+
+export interface PlannedRow {
+  /** The file's row or line that it comes from. */
+  number: number
+  row: AnyRow
+}
+
+/** A file's row with no id gets the same one every time. */
+export function stableId(...parts: unknown[]): string {
+  return createHash('sha256').update(JSON.stringify(parts)).digest('hex').slice(0, 24)
+}
+
+/** Everything that a file asks for and everything wrong with it, before anything is stored. */
+export class ImportPlan {
+  readonly errors = new Notes()
+  readonly warnings = new Notes()
+  readonly tally = { created: 0, updated: 0, unchanged: 0, deleted: 0 }
+  readonly lists = new Map<ExchangeList, Map<string, PlannedRow>>()
+  /** The lists whose rows the tally counts; the others only come along, as a product's group does. */
+  counted: ExchangeList[] = []
+  /** Work other than rows of the exchange lists. It is applied before them. */
+  readonly slices: Slice[] = []
+  /** Runs once the file is known to be sound, and never in a dry run. */
+  prepare?: () => Promise<void>
+  columns: ColumnReading[] = []
+  columnOf = (field: string) => field
+
+  constructor(readonly org: OrgReader) {}
+
+  rowsOf(list: ExchangeList) {
+    const rows = this.lists.get(list) ?? new Map<string, PlannedRow>()
+    this.lists.set(list, rows)
+    return rows
+  }
+
+  /** Whether a row is the first about its subject. Another may only repeat it exactly. */
+  isFirst(earlier: PlannedRow | undefined, next: PlannedRow, keyField: string): boolean {
+    if (!earlier) return true
+    const place = { row: next.number, column: this.columnOf(keyField) }
+    const other = { other: earlier.number }
+    if (JSON.stringify(earlier.row) === JSON.stringify(next.row)) {
+      this.warnings.add('duplicate_skipped', place, other)
+    } else {
+      this.errors.add('repeated_row', place, other)
+    }
+    return false
+  }
+
+  /** `keyField` is the column to blame for a repeat. Without one, a later row amends an earlier. */
+  add<List extends ExchangeList>(
+    list: List,
+    number: number,
+    given: { [Key in keyof ExchangeRow<List>]?: ExchangeRow<List>[Key] | null },
+    keyField?: string,
+  ) {
+    const row = given as object as AnyRow
+    if (list === 'prices') row.id = priceId(given as object as ExchangeRow<'prices'>)
+    const rows = this.rowsOf(list)
+    const earlier = rows.get(row.id)
+    if (earlier && !keyField) {
+      for (const [field, value] of Object.entries(row)) {
+        if (value !== undefined) earlier.row[field] = value
+      }
+    } else if (this.isFirst(earlier, { number, row }, keyField ?? 'id')) {
+      rows.set(row.id, { number, row })
+    }
+  }
+}

@@ -1,0 +1,25 @@
+import { setImmediate as nextTurn } from 'node:timers/promises'
+import { Fault } from '../notes'
+
+const CHUNK_BYTES = 128 * 1024
+
+export async function* inChunks(bytes: Buffer) {
+  for (let start = 0; start < bytes.length; start += CHUNK_BYTES) {
+    yield bytes.subarray(start, start + CHUNK_BYTES)
+    await nextTurn()
+  }
+}
+
+export async function* decodeText(chunks: AsyncIterable<Uint8Array>, encoding = 'UTF-8') {
+  try {
+    const decoder = new TextDecoder(encoding, { fatal: true })
+    for await (const chunk of chunks) yield decoder.decode(chunk, { stream: true })
+    yield decoder.decode()
+  } catch (error) {
+    const { code } = error as NodeJS.ErrnoException
+    if (code === 'ERR_ENCODING_NOT_SUPPORTED') throw new Fault('unknown_encoding', { encoding })
+    if (code === 'ERR_ENCODING_INVALID_ENCODED_DATA')
+      throw new Fault('wrong_encoding', { encoding })
+    throw error
+  }
+}

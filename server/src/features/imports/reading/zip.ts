@@ -1,0 +1,44 @@
+import { IMPORT_LIMITS, MEGABYTE } from '@sales/domain/protocol/imports'
+import yauzl from 'yauzl'
+import { Fault } from '../notes'
+
+export interface ZipEntry {
+  path: string
+  size: number
+  read(): AsyncIterable<Buffer>
+}
+
+const broken = (error: unknown) =>
+  error instanceof Fault ? error : new Fault('broken_zip', { detail: (error as Error).message })
+
+/** Lists an archive's files. The library refuses one that unpacks to more than it declares. */
+export async function openZip(bytes: Buffer): Promise<ZipEntry[]> {
+  const { zipEntries, unpackedBytes } = IMPORT_LIMITS
+  try {
+    const zip = await yauzl.fromBufferPromise(bytes)
+    if (zip.entryCount > zipEntries) throw new Fault('too_many_files', { limit: zipEntries })
+    const entries: ZipEntry[] = []
+    let unpacked = 0
+    for await (const entry of zip.eachEntry()) {
+      unpacked += entry.uncompressedSize
+      if (unpacked > unpackedBytes) {
+        throw new Fault('unpacks_too_big', { limit: unpackedBytes / MEGABYTE })
+      }
+      if (entry.fileName.endsWith('/')) continue
+      entries.push({
+        path: entry.fileName,
+        size: entry.uncompressedSize,
+        async *read() {
+          try {
+            yield* await zip.openReadStreamPromise(entry)
+          } catch (error) {
+            throw broken(error)
+          }
+        },
+      })
+    }
+    return entries
+  } catch (error) {
+    throw broken(error)
+  }
+}

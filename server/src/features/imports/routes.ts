@@ -1,0 +1,92 @@
+import { IMPORT_KINDS, IMPORT_LIMITS, importRun, MEGABYTE } from '@sales/domain/protocol/imports'
+import { invalidAt, parseOrRefuse, Refusal } from '@sales/domain/protocol/refusal'
+import { idValue, textValue } from '@sales/domain/protocol/values'
+import type { FastifyRequest } from 'fastify'
+import { z } from 'zod'
+import type { ServerContext } from '../../context'
+import type { Api } from '../../http/api'
+import { fileTooBig, importFile } from './importFile'
+
+const config = { access: 'administer' } as const
+const RUNS_LISTED = 20
+
+async function receiveFile(request: FastifyRequest) {
+  if (Number(request.headers['content-length']) > IMPORT_LIMITS.bytes + MEGABYTE) throw fileTooBig()
+  try {
+    const part = await request.file({ limits: { fileSize: IMPORT_LIMITS.bytes } })
+    if (part) return { name: part.filename ?? '', bytes: await part.toBuffer() }
+  } catch (error) {
+    if ((error as { statusCode?: number }).statusCode === 413) throw fileTooBig()
+  }
+  throw invalidAt(['file'], 'Send the file as the multipart field "file"')
+}
+
+function parseMapping(text = '{}') {
+  try {
+    return parseOrRefuse(z.record(z.string(), z.string()), JSON.parse(text))
+  } catch {
+    throw invalidAt(['mapping'], 'Expected a JSON object of headers and their fields')
+  }
+}
+
+export function addImportRoutes(api: Api, server: ServerContext) {
+  api.post(
+    '/admin/imports/:kind',
+    {
+      config,
+      schema: {
+        summary: 'Import a file, all or nothing; a dry run only reports',
+        consumes: ['multipart/form-data'],
+        params: z.object({ kind: z.enum(IMPORT_KINDS) }),
+        querystring: z.object({
+          orgId: idValue,
+          dryRun: z.stringbool({ falsy: ['false', '0', 'no', ''] }).default(false),
+          encoding: textValue(40).optional(),
+          mapping: z.string().optional(),
+        }),
+      },
+    },
+    async (request, reply) => {
+      const { dryRun, encoding, mapping } = request.query
+      const { orgId, id: actorId } = await request.memberOf(request.query.orgId)
+      const file = {
+        mapping: parseMapping(mapping),
+        encoding: encoding || undefined,
+        ...(await receiveFile(request)),
+      }
+      const report = await importFile(server, {
+        orgId,
+        actorId,
+        kind: request.params.kind,
+        file,
+        dryRun,
+      })
+      const [first] = report.errors
+      if (!first) return report
+      const refusal = new Refusal(
+        'invalid',
+        `Nothing was imported. ${first.row ? `Row ${first.row}: ` : ''}${first.message}`,
+      )
+      return reply.code(refusal.status).send({ ...refusal.toReply(), ...report })
+    },
+  )
+
+  api.get(
+    '/admin/imports',
+    {
+      config,
+      schema: {
+        summary: 'The latest imports, with their progress',
+        querystring: z.object({ orgId: idValue }),
+      },
+    },
+    async (request) => {
+      const { orgId } = await request.memberOf(request.query.orgId)
+      const runs = server.db
+        .selectFrom('importRuns')
+        .select(importRun.keyof().options)
+        .where('orgId', '=', orgId)
+      return { items: await runs.orderBy('startedAt', 'desc').limit(RUNS_LISTED).execute() }
+    },
+  )
+}

@@ -1,0 +1,52 @@
+import { IMPORT_LIMITS, type SheetKind } from '@sales/domain/protocol/imports'
+import { Fault } from '../notes'
+import type { ImportFile, ImportPlan } from '../plan'
+import { readCsv } from '../reading/csv'
+import type { GridRow } from '../reading/grid'
+import { openWorkbook } from '../reading/xlsx'
+import { Headers } from './headers'
+import { Sheet } from './sheet'
+
+const ZIP_SIGNATURE = '504b0304'
+/** An .xls workbook, or an .xlsx with a password. */
+const COMPOUND_SIGNATURE = 'd0cf11e0'
+
+/** Of a workbook's sheets, the first whose header names the most fields. */
+async function readBestSheet(plan: ImportPlan, bytes: Buffer, headers: Headers) {
+  let best = { name: '', rows: [] as GridRow[], rating: -1 }
+  let filled = 0
+  for (const { name, readRows } of await openWorkbook(bytes)) {
+    const rows = await readRows()
+    const { rating } = headers.find(rows)
+    if (rows.length > 0) filled++
+    if (rating > best.rating) best = { name, rows, rating }
+  }
+  if (filled > 1) plan.warnings.add('other_sheets', {}, { value: best.name })
+  return { rows: best.rows, delimiter: undefined }
+}
+
+export async function openSheet<Kind extends SheetKind>(
+  plan: ImportPlan,
+  kind: Kind,
+  { bytes, encoding, mapping }: ImportFile,
+): Promise<Sheet<Kind>> {
+  const headers = new Headers(kind, mapping)
+  const signature = bytes.toString('hex', 0, 4)
+  if (signature === COMPOUND_SIGNATURE) throw new Fault('not_a_sheet')
+  const { rows, delimiter } =
+    signature === ZIP_SIGNATURE
+      ? await readBestSheet(plan, bytes, headers)
+      : await readCsv(bytes, encoding, headers.rate)
+
+  const { index } = headers.find(rows)
+  const header = rows[index]
+  const body = rows.slice(index + 1)
+  if (!header || body.length === 0) throw new Fault('no_rows')
+  const limit = kind === 'users' ? IMPORT_LIMITS.users : IMPORT_LIMITS.rows
+  if (body.length > limit) throw new Fault('too_many_rows', { limit })
+
+  plan.columns = header.cells
+    .map(String)
+    .map((text) => ({ header: text, field: headers.fieldOf(text) ?? null }))
+  return new Sheet(plan, kind, header, body, delimiter)
+}

@@ -1,0 +1,105 @@
+import { columnLabel, columnsOf, type FieldOf } from '@sales/domain/protocol/importColumns'
+import type { SheetKind } from '@sales/domain/protocol/imports'
+import { inTurns } from '../pacing'
+import type { ImportPlan } from '../plan'
+import type { GridRow } from '../reading/grid'
+import { markProvedBy, type DecimalMark } from './numbers'
+import { SheetRow } from './sheetRow'
+
+const TOTAL = /^((grand |sub)?total|итого|всего)\s*:?$/i
+const ROWS_SAMPLED = 10_000
+
+/** The rows under a header, whose columns are known by field. */
+export class Sheet<Kind extends SheetKind> {
+  private readonly indexes = new Map<string, number>()
+  private readonly marks = new Map<number, DecimalMark | undefined>()
+
+  constructor(
+    readonly plan: ImportPlan,
+    private readonly kind: Kind,
+    readonly header: GridRow,
+    private readonly body: readonly GridRow[],
+    /** Absent in a workbook. */
+    readonly delimiter: string | undefined,
+  ) {
+    plan.columns.forEach(({ header: column, field }, index) => {
+      if (!field || !Object.hasOwn(columnsOf(kind), field)) return
+      const other = this.indexes.has(field) ? this.headerOf(field) : null
+      if (other) plan.errors.add('repeated_column', { row: header.number, column }, { other })
+      else this.indexes.set(field, index)
+    })
+    plan.columnOf = (field) => this.headerOf(field)
+  }
+
+  has = (field: FieldOf<Kind>) => this.indexes.has(field)
+
+  indexOf = (column: string | number) =>
+    typeof column === 'number' ? column : (this.indexes.get(column) ?? -1)
+
+  /** The file's own header for a field; `customerId` may be there as `Customer`. */
+  headerOf(column: string | number): string {
+    const stem = String(column).replace(/Id$/, '')
+    const kin = { product: 'sku', customer: 'taxId' }[stem] ?? stem
+    const index = [column, stem, kin].map(this.indexOf).find((found) => found >= 0) ?? -1
+    return this.plan.columns[index]?.header ?? columnLabel(this.kind, String(column), 'en')
+  }
+
+  /** The file must have at least one of these columns. */
+  needs(...fields: FieldOf<Kind>[]) {
+    if (fields.some(this.has)) return
+    const label = (field: string) => columnLabel(this.kind, field, 'en')
+    const names = fields
+      .map((field) => `“${label(field)}” (${columnLabel(this.kind, field, 'ru')})`)
+      .join(' / ')
+    const place = { row: this.header.number, column: fields[0] }
+    this.plan.errors.add('missing_column', place, { names })
+  }
+
+  sampleOf(index: number) {
+    return this.body
+      .slice(0, ROWS_SAMPLED)
+      .map(({ cells }) => cells[index] ?? '')
+      .filter((cell) => cell !== '')
+  }
+
+  /** The decimal mark that a column's other cells prove, unless they disagree. */
+  markOf(index: number): DecimalMark | undefined {
+    if (!this.marks.has(index)) {
+      const [mark, other] = new Set(this.sampleOf(index).map(markProvedBy).filter(Boolean))
+      this.marks.set(index, other ? undefined : mark)
+    }
+    return this.marks.get(index)
+  }
+
+  /** A first pass over the rows, for what one row cannot tell by itself. */
+  async lookAhead(visit: (row: SheetRow<Kind>) => void) {
+    for await (const rows of inTurns(this.body)) {
+      for (const row of rows) visit(new SheetRow(this, row))
+    }
+  }
+
+  /** Visits every row of data, unless the header is already at fault. */
+  async eachRow(visit: (row: SheetRow<Kind>) => void) {
+    const { columns, errors, warnings } = this.plan
+    for (const { header: column, field } of columns) {
+      if (column && !field) warnings.add('column_skipped', { row: this.header.number, column })
+    }
+    if (errors.count > 0) return
+    const titles = this.header.cells
+    for await (const rows of inTurns(this.body)) {
+      for (const row of rows) {
+        const { number, cells } = row
+        const first = cells.find((cell) => cell !== '')
+        if (typeof first === 'string' && TOTAL.test(first)) {
+          warnings.add('total_skipped', { row: number })
+        } else if (this.delimiter && cells.length > titles.length) {
+          // An unquoted 13,75 splits in two, and would otherwise be read as 13.
+          const place = { row: number, column: columns.at(-1)?.header }
+          errors.add('extra_cells', place, { value: cells.at(-1) ?? '' })
+        } else if (titles.some((title, index) => title !== cells[index])) {
+          visit(new SheetRow(this, row))
+        }
+      }
+    }
+  }
+}

@@ -7,17 +7,23 @@ import {
 } from 'kysely'
 import type { ColumnKind, Field } from './fields'
 import { toStored } from './storedValues'
-import type { Tables } from './table'
+import type { Table, Tables } from './table'
 
-export type ColumnTypes = Record<ColumnKind, ColumnDataType>
+export interface StorageDialect {
+  types: Record<ColumnKind, ColumnDataType>
+  tableOptions(table: Table): string
+}
 
-export const SQLITE_COLUMN_TYPES: ColumnTypes = {
-  text: 'text',
-  json: 'text',
-  integer: 'integer',
-  money: 'integer',
-  boolean: 'integer',
-  real: 'real',
+export const SQLITE: StorageDialect = {
+  types: {
+    text: 'text',
+    json: 'text',
+    integer: 'integer',
+    money: 'integer',
+    boolean: 'integer',
+    real: 'real',
+  },
+  tableOptions: ({ narrow }) => (narrow ? 'strict, without rowid' : 'strict'),
 }
 
 export const indexName = (table: string, columns: readonly string[]) =>
@@ -38,12 +44,13 @@ export function planMigration(
   { schema }: { schema: SchemaModule },
   tables: Tables,
   existingColumns: ReadonlyMap<string, readonly string[]>,
-  dialect: { types: ColumnTypes; tableOptions?: string },
+  dialect: StorageDialect,
 ) {
   const statements: { execute(): Promise<void> }[] = []
   const reshaped = new Set<string>()
 
-  for (const [table, { fields, key, indexes = [], unique = [] }] of Object.entries(tables)) {
+  for (const [table, declared] of Object.entries(tables)) {
+    const { fields, key, indexes = [], unique = [] } = declared
     const existing = existingColumns.get(table)
     const missing = Object.entries(fields).filter(([column]) => !existing?.includes(column))
     if (missing.length > 0) reshaped.add(table)
@@ -60,7 +67,7 @@ export function planMigration(
       statements.push(
         creation
           .addPrimaryKeyConstraint(`${table}_key`, [...key])
-          .modifyEnd(sql.raw(dialect.tableOptions ?? '')),
+          .modifyEnd(sql.raw(dialect.tableOptions(declared))),
       )
     }
     for (const columns of [...indexes, ...unique]) {

@@ -6,6 +6,8 @@ export interface Table<F extends Fields = Fields> {
   key: readonly string[]
   indexes?: readonly (readonly string[])[]
   unique?: readonly (readonly string[])[]
+  /** For rows that are little more than their key, which SQLite then stores only once. */
+  narrow?: boolean
 }
 export type Tables = Record<string, Table>
 
@@ -16,6 +18,7 @@ export function defineTable<F extends Fields>(table: {
   key: Columns<F>
   indexes?: readonly Columns<F>[]
   unique?: readonly Columns<F>[]
+  narrow?: boolean
 }): Table<F> {
   return table
 }

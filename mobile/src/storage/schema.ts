@@ -30,6 +30,8 @@ const ownTables = {
 }
 
 const addedColumns = {
+  /** Only in products: the number by which their prices name them. */
+  ordinal: f.orElse(f.integer, 0),
   /** Only in entities that name `searched` columns. */
   search: f.orElse(f.text(), ''),
   /**
@@ -40,7 +42,8 @@ const addedColumns = {
 }
 
 export type LocalSchema = SchemaOf<typeof ownTables> & {
-  [Name in EntityName]: ColumnsOf<FieldsOf<Name>> & ColumnsOf<typeof addedColumns>
+  [Name in Exclude<EntityName, 'prices'>]: ColumnsOf<FieldsOf<Name>> &
+    ColumnsOf<typeof addedColumns>
 }
 export type LocalDatabase = Kysely<LocalSchema>
 
@@ -61,6 +64,7 @@ function entityTable(name: EntityName): Table {
   return {
     fields: {
       ...fields,
+      ...(name === 'products' ? { ordinal: addedColumns.ordinal } : {}),
       ...(searched ? { search: addedColumns.search } : {}),
       ...(hasOrigin(name) ? { origin: addedColumns.origin } : {}),
     },
@@ -71,6 +75,6 @@ function entityTable(name: EntityName): Table {
 
 /** The tables that each user has for each organisation. */
 export const WORKSPACE_TABLES: Tables = {
-  ...ownTables,
   ...Object.fromEntries(ENTITY_NAMES.map((name) => [name, entityTable(name)])),
+  ...ownTables,
 }

@@ -1,5 +1,5 @@
 import { ENTITY_NAMES } from '@sales/domain/entities/registry'
-import { planMigration, SQLITE_COLUMN_TYPES } from '@sales/domain/tables/migration'
+import { planMigration, SQLITE } from '@sales/domain/tables/migration'
 import { decodeStoredValues } from '@sales/domain/tables/storedValues'
 import { Kysely, sql } from 'kysely'
 import { z } from 'zod'
@@ -130,10 +130,12 @@ export class Shelf {
         this.prefix + name,
         table,
       ])
-      const { statements, reshaped } = planMigration(db, Object.fromEntries(tables), existing, {
-        types: SQLITE_COLUMN_TYPES,
-        tableOptions: 'strict, without rowid',
-      })
+      const { statements, reshaped } = planMigration(
+        db,
+        Object.fromEntries(tables),
+        existing,
+        SQLITE,
+      )
       for (const statement of statements) await statement.execute()
 
       // Rows pulled by an older app lack the new columns, so their entities are pulled afresh.

@@ -171,9 +171,7 @@ test.each([11, 22, 33, 44])(
           contracts: await phone.ids('contracts'),
           specialPrices: await phone.ids('specialPrices'),
           products: await phone.ids('products'),
-          prices: Object.fromEntries(
-            (await phone.rows('prices')).map(({ id, price }) => [id, price]),
-          ),
+          prices: await phone.prices(),
           orders: synced.map(({ id }) => id).sort(),
         }).toEqual(scope)
       }

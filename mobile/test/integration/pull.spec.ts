@@ -28,7 +28,7 @@ test('a price that changes in the middle of a paged pull ends as the new price',
   }
   await phone.signIn('agent')
   expect(changed).toBe(true)
-  expect((await phone.rows('prices')).find(({ productId }) => productId === 'milk').price).toBe(777)
+  expect((await phone.prices())['milk:wholesale']).toBe(777)
   expect(await phone.rows('prices')).toHaveLength(32)
 })
 
@@ -57,7 +57,7 @@ test('a malformed reply changes nothing', async () => {
   const { me: user, organisation } = phone.workspace
   const reply = {
     ...{ dropped: [], head: 'h', remaining: 0, user, organisation },
-    pages: [{ ...page, columns: ['id', 'name', 'basePrice'], rows: [['a', 'A', 'free']] }],
+    pages: [{ ...page, columns: { id: ['a'], name: ['A'], basePrice: ['free'] } }],
   }
   phone.network.fateOf = () => ({
     status: 200,

@@ -72,6 +72,17 @@ export async function startPhone(
     },
     rows: (table) => phone.workspace.db.selectFrom(table).selectAll().execute(),
     ids: async (table) => (await phone.rows(table)).map(({ id }) => id).sort(),
+    /** By the id that a price has on the server. */
+    async prices() {
+      const rows = await phone.workspace.db
+        .selectFrom('prices')
+        .innerJoin('products', 'products.ordinal', 'prices.ordinal')
+        .select(['id', 'priceTypeId', 'price'])
+        .execute()
+      return Object.fromEntries(
+        rows.map(({ id, priceTypeId, price }) => [`${id}:${priceTypeId}`, price]),
+      )
+    },
     sync: () => phone.engine.syncNow(),
 
     /** Signs in and pulls. A user who is bound to another device has it unbound first. */

@@ -19,6 +19,7 @@ export const embeddedDatabaseFile = (dataDir: string) => join(dataDir, 'sales.db
 
 export const isPostgres = (db: Database) => db.getExecutor().adapter instanceof PostgresAdapter
 
+const PAGE_CACHE_KIB = 128 * 1024
 const PREPARED_STATEMENTS_KEPT = 500
 
 function embeddedDialect(dataDir: string): Dialect {
@@ -29,6 +30,7 @@ function embeddedDialect(dataDir: string): Dialect {
   const sqlite = new Sqlite(file, { timeout: 15_000 })
   sqlite.pragma('journal_mode = WAL')
   sqlite.pragma('synchronous = FULL')
+  sqlite.pragma(`cache_size = -${PAGE_CACHE_KIB}`)
 
   const prepared = new Map<string, Sqlite.Statement>()
   function prepare(query: string) {

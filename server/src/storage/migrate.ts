@@ -1,18 +1,12 @@
-import {
-  planMigration,
-  SQLITE_COLUMN_TYPES,
-  type ColumnTypes,
-} from '@sales/domain/tables/migration'
+import { planMigration, SQLITE, type StorageDialect } from '@sales/domain/tables/migration'
 import { sql } from 'kysely'
 import { isPostgres } from './database'
 import { guideQueryPlanner } from './plannerStats'
 import { TABLES, type Database } from './schema'
 
-const POSTGRES_COLUMN_TYPES: ColumnTypes = {
-  ...SQLITE_COLUMN_TYPES,
-  integer: 'bigint',
-  money: 'bigint',
-  real: 'double precision',
+const POSTGRES: StorageDialect = {
+  types: { ...SQLITE.types, integer: 'bigint', money: 'bigint', real: 'double precision' },
+  tableOptions: () => '',
 }
 
 const MIGRATION_LOCK = 7_460_001
@@ -32,9 +26,7 @@ export async function migrate(db: Database): Promise<void> {
         connection,
         TABLES,
         existing,
-        postgres
-          ? { types: POSTGRES_COLUMN_TYPES }
-          : { types: SQLITE_COLUMN_TYPES, tableOptions: 'strict, without rowid' },
+        postgres ? POSTGRES : SQLITE,
       )
       for (const statement of statements) await statement.execute()
       if (!postgres) await guideQueryPlanner(connection)

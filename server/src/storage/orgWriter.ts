@@ -117,7 +117,10 @@ export class OrgWriter {
       anyEntity(this.db)
         .insertInto(name)
         .values(
-          slice.map(({ after }) => ({ ...after, orgId: this.orgId, version: counter.next() })),
+          slice.map(({ after }) => {
+            const version = counter.next()
+            return { ...after, orgId: this.orgId, version, ordinal: version }
+          }),
         )
         .onConflict((conflict) =>
           conflict.columns(['orgId', 'id']).doUpdateSet(Object.fromEntries(incoming)),

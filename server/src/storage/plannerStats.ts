@@ -31,12 +31,14 @@ function statOf(columns: readonly string[]): string {
  * scans a whole organisation rather than use an index. Fixed ones give the same plans at any size.
  */
 export async function guideQueryPlanner(db: Database) {
-  const stats = Object.entries(TABLES).flatMap(([table, { key, indexes = [], unique = [] }]) => [
-    sql`(${table}, ${table}, ${statOf(key).replace(/\d+$/, '1')})`,
-    ...[...indexes, ...unique].map(
-      (columns) => sql`(${table}, ${indexName(table, columns)}, ${statOf(columns)})`,
-    ),
-  ])
+  const stats = Object.entries(TABLES).flatMap(
+    ([table, { key, narrow, indexes = [], unique = [] }]) => [
+      sql`(${table}, ${narrow ? table : `sqlite_autoindex_${table}_1`}, ${statOf(key).replace(/\d+$/, '1')})`,
+      ...[...indexes, ...unique].map(
+        (columns) => sql`(${table}, ${indexName(table, columns)}, ${statOf(columns)})`,
+      ),
+    ],
+  )
   // Analysing the schema table only creates the statistics table, and later reloads it.
   await sql`analyze sqlite_schema`.execute(db)
   await sql`delete from sqlite_stat1`.execute(db)

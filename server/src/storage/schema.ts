@@ -19,6 +19,8 @@ const entityColumns = {
   orgId: f.id,
   /** The change number of the row's last change. */
   version: f.integer,
+  /** The change number of its first: a short, lasting name for it, by which prices travel. */
+  ordinal: f.orElse(f.integer, 0),
   /** Kept here, but no longer on phones. Any change brings the row back to them. */
   retired: f.flag,
 }

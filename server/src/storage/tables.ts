@@ -40,7 +40,8 @@ export const coreTables = {
       priceTypeId: f.optional(f.id),
     },
     key: ['orgId', 'entity', 'id', 'audience'],
-    indexes: [['orgId', 'audience', 'entity', 'seq']],
+    indexes: [['orgId', 'audience', 'entity', 'seq', 'gone']],
+    narrow: true,
   }),
 
   secrets: defineTable({ fields: { name: f.text(), secret: f.text() }, key: ['name'] }),

@@ -1,4 +1,4 @@
-import { pullReply, type PullBody, type PullReply } from '@sales/domain/protocol/sync'
+import { pullReply, rowCountOf, type PullBody, type PullReply } from '@sales/domain/protocol/sync'
 
 import { countUnsent } from '../../storage/outbox'
 import { inTransaction, type Workspace } from '../../storage/workspace'
@@ -54,7 +54,14 @@ export async function pullChanges(
     api.post('/sync', { ...body, orgId: organisation.id, limit: pageSize }, pullReply)
 
   let cursors: Cursors = Object.fromEntries(stored.map(({ stream, cursor }) => [stream, cursor]))
-  let reply = await ask({ cursors, head: knownHead, unsent: await countUnsent(workspace) })
+  let reply = await ask({
+    cursors,
+    head: knownHead,
+    unsent: await countUnsent(workspace),
+    countRemaining: true,
+  })
+  const rowsIn = ({ pages }: PullReply) => pages.reduce((sum, page) => sum + rowCountOf(page), 0)
+  const total = rowsIn(reply) + reply.remaining
   for (let done = 0; reply.head === null;) {
     const advanced = advance(cursors, reply)
     // The next reply travels while this one is stored.
@@ -63,8 +70,8 @@ export async function pullChanges(
       ask({ cursors: advanced }),
     ])
     if (storing.status === 'rejected') throw storing.reason
-    done += reply.pages.reduce((sum, { rows }) => sum + rows.length, 0)
-    onProgress?.({ done, total: done + reply.remaining })
+    done += rowsIn(reply)
+    onProgress?.({ done, total: Math.max(done, total, 1) })
     if (next.status === 'rejected') throw next.reason
     cursors = advanced
     reply = next.value

@@ -1,12 +1,19 @@
 import { ENTITY_NAMES, entityOf, type EntityName } from '@sales/domain/entities/registry'
 import { documentTypeOf } from '@sales/domain/protocol/documents'
-import { priceTypeOfStream, type PulledPage } from '@sales/domain/protocol/sync'
+import {
+  priceTypeOfStream,
+  rowCountOf,
+  stepsToOrdinals,
+  type PulledPage,
+} from '@sales/domain/protocol/sync'
 import { searchTextOf } from '@sales/domain/rules/search'
 import { fromStored } from '@sales/domain/tables/storedValues'
 import { sql } from 'kysely'
 
+import { listed } from '../../storage/queries/matching'
 import { anyEntity, hasOrigin } from '../../storage/schema'
 import type { Workspace } from '../../storage/workspace'
+import { storePrices } from './storePrices'
 
 /** The rows that sync may remove: never what only this phone has, nor own rejected documents. */
 function removable({ db, me }: Workspace, entity: EntityName) {
@@ -38,22 +45,26 @@ export async function clearStream(workspace: Workspace, stream: string) {
 }
 
 /** One statement for the whole page: a phone's bridge to SQLite costs far more than the insert. */
-async function upsert({ db }: Workspace, entity: EntityName, { columns, rows }: PulledPage) {
+async function upsert({ db }: Workspace, entity: EntityName, page: PulledPage) {
   const { fields, searched } = entityOf(entity)
-  const cell = (index: number) => sql`value ->> ${sql.lit(index)}`
-  const values = new Map(
-    columns.flatMap((column, index) => (column in fields ? [[column, cell(index)] as const] : [])),
-  )
+  const columns = new Map(Object.entries(page.columns).filter(([column]) => column in fields))
+  const count = rowCountOf(page)
+  const eachRow = <Value>(make: (index: number) => Value) =>
+    Array.from({ length: count }, (_, index) => make(index))
+  if (page.columns.ordinal) columns.set('ordinal', stepsToOrdinals(page.columns.ordinal))
   if (searched) {
-    const sources = searched.map((column) => ({
-      index: columns.indexOf(column),
-      kind: fields[column]?.kind ?? 'text',
-    }))
-    for (const row of rows) {
-      row.push(searchTextOf(sources.map(({ index, kind }) => fromStored(kind, row[index]))))
-    }
-    values.set('search', cell(columns.length))
+    const valueOf = (column: string, index: number) =>
+      fromStored(fields[column]?.kind ?? 'text', columns.get(column)?.[index])
+    columns.set(
+      'search',
+      eachRow((index) => searchTextOf(searched.map((column) => valueOf(column, index)))),
+    )
   }
+  const lists = [...columns.values()]
+  const rows = eachRow((index) => lists.map((list) => list[index]))
+  const values = new Map(
+    [...columns.keys()].map((column, index) => [column, sql`value ->> ${sql.lit(index)}`]),
+  )
   if (hasOrigin(entity)) values.set('origin', sql`'server'`)
 
   const names = [...values.keys()].map((column) => sql.id(column))
@@ -71,11 +82,12 @@ export async function storePage(workspace: Workspace, page: PulledPage, isFirst:
   if (isFirst || page.reset) await clearStream(workspace, stream)
   // A newer server may have entities that this app lacks.
   const entity = ENTITY_NAMES.find((name) => name === page.entity)
-  if (entity && deleted.length > 0) {
-    await removable(workspace, entity)
-      .where('id', 'in', sql<string>`(select value from json_each(${JSON.stringify(deleted)}))`)
-      .execute()
+  if (entity === 'prices') {
+    await storePrices(workspace, page)
+  } else if (entity) {
+    if (deleted.length > 0)
+      await removable(workspace, entity).where('id', 'in', listed(deleted)).execute()
+    if (rowCountOf(page) > 0) await upsert(workspace, entity, page)
   }
-  if (entity && page.rows.length > 0) await upsert(workspace, entity, page)
   await workspace.db.replaceInto('cursors').values({ stream, cursor }).execute()
 }

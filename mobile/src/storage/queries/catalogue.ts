@@ -6,10 +6,9 @@ import {
   type PriceTerms,
   type Quote,
 } from '@sales/domain/rules/pricing'
-import { sql } from 'kysely'
 
 import { todayIn, type Workspace } from '../workspace'
-import { matchesSearch } from './matching'
+import { listed, matchesSearch } from './matching'
 
 export interface OfferTerms extends PriceTerms {
   contract: Row<'contracts'> & { priceTypeName: string | null }
@@ -31,9 +30,6 @@ export interface CatalogueFilter {
   /** All of them where left out. */
   limit?: number
 }
-
-const amongIds = (ids: readonly (string | null)[]) =>
-  sql<string>`(select value from json_each(${JSON.stringify(ids)}))`
 
 function findContract({ db }: Workspace, id: string) {
   return db
@@ -60,12 +56,13 @@ export async function listOffers(
       eb
         .selectFrom('prices')
         .select('price')
-        .where('prices.id', '=', sql<string>`${eb.ref('products.id')} || ':' || ${priceTypeId}`)
+        .where('priceTypeId', '=', priceTypeId)
+        .whereRef('prices.ordinal', '=', 'products.ordinal')
         .as('typePrice'),
     )
     .where(matchesSearch(search))
     .$if(Boolean(groupId), (query) => query.where('groupId', '=', groupId ?? ''))
-    .$if(ids !== undefined, (query) => query.where('id', 'in', amongIds(ids ?? [])))
+    .$if(ids !== undefined, (query) => query.where('id', 'in', listed(ids ?? [])))
     .orderBy('search')
     .limit(limit ?? -1)
     .execute()
@@ -77,7 +74,7 @@ export async function listOffers(
       .selectAll()
       .where('customerId', '=', contract.customerId)
       .where((eb) =>
-        eb('productId', 'is', null).or('productId', 'in', amongIds(products.map(({ id }) => id))),
+        eb('productId', 'is', null).or('productId', 'in', listed(products.map(({ id }) => id))),
       )
       .execute(),
   )

@@ -6,3 +6,7 @@ export function matchesSearch(typed: string, column = 'search'): RawBuilder<bool
   const conditions = searchWords(typed).map((word) => sql`instr(${sql.ref(column)}, ${word}) > 0`)
   return sql<boolean>`(${sql.join([sql`1`, ...conditions], sql` and `)})`
 }
+
+/** For `in`: a list of any length as one parameter. */
+export const listed = (values: readonly (string | null)[]) =>
+  sql<string>`(select value from json_each(${JSON.stringify(values)}))`

@@ -5,6 +5,13 @@ import { z } from 'zod'
 export const coreTables = {
   cursors: defineTable({ fields: { stream: f.text(), cursor: f.text() }, key: ['stream'] }),
 
+  /** In place of the entity's own table, and a tenth of its size. `ordinal` is the product's. */
+  prices: defineTable({
+    fields: { priceTypeId: f.id, ordinal: f.integer, price: f.money },
+    key: ['priceTypeId', 'ordinal'],
+    narrow: true,
+  }),
+
   /** At most one row, there once a pull has run to its end. */
   lastSync: defineTable({
     fields: { id: f.integer, at: f.instant, head: f.optional(f.text()) },

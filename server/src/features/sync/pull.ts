@@ -1,5 +1,15 @@
-import { ENTITY_NAMES, entityOf, type EntityName } from '@sales/domain/entities/registry'
-import { priceStream, type pullBody, type PullReply } from '@sales/domain/protocol/sync'
+import {
+  ENTITY_NAMES,
+  entityOf,
+  type AnyRow,
+  type EntityName,
+} from '@sales/domain/entities/registry'
+import {
+  ordinalsToSteps,
+  priceStream,
+  type pullBody,
+  type PullReply,
+} from '@sales/domain/protocol/sync'
 import { rowToWire } from '@sales/domain/protocol/wire'
 import { completeRow } from '@sales/domain/tables/fields'
 import type { z } from 'zod'
@@ -11,6 +21,9 @@ import { narrowing, priceTypesHeldBy, Stream } from './streams'
 
 const PLAIN_LIMIT = { usual: 1000, most: 5000 }
 const BATCH_LIMIT = { usual: 5000, most: 50_000 }
+
+/** A compact price is so small that this many count as one row towards a reply's limit. */
+const PRICES_PER_ROW = 5
 
 const clamp = (limit: number | null | undefined, { usual, most }: typeof PLAIN_LIMIT) =>
   Math.min(limit ?? usual, most)
@@ -26,7 +39,7 @@ export async function pullEntity(
   const reply = await server.store.read(async (db) => {
     const heads = await readHeads(db, member.orgId)
     const held = priceType ? await priceTypesHeldBy(db, member) : []
-    const stream = new Stream(db, member, heads, entity, narrowing(member, entity, held))
+    const stream = new Stream(db, member, heads, entity, narrowing(member, entity, held), 'plain')
     const { position, reset } = stream.resume(query.cursor)
     const page = await stream.read(position, clamp(query.limit, PLAIN_LIMIT))
     return {
@@ -46,6 +59,15 @@ export async function pullEntity(
   return reply
 }
 
+function byColumn(columns: readonly string[], rows: readonly AnyRow[]) {
+  return Object.fromEntries(
+    columns.map((column) => {
+      const values = rows.map((row) => row[column])
+      return [column, column === 'ordinal' ? ordinalsToSteps(values as number[]) : values]
+    }),
+  )
+}
+
 const headOf = ({ epoch, main, chat }: Heads, member: Member) =>
   [epoch, member.role, main, chat].join('.')
 
@@ -53,7 +75,7 @@ const headOf = ({ epoch, main, chat }: Heads, member: Member) =>
 export async function pullAll(
   server: ServerContext,
   member: Member,
-  { cursors, head, limit, unsent }: z.output<typeof pullBody>,
+  { cursors, head, limit, unsent, countRemaining }: z.output<typeof pullBody>,
 ): Promise<PullReply> {
   const { id, login, name, role, organisation } = member
   const user = { id, login, name, role }
@@ -70,34 +92,35 @@ export async function pullAll(
       const streams = new Map<string, Stream>()
       for (const entity of ENTITY_NAMES) {
         const add = (key: string, priceTypeIds: readonly string[] | null) =>
-          streams.set(key, new Stream(db, member, heads, entity, priceTypeIds))
+          streams.set(key, new Stream(db, member, heads, entity, priceTypeIds, 'compact'))
         if (entity === 'prices') held.forEach((typeId) => add(priceStream(typeId), [typeId]))
         else add(entity, narrowing(member, entity, held))
       }
       reply.dropped = Object.keys(cursors).filter((key) => !streams.has(key))
 
+      // Products come before prices, so the phone has the product of every price that it is sent.
       let room = clamp(limit, BATCH_LIMIT)
       let complete = true
       for (const [key, stream] of streams) {
         const { position, reset } = stream.resume(cursors[key])
         if (room === 0) {
           complete = false
-          reply.remaining += await stream.countAfter(position)
+          if (countRemaining) reply.remaining += await stream.countAfter(position)
           continue
         }
-        const page = await stream.read(position, room)
+        const rowsPerUnit = stream.entity === 'prices' ? PRICES_PER_ROW : 1
+        const page = await stream.read(position, room * rowsPerUnit)
         const size = page.rows.length + page.deleted.length
-        room = page.hasMore ? 0 : room - size
+        room = page.hasMore ? 0 : Math.max(0, room - Math.ceil(size / rowsPerUnit))
         if (page.hasMore) {
           complete = false
-          reply.remaining += await stream.countAfter(page.position)
+          if (countRemaining) reply.remaining += await stream.countAfter(page.position)
         }
         if (size === 0 && !page.hasMore && !reset && cursors[key]) continue
         reply.pages.push({
           stream: key,
           entity: stream.entity,
-          columns: stream.columns,
-          rows: page.rows.map((row) => stream.columns.map((column) => row[column])),
+          columns: byColumn(stream.columns, page.rows),
           deleted: page.deleted,
           cursor: stream.cursorAt(page.position),
           reset,

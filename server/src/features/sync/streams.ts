@@ -1,6 +1,6 @@
 import { entityOf, type AnyRow, type EntityName } from '@sales/domain/entities/registry'
 import { invalidAt } from '@sales/domain/protocol/refusal'
-import { can, reaches } from '@sales/domain/rules/access'
+import { can, isPersonallyScoped, reaches } from '@sales/domain/rules/access'
 import { sql } from 'kysely'
 import type { Heads } from '../../storage/feed/counters'
 import { EVERYONE } from '../../storage/feed/publish'
@@ -53,12 +53,18 @@ export class Stream {
     readonly entity: EntityName,
     /** Narrows an entity that goes by price type; null takes all of it. */
     private readonly priceTypeIds: readonly string[] | null,
+    form: 'plain' | 'compact',
   ) {
     const { fields, visibility, lane = 'main', restricted = {} } = entityOf(entity)
-    this.columns = Object.keys(fields).filter((column) => {
+    const allowed = Object.keys(fields).filter((column) => {
       const needed = restricted[column]
       return !needed || can(member.role, needed)
     })
+    const compact: Partial<Record<EntityName, string[]>> = {
+      products: [...allowed, 'ordinal'],
+      prices: ['ordinal', 'price'],
+    }
+    this.columns = (form === 'compact' && compact[entity]) || allowed
     this.head = heads[lane]
     this.fromFeed = !priceTypeIds && !reaches(member.role, visibility, 'all')
     // When any of these changes, what the phone holds can no longer be mended row by row.
@@ -88,6 +94,7 @@ export class Stream {
     const hasMore = positions.length > limit
     const position = hasMore ? (positions.sort((a, b) => a - b)[limit - 1] ?? after) : this.head
     const taken = rows.filter((row) => row.position <= position)
+    // Compact prices have no id; the phone applies their deletions first, to the same effect.
     const revived = new Set(gone.length > 0 ? taken.map(({ id }) => id) : [])
     const deleted = gone.filter((row) => row.position <= position && !revived.has(row.id))
     return { rows: taken, deleted: deleted.map(({ id }) => id), position, hasMore }
@@ -100,10 +107,8 @@ export class Stream {
   private live(after: number) {
     const { entity, member, priceTypeIds } = this
     const position = sql.ref<number>(this.fromFeed ? 'feed.seq' : 'row.version')
-    const conditions = [
-      sql`"row"."orgId" = ${member.orgId} and "row".retired = 0`,
-      sql`${position} > ${after}`,
-    ]
+    const conditions = [sql`"row"."orgId" = ${member.orgId}`, sql`${position} > ${after}`]
+    if (isPersonallyScoped(entityOf(entity).visibility)) conditions.push(sql`"row".retired = 0`)
     if (this.fromFeed) {
       conditions.push(
         sql`feed."orgId" = ${member.orgId} and feed.audience = ${member.id}`,
@@ -117,7 +122,13 @@ export class Stream {
     // A cross join keeps SQLite reading the feed first, whatever it guesses of the tables' sizes.
     const source = sql`${sql.raw(this.fromFeed ? 'feed cross join' : '')} ${sql.table(entity)} as "row"
       where ${sql.join(conditions, sql` and `)}`
-    const columns = sql.join(this.columns.map((column) => sql.ref(`row.${column}`)))
+    const productOrdinal = sql`(select ordinal from products
+      where "orgId" = "row"."orgId" and id = "row"."productId") as ordinal`
+    const columns = sql.join(
+      this.columns.map((column) =>
+        entity === 'prices' && column === 'ordinal' ? productOrdinal : sql.ref(`row.${column}`),
+      ),
+    )
     return {
       rows: async (limit: number) => {
         const query = sql<AnyRow & { position: number }>`

@@ -1,11 +1,13 @@
 import { accessFeature } from './access/feature'
 import { adminFeature } from './admin/feature'
 import { chatFeature } from './chat/feature'
+import { creditFeature } from './credit/feature'
 import { customersFeature } from './customers/feature'
 import { documentsFeature } from './documents/feature'
 import { exchangeFeature } from './exchange/feature'
 import { fieldworkFeature } from './fieldwork/feature'
 import { importsFeature } from './imports/feature'
+import { notificationsFeature } from './notifications/feature'
 import { ordersFeature } from './orders/feature'
 import { syncFeature } from './sync/feature'
 import { teamFeature } from './team/feature'
@@ -17,6 +19,8 @@ export const FEATURES: readonly Feature[] = [
   accessFeature,
   adminFeature,
   chatFeature,
+  creditFeature,
+  notificationsFeature,
   customersFeature,
   documentsFeature,
   exchangeFeature,

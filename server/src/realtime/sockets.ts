@@ -6,11 +6,11 @@ import { z } from 'zod'
 import type { ServerContext } from '../context'
 import { findCaller, findMember, openSessionsAmong, type Member } from '../features/access/callers'
 import { toRefusal } from '../http/refusals'
+import { EventLimits } from './eventLimits'
 import { rooms } from './realtime'
 
 const handshake = z.object({ token: z.string(), orgId: idValue })
 
-const MAX_WAITING_EVENTS = 1000
 const ACCESS_CHECK_MS = 3_000
 
 async function admit(server: ServerContext, socket: Socket): Promise<Member> {
@@ -19,7 +19,7 @@ async function admit(server: ServerContext, socket: Socket): Promise<Member> {
 }
 
 /** Handles one socket's events strictly in the order emitted, and acknowledges every one. */
-function answerEvents(server: ServerContext, socket: Socket) {
+function answerEvents(server: ServerContext, socket: Socket, limits: EventLimits) {
   const events = new Map(server.features.flatMap((feature) => Object.entries(feature.events ?? {})))
   let queue = Promise.resolve()
   let waiting = 0
@@ -31,7 +31,8 @@ function answerEvents(server: ServerContext, socket: Socket) {
       acknowledge({ ok: false, ...toRefusal(error, server.log).toReply() })
     const handle = events.get(name)
     if (!handle) return refuse(new Refusal('not_found', 'No such event'))
-    if (waiting >= MAX_WAITING_EVENTS) return refuse(new Refusal('rate_limited', 'Too many events'))
+    const excess = limits.check(socket.data.id, args[0], waiting)
+    if (excess) return refuse(excess)
     waiting++
     queue = queue.then(async () => {
       try {
@@ -47,6 +48,7 @@ function answerEvents(server: ServerContext, socket: Socket) {
 export function serveSockets(server: ServerContext, http: HttpServer): () => void {
   const { io } = server.realtime
   const members = new Map<Socket, Member>()
+  const limits = new EventLimits(server.now)
   const { DEV_ORIGIN } = server.settings
   io.attach(http, DEV_ORIGIN ? { cors: { origin: DEV_ORIGIN } } : {})
 
@@ -74,7 +76,7 @@ export function serveSockets(server: ServerContext, http: HttpServer): () => voi
       rooms.member(orgId, id),
       rooms.role(orgId, role),
     ])
-    answerEvents(server, socket)
+    answerEvents(server, socket, limits)
   })
 
   // Tokens expire unannounced, and a command may end a session or subscription from outside.

@@ -18,6 +18,8 @@ export interface Announcement {
   orgId: string
   byRole: Map<Role, Set<EntityName>>
   byUser: Map<string, Set<EntityName>>
+  /** Those that the transaction made, which go to their readers whole. */
+  notifications: AnyRow[]
 }
 
 type FeedEntry = Pick<Insertable<Schema['feed']>, 'id' | 'audience' | 'gone' | 'priceTypeId'>
@@ -34,9 +36,12 @@ function note<Key>(target: Map<Key, Set<EntityName>>, key: Key, entity: EntityNa
  */
 export async function publishChanges(org: OrgWriter, changes: Changes): Promise<Announcement> {
   const { orgId } = org
-  const announcement: Announcement = { orgId, byRole: new Map(), byUser: new Map() }
   const audiences = new Audiences(org)
   const changesOf = (entity: EntityName) => [...(changes.get(entity)?.values() ?? [])]
+  const notifications = changesOf('notifications').flatMap(({ before, after }) =>
+    !before && after ? [after] : [],
+  )
+  const announcement: Announcement = { orgId, byRole: new Map(), byUser: new Map(), notifications }
   const changedIn = (entity: EntityName, ...columns: string[]) =>
     changesOf(entity).filter(({ before, after }) =>
       columns.some((column) => (before?.[column] ?? null) !== (after?.[column] ?? null)),

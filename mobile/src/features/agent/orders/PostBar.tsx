@@ -16,6 +16,7 @@ import { useAction } from '../../../hooks/useAction'
 import { useFormat } from '../../../hooks/useFormat'
 import { useWorkspace } from '../../../state/session'
 import { postOrder } from '../../../storage/commands/postOrder'
+import { CreditRequestPanel } from '../../common/credit/CreditRequestPanel'
 
 type Props = {
   order: Row<'orders'>
@@ -77,6 +78,7 @@ export function PostBar({ order, limit, exposure, approved, onRefused }: Props) 
               value={money(block.excess)}
             />
           </Card>
+          <CreditRequestPanel orderId={order.id} />
         </Sheet>
       )}
     </>

@@ -17,6 +17,7 @@ import { useLiveQuery } from '../../../hooks/useLiveQuery'
 import { ScreenBar } from '../../../navigation/ScreenBar'
 import type { ScreenProps } from '../../../navigation/types'
 import { findOffer, type Offer } from '../../../storage/queries/catalogue'
+import { useAskManagerAction } from '../chat/useAskManagerAction'
 import { PriceReason } from './PriceReason'
 import { ProductGallery } from './ProductGallery'
 
@@ -75,9 +76,10 @@ function ProductFacts({ offer }: { offer: Offer }) {
 
 export function ProductScreen({ id, contractId }: ScreenProps<'Product'>) {
   const { t } = useTranslation('catalogue')
+  const ask = useAskManagerAction({ kind: 'product', id })
   const { data: offer, error } = useLiveQuery(findOffer, id, contractId)
   return (
-    <Page bar={<ScreenBar title={t('product')} />}>
+    <Page bar={<ScreenBar title={t('product')} actions={ask ? [ask] : []} />}>
       {offer === undefined && (error ? <FailureView /> : <LoadingView />)}
       {offer === null && (
         <EmptyView icon="cube-outline" title={t('gone.title')} text={t('gone.text')} />

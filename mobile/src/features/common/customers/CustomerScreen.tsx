@@ -11,6 +11,7 @@ import type { ScreenProps } from '../../../navigation/types'
 import { useCan } from '../../../state/session'
 import { findCustomerCard } from '../../../storage/queries/customerCard'
 import { VisitControls } from '../visits/VisitControls'
+import { useAskManagerAction } from '../chat/useAskManagerAction'
 import { ActionTiles, OrderButtons } from './CardActions'
 import { CardSummary } from './CardSummary'
 import { DebtSection } from './DebtSection'
@@ -23,6 +24,7 @@ const TABS = ['details', 'terms', 'debt', 'history'] as const
 
 export function CustomerScreen({ id }: ScreenProps<'Customer'>) {
   const { t } = useTranslation(['customers', 'common'])
+  const ask = useAskManagerAction({ kind: 'customer', id })
   const loaded = useLiveQuery(findCustomerCard, id)
   const [tab, setTab] = React.useState<(typeof TABS)[number]>('details')
   const refresh = useRefresh()
@@ -33,7 +35,7 @@ export function CustomerScreen({ id }: ScreenProps<'Customer'>) {
   return (
     <Page
       {...refresh}
-      bar={<ScreenBar title={t('common:customer')} />}
+      bar={<ScreenBar title={t('common:customer')} actions={ask ? [ask] : []} />}
       footer={takesOrders && <OrderButtons card={card} />}
       testID="customer-card"
     >

@@ -1,17 +1,14 @@
 import type { Row } from '@sales/domain/entities/registry'
 import { useTranslation } from 'react-i18next'
 
-import { Card } from '../../../components/ui/Card'
-import { ListRow } from '../../../components/ui/ListRow'
 import { Page } from '../../../components/ui/Page'
 import { RecordList } from '../../../components/ui/RecordList'
 import { SectionTitle } from '../../../components/ui/SectionTitle'
-import { useFormat } from '../../../hooks/useFormat'
 import { useLiveQuery } from '../../../hooks/useLiveQuery'
 import { useRefresh } from '../../../hooks/useRefresh'
-import { goTo } from '../../../navigation/navigator'
 import { ScreenBar } from '../../../navigation/ScreenBar'
 import { listDecisions, type CalledDocument } from '../../../storage/queries/decisions'
+import { CreditRequestCard } from '../credit/CreditRequestCard'
 import { CalledDocumentCard } from './CalledDocumentCard'
 import { DECISION_GROUPS } from './decisionGroups'
 
@@ -23,22 +20,7 @@ function renderEntry(entry: Entry) {
   if ('title' in entry) return <SectionTitle title={entry.title} />
   // Keyed, as a recycled row would keep the reason that was typed for another.
   if ('call' in entry) return <CalledDocumentCard key={entry.id} document={entry} />
-  return <CreditRow request={entry} />
-}
-
-/** The request is answered in the agent's conversation. */
-function CreditRow({ request }: { request: Row<'creditRequests'> }) {
-  const format = useFormat()
-  return (
-    <Card onPress={() => goTo('Chat')}>
-      <ListRow
-        chevron
-        icon="card-outline"
-        title={format.money(request.total)}
-        subtitle={request.note}
-      />
-    </Card>
-  )
+  return <CreditRequestCard key={entry.id} request={entry} />
 }
 
 export function DecisionsScreen() {

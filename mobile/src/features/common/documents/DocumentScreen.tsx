@@ -22,6 +22,7 @@ import { useWorkspace } from '../../../state/session'
 import type { StoredDocument } from '../../../storage/documents'
 import { findDocumentWithOutbox } from '../../../storage/queries/documents'
 import { DecisionActions } from '../decisions/DecisionActions'
+import { useAskManagerAction } from '../chat/useAskManagerAction'
 import { DOCUMENT_LOOKS } from './documentLooks'
 import { partsOf } from './documentParts'
 import { DocumentProgress } from './DocumentProgress'
@@ -76,6 +77,7 @@ function AuthorActions({ type, document }: Shown) {
 /** The frame that all types share, around each type's own details. */
 export function DocumentScreen({ type, id }: ScreenProps<'Document'>) {
   const { t } = useTranslation(['documents', 'common'])
+  const ask = useAskManagerAction({ kind: 'document', type, id })
   const { me } = useWorkspace()
   const { data, error } = useLiveQuery(findDocumentWithOutbox, type, id)
   const document = data?.document
@@ -85,7 +87,7 @@ export function DocumentScreen({ type, id }: ScreenProps<'Document'>) {
 
   return (
     <Page
-      bar={<ScreenBar title={t(`common:documentType.${kind}`)} />}
+      bar={<ScreenBar title={t(`common:documentType.${kind}`)} actions={ask ? [ask] : []} />}
       footer={isMineToChange && <AuthorActions type={type} document={document} />}
     >
       {data === undefined && (error ? <FailureView /> : <LoadingView />)}

@@ -32,7 +32,7 @@ export function MemberScreen({ id }: ScreenProps<'Member'>) {
   const chat = threadId && {
     icon: 'chatbubbles-outline' as const,
     label: t('member.chat'),
-    onPress: () => goTo('Chat'),
+    onPress: () => goTo('Thread', { id: threadId }),
   }
   return (
     <Page

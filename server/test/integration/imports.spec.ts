@@ -1,3 +1,4 @@
+import { readSheet } from 'read-excel-file/node'
 import writeXlsxFile from 'write-excel-file/node'
 import { expect, test } from 'vitest'
 import { ok, startCompany } from '../setup/company'
@@ -121,4 +122,14 @@ test('switching the back office hands waiting documents to whoever answers now',
   await backOffice.reject(order)
   expect(await admin.row('products', 'milk')).toMatchObject({ stockQty: 50 })
   expect(await admin.rows('debts')).toEqual([])
+})
+
+test("the export holds an order's lines, with users' text as text", async () => {
+  const { admin, agent, backOffice, orgId } = await start()
+  await backOffice.send({ products: [{ id: 'milk', name: '=1+1' }] })
+  ok(await agent.upload('order', agent.order()))
+  const file = ok(await admin.get(`/admin/export?orgId=${orgId}&from=2020-01-01&to=2099-01-01`))
+  expect((await readSheet(file, 'Lines'))[1].slice(1, 6)).toEqual(['=1+1', 3, 'pcs', 95, 285])
+  const template = ok(await admin.get('/admin/imports/debts/template?language=ru'))
+  expect((await readSheet(template))[0]).toContain('Срок оплаты')
 })

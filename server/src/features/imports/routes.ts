@@ -1,13 +1,23 @@
-import { IMPORT_KINDS, IMPORT_LIMITS, importRun, MEGABYTE } from '@sales/domain/protocol/imports'
+import {
+  IMPORT_KINDS,
+  IMPORT_LIMITS,
+  importRun,
+  MEGABYTE,
+  SHEET_KINDS,
+  SHEET_LANGUAGES,
+  XLSX_TYPE,
+} from '@sales/domain/protocol/imports'
 import { invalidAt, parseOrRefuse, Refusal } from '@sales/domain/protocol/refusal'
-import { idValue, textValue } from '@sales/domain/protocol/values'
+import { dayValue, idValue, textValue } from '@sales/domain/protocol/values'
 import type { FastifyRequest } from 'fastify'
 import { z } from 'zod'
 import type { ServerContext } from '../../context'
 import type { Api } from '../../http/api'
 import { fileTooBig, importFile } from './importFile'
+import { exportOf, templateOf } from './workbooks'
 
 const config = { access: 'administer' } as const
+const language = z.enum(SHEET_LANGUAGES).default('en')
 const RUNS_LISTED = 20
 
 async function receiveFile(request: FastifyRequest) {
@@ -68,6 +78,38 @@ export function addImportRoutes(api: Api, server: ServerContext) {
         `Nothing was imported. ${first.row ? `Row ${first.row}: ` : ''}${first.message}`,
       )
       return reply.code(refusal.status).send({ ...refusal.toReply(), ...report })
+    },
+  )
+
+  api.get(
+    '/admin/imports/:kind/template',
+    {
+      config,
+      schema: {
+        summary: 'An empty XLSX file with the headers of a kind',
+        params: z.object({ kind: z.enum(SHEET_KINDS) }),
+        querystring: z.object({ language }),
+      },
+    },
+    async ({ params, query }, reply) =>
+      reply.type(XLSX_TYPE).send(await templateOf(params.kind, query.language)),
+  )
+
+  api.get(
+    '/admin/export',
+    {
+      config,
+      schema: {
+        summary: 'Documents with their lines, customers and debts, as XLSX',
+        querystring: z.object({ orgId: idValue, from: dayValue, to: dayValue, language }),
+      },
+    },
+    async (request, reply) => {
+      const { query } = request
+      const { orgId } = await request.memberOf(query.orgId)
+      if (query.to < query.from) throw invalidAt(['to'], 'The end date is before the start date')
+      const workbook = await exportOf(server.db, orgId, query.from, query.to, query.language)
+      return reply.type(XLSX_TYPE).send(workbook)
     },
   )
 

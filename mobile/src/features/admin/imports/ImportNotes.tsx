@@ -1,0 +1,30 @@
+import type { ImportNote } from '@sales/domain/protocol/imports'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { AppText } from '../../../components/ui/AppText'
+import { Card } from '../../../components/ui/Card'
+
+type Props = { title: string; tone: 'error' | 'waiting'; notes: ImportNote[] }
+
+export function ImportNotes({ title, tone, notes }: Props) {
+  const { t } = useTranslation('imports')
+  if (notes.length === 0) return null
+  return (
+    <Card stripe={tone} className="gap-3">
+      <AppText variant="subheading" tone={tone}>
+        {title}
+      </AppText>
+      {notes.map(({ row, column, message }, index) => (
+        <View key={index}>
+          {row || column ? (
+            <AppText variant="strong">
+              {[row && t('row', { row }), column].filter(Boolean).join(' · ')}
+            </AppText>
+          ) : null}
+          <AppText>{message}</AppText>
+        </View>
+      ))}
+    </Card>
+  )
+}

@@ -1,0 +1,148 @@
+import type { DocumentRow } from '@sales/domain/entities/entity'
+import type { OrderLine } from '@sales/domain/entities/orders'
+import type { Row } from '@sales/domain/entities/registry'
+import { columnLabel, columnsOf } from '@sales/domain/protocol/importColumns'
+import type { SheetKind, SheetLanguage } from '@sales/domain/protocol/imports'
+import { Refusal } from '@sales/domain/protocol/refusal'
+import type { Day } from '@sales/domain/rules/calendar'
+import { orderValue } from '@sales/domain/rules/credit'
+import { lineAmount, type Money } from '@sales/domain/rules/money'
+import writeXlsxFile, { type Cell } from 'write-excel-file/node'
+import type { Database } from '../../storage/schema'
+
+const MAX_EXPORT_ROWS = 100_000
+
+// prettier-ignore
+const TITLES = {
+  en: {
+    documents: ['Documents', 'Type', 'Number', 'Date', 'Status', 'Customer', 'Author', 'Amount', 'Id'],
+    lines: ['Lines', 'Document', 'Product', 'Quantity', 'Unit', 'Price', 'Amount', 'Product id', 'Document id'],
+    customers: ['Customers', 'Name', 'Tax id', 'Address', 'Debt', 'Id'],
+    debts: ['Debts', 'Customer', 'Number', 'Date', 'Due date', 'Amount', 'Id'],
+  },
+  ru: {
+    documents: ['Документы', 'Тип', 'Номер', 'Дата', 'Статус', 'Клиент', 'Автор', 'Сумма', 'Идентификатор'],
+    lines: ['Строки', 'Документ', 'Товар', 'Количество', 'Единица', 'Цена', 'Сумма', 'Код товара', 'Код документа'],
+    customers: ['Клиенты', 'Наименование', 'ИНН', 'Адрес', 'Долг', 'Идентификатор'],
+    debts: ['Долги', 'Клиент', 'Номер', 'Дата', 'Срок оплаты', 'Сумма', 'Идентификатор'],
+  },
+}
+
+// A string is always written as a text cell, so what a user typed never becomes a formula.
+const money = (amount: Money): Cell => ({ value: amount / 100, format: '#,##0.00' })
+const date = (day: Day | null): Cell =>
+  day ? { value: new Date(day), format: 'yyyy-mm-dd' } : null
+
+const sheetOf = ([sheet, ...titles]: string[], rows: Cell[][]) => ({
+  sheet,
+  data: [titles.map((value): Cell => ({ value, fontWeight: 'bold' })), ...rows],
+  columns: titles.map(() => ({ width: 22 })),
+  stickyRowsCount: 1,
+})
+
+/** Other ways to name the same thing, which a template leaves out. */
+const ALTERNATIVE = /^(id|(?!tax|messenger)\w+Id|lat|lon|contacts|kind|product|photoUrls)$/
+
+export function templateOf(kind: SheetKind, language: SheetLanguage) {
+  const fields = Object.keys(columnsOf(kind)).filter((field) => !ALTERNATIVE.test(field))
+  return writeXlsxFile([
+    sheetOf([kind, ...fields.map((field) => columnLabel(kind, field, language))], []),
+  ]).toBuffer()
+}
+
+/** Orders, payments and returns posted within the range, with customers and debts as they stand. */
+export async function exportOf(
+  db: Database,
+  orgId: string,
+  from: Day,
+  to: Day,
+  language: SheetLanguage,
+) {
+  const within = <Name extends 'orders' | 'payments' | 'returns'>(entity: Name) =>
+    db
+      .selectFrom(entity as 'orders')
+      .selectAll()
+      .where('orgId', '=', orgId)
+      .where('postedDay', '>=', from)
+      .where('postedDay', '<=', to)
+      .orderBy('postedAt')
+      .limit(MAX_EXPORT_ROWS + 1)
+      .$castTo<Row<Name>>()
+      .execute()
+  const [orders, payments, returns] = [
+    await within('orders'),
+    await within('payments'),
+    await within('returns'),
+  ]
+  const customers = await db
+    .selectFrom('customers')
+    .selectAll()
+    .where('orgId', '=', orgId)
+    .orderBy('name')
+    .execute()
+  const debts = await db
+    .selectFrom('debts')
+    .selectAll()
+    .where('orgId', '=', orgId)
+    .orderBy('dueDate')
+    .execute()
+
+  const summary = (type: string, row: DocumentRow, amount: Money): Cell[] => [
+    type,
+    row.backOfficeNumber,
+    date(row.postedDay),
+    row.status,
+    row.customerName,
+    row.authorName,
+    money(amount),
+    row.id,
+  ]
+  const documents = [
+    ...orders.map((order) => summary(order.type, order, orderValue(order))),
+    ...payments.map((payment) => summary(`payment (${payment.method})`, payment, payment.amount)),
+    ...returns.map((row) => summary('return', row, row.total)),
+  ]
+  const lines = [...orders, ...returns].flatMap(({ id, backOfficeNumber, lines: own }) =>
+    own.map((line: OrderLine): Cell[] => {
+      const qty = line.deliveredQty ?? line.confirmedQty ?? line.qty
+      return [
+        backOfficeNumber,
+        line.name,
+        qty,
+        line.unit,
+        money(line.price),
+        money(lineAmount({ ...line, qty })),
+        line.productId,
+        id,
+      ]
+    }),
+  )
+  if (documents.length + lines.length > MAX_EXPORT_ROWS) {
+    throw new Refusal(
+      'too_large',
+      `An export takes at most ${MAX_EXPORT_ROWS} rows. Choose a shorter range`,
+      { reason: 'export_too_large' },
+    )
+  }
+  const names = new Map(customers.map(({ id, name }) => [id, name]))
+  const titles = TITLES[language]
+  return writeXlsxFile([
+    sheetOf(titles.documents, documents),
+    sheetOf(titles.lines, lines),
+    sheetOf(
+      titles.customers,
+      customers.map((row) => [row.name, row.taxId, row.address, money(row.debt), row.id]),
+    ),
+    sheetOf(
+      titles.debts,
+      debts.map((row) => [
+        names.get(row.customerId),
+        row.number,
+        date(row.date),
+        date(row.dueDate),
+        money(row.amount),
+        row.id,
+      ]),
+    ),
+  ]).toBuffer()
+}

@@ -2,12 +2,14 @@ import { DOCUMENTS, type UploadReply } from '@sales/domain/protocol/documents'
 import { Refusal } from '@sales/domain/protocol/refusal'
 import type { DocumentDecision } from '@sales/domain/protocol/team'
 import { can, manages } from '@sales/domain/rules/access'
+import { staysOutOfOneC, whoAnswers } from '@sales/domain/rules/routing'
 import type { ServerContext } from '../../context'
 import type { OrgWriter } from '../../storage/orgWriter'
 import type { Member } from '../access/callers'
 import { audit } from '../admin/audit'
 import { answerDocument, nextDocumentNumber } from '../documents/answer'
 import { revisionsOf } from '../documents/revisions'
+import { handOver, routingOf } from '../oneC/routing'
 import { notFound } from './members'
 
 const conflict = (reason: string, message: string) => new Refusal('conflict', message, { reason })
@@ -30,14 +32,20 @@ export async function decideDocument(
   if (seen && seen !== revision) {
     throw conflict('document_revised', 'The document has been changed since you saw it')
   }
+  const routing = await routingOf(org)
+  const goesToOneC = status === 'accepted' && routing.backOffice === 'oneC' && !staysOutOfOneC(type)
   if (waitsFor === 'backOffice') {
+    const waiting = await org.find(DOCUMENTS[type].entity, id)
+    const wasApproved = waiting && whoAnswers({ ...waiting, type }, routing) === 'person'
+    if (goesToOneC && wasApproved) return { status: 'sent' }
     throw conflict('waits_for_back_office', 'The back office answers this document')
   }
   if (!waitsFor && latest.status !== status) {
     throw conflict('document_decided', `The document is already ${latest.status}`)
   }
 
-  if (waitsFor) {
+  if (waitsFor && goesToOneC) await handOver(org, { id, revision, type }, 'backOffice')
+  else if (waitsFor) {
     const answer =
       status === 'accepted'
         ? { backOfficeNumber: await nextDocumentNumber(org, type) }

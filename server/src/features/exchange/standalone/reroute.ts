@@ -2,6 +2,7 @@ import { DOCUMENTS } from '@sales/domain/protocol/documents'
 import { whoAnswers } from '@sales/domain/rules/routing'
 import type { ServerContext } from '../../../context'
 import { answerDocument, nextDocumentNumber } from '../../documents/answer'
+import { handOver, routingOf } from '../../oneC/routing'
 
 /** After a switch of `backOffice`, hands each waiting document to whoever answers it now. */
 export async function rerouteWaitingDocuments(server: ServerContext, orgId: string) {
@@ -17,20 +18,13 @@ export async function rerouteWaitingDocuments(server: ServerContext, orgId: stri
       const { entity } = DOCUMENTS[type]
       const row = await org.find(entity, id)
       if (!row?.waitsFor || row.revision !== revision) return
-      const waitsFor = whoAnswers({ ...row, type }, org.organisation)
+      const waitsFor = whoAnswers({ ...row, type }, await routingOf(org))
       if (waitsFor === 'server') {
         const backOfficeNumber = await nextDocumentNumber(org, type)
         await answerDocument(server, org, { id, revision, status: 'accepted', backOfficeNumber })
         return
       }
-      await org.patch(entity, [{ id, waitsFor }])
-      await org.db
-        .updateTable('revisions')
-        .set({ waitsFor })
-        .where('orgId', '=', orgId)
-        .where('id', '=', id)
-        .where('revision', '=', revision)
-        .execute()
+      await handOver(org, { id, revision, type }, waitsFor)
     })
   }
 }

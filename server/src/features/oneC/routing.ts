@@ -1,0 +1,27 @@
+import { DOCUMENTS, type DocumentType } from '@sales/domain/protocol/documents'
+import type { OrgWriter } from '../../storage/orgWriter'
+
+/** What `whoAnswers` goes by: the organisation's back office, which may be a connected 1C. */
+export async function routingOf({ db, orgId, organisation: { backOffice } }: OrgWriter) {
+  const connection = await db
+    .selectFrom('oneCConnections')
+    .select('orgId')
+    .where('orgId', '=', orgId)
+    .executeTakeFirst()
+  return { backOffice: connection && backOffice === 'external' ? 'oneC' : backOffice } as const
+}
+
+export async function handOver(
+  org: OrgWriter,
+  { id, revision, type }: { id: string; revision: number; type: DocumentType },
+  waitsFor: 'backOffice' | 'person',
+) {
+  await org.patch(DOCUMENTS[type].entity, [{ id, waitsFor }])
+  await org.db
+    .updateTable('revisions')
+    .set({ waitsFor })
+    .where('orgId', '=', org.orgId)
+    .where('id', '=', id)
+    .where('revision', '=', revision)
+    .execute()
+}

@@ -69,7 +69,11 @@ function entityTable(name: EntityName): Table {
       ...(hasOrigin(name) ? { origin: addedColumns.origin } : {}),
     },
     key: ['id'],
-    indexes: [...indexesOf(name), ...(searched ? [['search']] : [])],
+    indexes: [
+      ...indexesOf(name),
+      ...(searched ? [['search']] : []),
+      ...(name === 'products' ? [['ordinal']] : []),
+    ],
   }
 }
 

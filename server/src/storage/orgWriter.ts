@@ -10,10 +10,10 @@ import type { Organisation } from '@sales/domain/protocol/session'
 import type { Instant } from '@sales/domain/rules/calendar'
 import { completeRow } from '@sales/domain/tables/fields'
 import { toStored } from '@sales/domain/tables/storedValues'
-import { sql } from 'kysely'
 import type { Counters } from './feed/counters'
 import { anyEntity, type Database } from './schema'
 import { inSlices } from './slices'
+import { selectWhereIn, upsertRows } from './statements'
 
 /** `before` is null for a new row, and `after` for a deleted one. */
 export interface Change<R = AnyRow> {
@@ -67,15 +67,9 @@ export class OrgWriter {
     column: (keyof Row<Name> & string) | 'id',
     values: Iterable<string>,
   ): Promise<(Row<Name> & { id: string })[]> {
-    const name: EntityName = entity
-    const rows = await inSlices(new Set(values), (slice) =>
-      anyEntity(this.db)
-        .selectFrom(name)
-        .select(Object.keys(entityOf(name).fields))
-        .where('orgId', '=', this.orgId)
-        .where(sql.ref(column), 'in', slice)
-        .execute(),
-    )
+    const columns = Object.keys(entityOf(entity).fields)
+    const query = { table: entity, columns, orgId: this.orgId, column }
+    const rows = await selectWhereIn(this.db, query, new Set(values))
     return rows as (Row<Name> & { id: string })[]
   }
 
@@ -109,23 +103,19 @@ export class OrgWriter {
           !before || columns.some((column) => toStored(before[column]) !== toStored(after[column])),
       )
 
-    const incoming = [...columns, 'version', 'retired'].map((column) => [
-      column,
-      sql.ref(`excluded.${column}`),
-    ])
-    await inSlices(changes, (slice) =>
-      anyEntity(this.db)
-        .insertInto(name)
-        .values(
-          slice.map(({ after }) => {
-            const version = counter.next()
-            return { ...after, orgId: this.orgId, version, ordinal: version }
-          }),
-        )
-        .onConflict((conflict) =>
-          conflict.columns(['orgId', 'id']).doUpdateSet(Object.fromEntries(incoming)),
-        )
-        .execute(),
+    const updated = [...columns, 'version', 'retired']
+    await upsertRows(
+      this.db,
+      {
+        table: name,
+        columns: [...updated, 'ordinal', 'orgId'],
+        key: ['orgId', 'id'],
+        updated: updated.filter((column) => column !== 'id'),
+      },
+      changes.map(({ after }) => {
+        const version = counter.next()
+        return [...columns.map((column) => after[column]), version, false, version, this.orgId]
+      }),
     )
     for (const change of changes) recordChange(this.changes, name, change)
     return changes as Change<Row<Name>>[]

@@ -2,6 +2,7 @@ import { DOCUMENT_TYPES, DOCUMENTS } from '@sales/domain/protocol/documents'
 import { ACCEPTED_STATUSES } from '@sales/domain/rules/lifecycle'
 import { firstDayOnPhones } from '@sales/domain/rules/retention'
 
+import { queuePhotos } from '../../storage/commands/photos'
 import { queueDocument } from '../../storage/documents'
 import { anyDocument } from '../../storage/schema'
 import { todayIn, type Workspace } from '../../storage/workspace'
@@ -30,5 +31,8 @@ export async function resendLostDocuments(workspace: Workspace) {
     lost.push(...rows.filter(({ status }) => status !== 'rejected').map((row) => ({ type, row })))
   }
   lost.sort((a, b) => Date.parse(a.row.postedAt ?? '') - Date.parse(b.row.postedAt ?? ''))
-  for (const { type, row } of lost) await queueDocument(workspace, type, row)
+  for (const { type, row } of lost) {
+    if ('photoIds' in row) await queuePhotos(workspace, row.photoIds as string[])
+    await queueDocument(workspace, type, row)
+  }
 }

@@ -8,7 +8,8 @@ import {
 } from '@sales/domain/rules/pricing'
 
 import { todayIn, type Workspace } from '../workspace'
-import { listed, matchesSearch } from './matching'
+import { listed } from './matching'
+import { findProductOrdinals } from './productIndex'
 
 export interface OfferTerms extends PriceTerms {
   contract: Row<'contracts'> & { priceTypeName: string | null }
@@ -49,6 +50,9 @@ export async function listOffers(
   const { db } = workspace
   const contract = contractId ? await findContract(workspace, contractId) : undefined
   const priceTypeId = contract?.priceTypeId ?? ''
+  const ordinals = search.trim()
+    ? await findProductOrdinals(workspace, search, groupId || ids ? undefined : limit)
+    : null
   const products = await db
     .selectFrom('products')
     .selectAll()
@@ -60,7 +64,7 @@ export async function listOffers(
         .whereRef('prices.ordinal', '=', 'products.ordinal')
         .as('typePrice'),
     )
-    .where(matchesSearch(search))
+    .$if(ordinals !== null, (query) => query.where('ordinal', 'in', listed(ordinals ?? [])))
     .$if(Boolean(groupId), (query) => query.where('groupId', '=', groupId ?? ''))
     .$if(ids !== undefined, (query) => query.where('id', 'in', listed(ids ?? [])))
     .orderBy('search')

@@ -8,5 +8,5 @@ export function matchesSearch(typed: string, column = 'search'): RawBuilder<bool
 }
 
 /** For `in`: a list of any length as one parameter. */
-export const listed = (values: readonly (string | null)[]) =>
-  sql<string>`(select value from json_each(${JSON.stringify(values)}))`
+export const listed = <Value extends string | number>(values: readonly (Value | null)[]) =>
+  sql<Value>`(select value from json_each(${JSON.stringify(values)}))`

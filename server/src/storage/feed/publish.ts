@@ -5,10 +5,11 @@ import {
   type EntityName,
 } from '@sales/domain/entities/registry'
 import { isPersonallyScoped, reaches, ROLES, type Role } from '@sales/domain/rules/access'
-import { sql, type Insertable } from 'kysely'
+import { sql } from 'kysely'
 import type { Changes, OrgWriter } from '../orgWriter'
-import { anyEntity, type Schema } from '../schema'
+import { anyEntity } from '../schema'
 import { inSlices } from '../slices'
+import { upsertRows } from '../statements'
 import { Audiences, isSeenThroughCustomer } from './audiences'
 
 export const EVERYONE = '*'
@@ -22,7 +23,7 @@ export interface Announcement {
   notifications: AnyRow[]
 }
 
-type FeedEntry = Pick<Insertable<Schema['feed']>, 'id' | 'audience' | 'gone' | 'priceTypeId'>
+type FeedEntry = { id: string; audience: string; gone: boolean; priceTypeId?: string | null }
 
 const SCOPED = ENTITY_NAMES.filter((name) => isPersonallyScoped(entityOf(name).visibility))
 
@@ -50,33 +51,40 @@ export async function publishChanges(org: OrgWriter, changes: Changes): Promise<
   async function write(entity: EntityName, entries: FeedEntry[]) {
     if (entries.length === 0) return
     const counter = await org.counters.lock(entityOf(entity).lane)
-    await inSlices(entries, (slice) =>
-      org.db
-        .insertInto('feed')
-        .values(slice.map((entry) => ({ ...entry, orgId, entity, seq: counter.next() })))
-        .onConflict((conflict) =>
-          conflict.columns(['orgId', 'entity', 'id', 'audience']).doUpdateSet(({ ref }) => ({
-            seq: ref('excluded.seq'),
-            gone: ref('excluded.gone'),
-          })),
-        )
-        .execute(),
+    await upsertRows(
+      org.db,
+      {
+        table: 'feed',
+        columns: ['orgId', 'entity', 'id', 'audience', 'seq', 'gone', 'priceTypeId'],
+        key: ['orgId', 'entity', 'id', 'audience'],
+        updated: ['seq', 'gone'],
+      },
+      entries.map(({ id, audience, gone, priceTypeId = null }) => [
+        orgId,
+        entity,
+        id,
+        audience,
+        counter.next(),
+        gone,
+        priceTypeId,
+      ]),
     )
   }
 
   function scopeRows(entity: EntityName) {
     const { people = [], customer = 'id' } = entityOf(entity)
-    const query = anyEntity(org.db)
-      .selectFrom(entity)
-      .select([...new Set(['id', customer, ...people])])
-      .where('orgId', '=', orgId)
-      .where('retired', '=', false)
+    const query = () =>
+      anyEntity(org.db)
+        .selectFrom(entity)
+        .select([...new Set(['id', customer, ...people])])
+        .where('orgId', '=', orgId)
+        .where('retired', '=', false)
     return {
-      all: () => query.execute() as Promise<AnyRow[]>,
+      all: () => query().execute() as Promise<AnyRow[]>,
       by: (column: string, values: Iterable<string>) =>
-        inSlices(values, (slice) => query.where(sql.ref(column), 'in', slice).execute()) as Promise<
-          AnyRow[]
-        >,
+        inSlices(values, (slice) =>
+          query().where(sql.ref(column), 'in', slice).execute(),
+        ) as Promise<AnyRow[]>,
     }
   }
 

@@ -94,11 +94,12 @@ export async function decideCredit(
   const decider = { deciderId: manager.id, deciderName: manager.name, decidedAt: org.now }
   await org.patch('creditRequests', [{ id, ...outcome, ...decider }])
   const facts = { customer: request.customerName, amount: moneyToWire(request.total) }
+  const audited = { name: facts.customer, amount: facts.amount }
   await audit(org, {
     action: 'credit_decided',
     subjectId: id,
-    before: { ...facts, status: request.status },
-    after: { ...facts, ...outcome },
+    before: { ...audited, status: request.status },
+    after: { ...audited, status: decision, note: outcome.decisionNote },
   })
   await notify(org, {
     userId: request.agentId,

@@ -93,6 +93,17 @@ const TABLE = {
   'POST /admin/survey-templates':               '403 403 403 200  403 403 403  403 403 404  401 401',
   'POST /admin/survey-templates/{id}/delete':   '403 403 403 200  403 403 403  403 403 404  401 401',
 
+  'POST /chat/messages':                        '200 404 200 404  404 404 404  404 404 404  401 401',
+  'POST /chat/read':                            '200 404 200 404  404 404 404  404 404 404  401 401',
+  'EMIT message:send':                          '200 404 200 404  404 404 404  404 404 404  401 401',
+  'EMIT message:read':                          '200 404 200 404  404 404 404  404 404 404  401 401',
+  'EMIT message:typing':                        '200 404 200 404  404 404 404  404 404 404  401 401',
+  'EMIT presence:list':                         '200 200 200 200  200 200 200  404 404 404  401 401',
+  'POST /credit-requests':                      '200 403 403 403  403 403 403  404 403 403  401 401',
+  'POST /credit-requests/{id}/decision':        '403 403 200 200  403 403 404  403 403 404  401 401',
+  'POST /notifications/read':                   '200 200 200 200  200 200 200  404 404 404  401 401',
+  'POST /notifications/settings':               '200 200 200 200  200 200 200  404 404 404  401 401',
+
   'GET /exchange/photos/{id}':                  '401 401 401 401  401 401 401  401 401 401  200 401',
   'POST /exchange/changes':                     '401 401 401 401  401 401 401  401 401 401  200 401',
   'GET /exchange/documents':                    '401 401 401 401  401 401 401  401 401 401  200 401',

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { dayIn } from '@sales/domain/rules/calendar'
 import sharp from 'sharp'
 import { ok, PASSWORD } from '../../setup/people'
+import { threadOf } from '../../setup/sockets'
 import {
   deliveryOf,
   dispatchOrder,
@@ -76,6 +77,15 @@ async function savedTemplate(company) {
 async function reportOf(company) {
   const templateId = (await savedTemplate(company)).id
   return company.agent.document({ customerId: 'shop', templateId, answers: [] })
+}
+
+const inAgentsThread = async ({ orgId, agent }) => ({
+  body: { orgId, id: randomUUID(), threadId: await threadOf(agent), text: 'Hello', upToSeq: 1 },
+})
+
+function creditRequestOf({ agent }) {
+  const { id: orderId, orgId, customerId, contractId, total } = agent.order()
+  return { id: randomUUID(), orgId, orderId, customerId, contractId, total }
 }
 
 const APP_ROWS = {
@@ -205,6 +215,18 @@ const REQUESTS = {
   'POST /cash/write-offs': async (company) => ({
     body: writeOffOf(await rejected(company, 'payment', paymentOf(company.agent, '5.00'))),
   }),
+  'POST /chat/messages': inAgentsThread,
+  'POST /chat/read': inAgentsThread,
+  'EMIT message:send': inAgentsThread,
+  'EMIT message:read': inAgentsThread,
+  'EMIT message:typing': inAgentsThread,
+  'POST /credit-requests': (company) => ({ body: creditRequestOf(company) }),
+  'POST /credit-requests/{id}/decision': async (company) => ({
+    id: ok(await company.agent.post('/credit-requests', creditRequestOf(company))).id,
+    body: { decision: 'approved' },
+  }),
+  'POST /notifications/read': ({ orgId }) => ({ body: { orgId, ids: [] } }),
+  'POST /notifications/settings': ({ orgId }) => ({ body: { orgId, mutedKinds: [] } }),
   'POST /exchange/changes': () => ({ body: {} }),
   'POST /exchange/results': () => ({ body: { results: [] } }),
 }

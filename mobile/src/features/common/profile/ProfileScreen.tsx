@@ -56,7 +56,7 @@ export function ProfileScreen() {
           hue="amber"
           title={t('profile.notifications')}
           subtitle={t('profile.notificationsNote')}
-          onPress={() => goTo('Inbox')}
+          onPress={() => goTo('NotificationSettings')}
         />
         <Divider />
         <ListRow

@@ -1,0 +1,91 @@
+import { button, draftOrder, openCard, shown } from './fixtures/ordering'
+import { expect, goOffline, goOnline, openSection, test } from './fixtures/test'
+
+const field = (page) => page.getByRole('textbox', { name: 'Message', exact: true })
+const bubble = (page, text) => page.getByTestId('message').filter({ hasText: text, visible: true })
+const tick = (page, text, name) => bubble(page, text).getByRole('img', { name, exact: true })
+
+async function say(page, text) {
+  await field(page).fill(text)
+  await button(page, 'Send').click()
+}
+
+async function openAgentThread(manager) {
+  await openSection(manager, 'Chat')
+  await manager.getByTestId('thread').filter({ hasText: 'agent' }).click()
+}
+
+test('live chat with read ticks, typing, an offline queue and a card', async ({
+  company: _,
+  openApp,
+}) => {
+  const [agent, manager] = [await openApp('agent'), await openApp('supervisor')]
+  await openSection(agent, 'Chat')
+  await say(agent, '<b>Good morning</b>')
+  await expect(tick(agent, '<b>Good morning</b>', 'Sent')).toBeVisible()
+  await expect(manager.getByRole('tab', { name: 'Chat (1)' })).toBeVisible()
+  await openAgentThread(manager)
+  await expect(shown(manager, 'Unread messages')).toBeVisible()
+  await expect(tick(agent, 'Good morning', 'Read')).toBeVisible()
+
+  await field(manager).fill('Morning')
+  await expect(agent.getByTestId('presence')).toHaveText('Typing…')
+  await button(manager, 'Send').click()
+  await expect(tick(manager, /^Morning/, 'Read')).toBeVisible()
+
+  await goOffline(agent)
+  await say(agent, 'From the cellar')
+  await field(agent).fill('Half written')
+  await expect(tick(agent, 'From the cellar', 'Waiting to be sent')).toBeVisible()
+  await openSection(agent, 'Home')
+  await agent.getByRole('tab', { name: 'Chat' }).click()
+  await agent.reload()
+  await openSection(agent, 'Chat')
+  await expect(field(agent)).toHaveValue('Half written')
+  await goOnline(agent)
+  await expect(bubble(manager, 'From the cellar')).toHaveCount(1)
+
+  await openCard(agent)
+  await button(agent, 'Ask manager').click()
+  await say(agent, 'About this one')
+  await bubble(manager, 'About this one').getByTestId('subject-card').click()
+  await expect(manager.getByTestId('customer-card')).toContainText('Corner Shop')
+})
+
+test('an announcement shows who has read it', async ({ company: _, openApp }) => {
+  const [agent, manager] = [await openApp('agent'), await openApp('supervisor')]
+  await openSection(manager, 'Chat')
+  await button(manager, 'Announcements').click()
+  await manager.getByRole('textbox', { name: 'Announcement' }).fill('Meeting at nine')
+  await button(manager, 'Send to 2 people').click()
+  await expect(manager.getByTestId('announcement')).toContainText('Read by 0 of 2')
+  await openSection(agent, 'Chat')
+  await expect(bubble(agent, 'Meeting at nine')).toBeVisible()
+  await expect(manager.getByTestId('announcement')).toContainText('Read by 1 of 2')
+})
+
+test('blocked, asked, approved, posted from a notification, accepted', async ({
+  company,
+  openApp,
+}) => {
+  const [agent, manager] = [await openApp('agent'), await openApp('supervisor')]
+  await draftOrder(agent, { Milk: 12 })
+  await button(agent, 'Post').click()
+  await agent.getByLabel('Note for the manager').fill('Pays on Friday')
+  await button(agent, 'Ask manager').click()
+  await expect(shown(agent, 'Awaiting a decision')).toBeVisible()
+
+  await openAgentThread(manager)
+  await expect(bubble(manager, 'Pays on Friday')).toContainText(/Over the limit\s*140\.00/)
+  await manager.getByLabel('Note for the agent').fill('This once')
+  await button(manager, 'Approve').click()
+  await expect(shown(agent, 'Credit approved').first()).toBeVisible()
+
+  await agent.reload()
+  await openSection(agent, 'Notifications')
+  await agent.getByTestId('notification').filter({ hasText: 'This once' }).click()
+  await button(agent, 'Post order').click()
+  await expect.poll(company.backOffice.waiting).toHaveLength(1)
+  await company.backOffice.accept((await company.backOffice.waiting())[0])
+  await expect(agent.getByTestId('credit-request')).toContainText('Accepted')
+})

@@ -72,7 +72,7 @@ export function sendMessage(server: ServerContext, sender: Member, body: Message
       throw new Refusal('forbidden', 'Only a manager makes announcements')
     }
     if (body.attachment?.kind === 'photo') {
-      await claimPhotos(org, sender.id, [body.attachment.id], { entity: 'threads', id: thread.id })
+      await claimPhotos(org, sender.id, [body.attachment.id], { entity: 'messages', id: body.id })
     }
     return { message: await appendMessage(server, org, thread, { ...body, senderId: sender.id }) }
   })

@@ -57,6 +57,10 @@ export class Refusal extends Error {
   }
 }
 
+/** `reason` tells the app which of its texts explains it. */
+export const conflict = (reason: string, message: string) =>
+  new Refusal('conflict', message, { reason })
+
 /** Names the place of a fault as a program would write it: `lines[2].qty`. */
 export function invalidAt(path: readonly PropertyKey[], problem: string): Refusal {
   const field = path

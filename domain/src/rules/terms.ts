@@ -1,4 +1,5 @@
 import type { Row } from '../entities/registry'
+import { addDays, type Day } from './calendar'
 
 export type TermsProblem = {
   field: 'validTo' | 'productId' | 'price' | 'contractId'
@@ -34,4 +35,16 @@ export function findSpecialPriceProblem(
     return { field: 'contractId', code: 'foreign_contract' }
   }
   return findPeriodProblem(special)
+}
+
+/** It lasts until a successor starts, and at least through today, for orders already queued. */
+export function lastDayOfStopgap(
+  stopgap: Period,
+  successors: readonly Period[],
+  today: Day,
+): Day | null {
+  const ends = successors
+    .filter(({ validTo }) => (validTo ?? today) >= today)
+    .map(({ validFrom }) => (validFrom && validFrom > today ? addDays(validFrom, -1) : today))
+  return [...ends, stopgap.validTo].filter((day) => day !== null).sort()[0] ?? null
 }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+import { addDays, DAY_MS, dayIn } from '@sales/domain/rules/calendar'
 import { expect, test } from 'vitest'
 import { ok, startCompany } from '../setup/company'
 
@@ -45,6 +46,24 @@ test("a contract that comes with the result is the customer's only one", async (
   await backOffice.accept(await propose(agent), { customerId: 'c-9' }, { contracts })
   expect(await agent.ids('customers')).toEqual(['c-9', 'shop'])
   expect(await agent.ids('contracts')).toEqual(['k-9', 'shop-contract'])
+})
+
+test("the default contract ends when the back office's own takes over", async () => {
+  const { agent, backOffice, installation } = await startCompany()
+  const today = dayIn('Asia/Tashkent', installation.now())
+  await backOffice.accept(await propose(agent), { customerId: 'c-9' })
+  const [stopgap] = await contractsOf(agent, 'c-9')
+  async function lastDayAfter(id, period) {
+    await backOffice.send({ contracts: [{ id, customerId: 'c-9', number: id, ...period }] })
+    return (await agent.row('contracts', stopgap.id)).validTo
+  }
+
+  expect(await lastDayAfter('expired', { validTo: addDays(today, -1) })).toBe(null)
+  expect(await lastDayAfter('coming', { validFrom: addDays(today, 9) })).toBe(addDays(today, 8))
+  expect(await lastDayAfter('present', { creditLimit: '0.00' })).toBe(today)
+  installation.advanceClock(DAY_MS)
+  const order = agent.order({ customerId: 'c-9', contractId: stopgap.id })
+  expect((await agent.upload('order', order)).code).toBe('contract_not_valid')
 })
 
 test('a rejected proposal creates nothing', async () => {

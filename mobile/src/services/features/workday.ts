@@ -6,6 +6,22 @@ import type { Connected, PhoneFeature } from '../sync/phoneFeature'
 
 /** A refused upload stores nothing, so cash that has left the outbox uncounted is reported apart. */
 async function reportRefusedCash({ db, api, organisation }: Connected) {
+  // A rejected payment is not uploaded again after a restore, but its cash is still in hand.
+  await db
+    .insertInto('postedCash')
+    .columns(['id', 'customerName', 'amount'])
+    .expression(
+      db
+        .selectFrom('payments')
+        .select(['id', 'customerName', 'amount'])
+        .where('status', '=', 'rejected')
+        .where('origin', '=', 'phone')
+        .where('method', '=', 'cashRegister')
+        .where('deletedAt', 'is', null)
+        .where('id', 'not in', db.selectFrom('cashTakings').select('id')),
+    )
+    .onConflict((conflict) => conflict.doNothing())
+    .execute()
   await db
     .deleteFrom('postedCash')
     .where('amount', '<=', (eb) =>

@@ -4,7 +4,7 @@ import type { ServerContext } from '../../context'
 
 const PER_MINUTE = {
   failuresFromAddress: 300,
-  wrongPasswords: 20,
+  wrongPasswords: 120,
   codesSent: 10,
 }
 export type Attempt = readonly [kind: keyof typeof PER_MINUTE, who: string]

@@ -61,6 +61,13 @@ export function organisationsOf(db: Database, userId: string): Promise<Organisat
     .execute()
 }
 
+/** Refuses a user who has none. */
+export async function subscribedOrganisationsOf(db: Database, userId: string) {
+  const subscribed = (await organisationsOf(db, userId)).filter((org) => org.subscriptionActive)
+  if (subscribed.length === 0) throw subscriptionInactive()
+  return subscribed
+}
+
 /** Checks many connected members at once: is the session still open, and the subscription on? */
 export async function openSessionsAmong(db: Database, members: readonly Member[]) {
   const sessions = await inSlices(new Set(members.map(({ sessionId }) => sessionId)), (ids) =>

@@ -1,7 +1,7 @@
 import type { Account } from '@sales/domain/protocol/admin'
 import { Refusal } from '@sales/domain/protocol/refusal'
 import type { ServerContext } from '../../context'
-import { organisationsOf, subscriptionInactive, type Caller, type Member } from '../access/callers'
+import { subscribedOrganisationsOf, type Caller, type Member } from '../access/callers'
 import { orgIdsOf } from './users'
 
 /** A phone reports to each organisation apart, so its figures are summed over `orgIds`. */
@@ -58,8 +58,7 @@ export const listAccounts = (server: ServerContext, admin: Member) =>
   loadAccounts(server, admin, [admin.orgId])
 
 export async function findAccount(server: ServerContext, admin: Caller, userId: string) {
-  const open = (await organisationsOf(server.db, admin.id)).filter((org) => org.subscriptionActive)
-  if (open.length === 0) throw subscriptionInactive()
+  const open = await subscribedOrganisationsOf(server.db, admin.id)
   const [account] = await loadAccounts(
     server,
     admin,

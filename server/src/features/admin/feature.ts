@@ -9,6 +9,7 @@ import { newUserBody, organisationSettings, userChangesBody } from '@sales/domai
 import { idValue } from '@sales/domain/protocol/values'
 import { MINUTE_MS, DAY_MS } from '@sales/domain/rules/calendar'
 import { z } from 'zod'
+import { subscribedOrganisationsOf } from '../access/callers'
 import { createInvite, publicUrl } from '../access/invites'
 import { issueOneTimeCode } from '../access/oneTimeCodes'
 import { replaceExchangeKey } from '../exchange/keys'
@@ -55,7 +56,11 @@ export const adminFeature: Feature = {
           body: organisationSettings.partial({ backOffice: true, cashFreesCredit: true }),
         },
       },
-      async ({ body, caller }) => ({ id: (await createOrganisation(server, body, caller)).id }),
+      async ({ body, caller }) => {
+        // A new organisation starts active, which must not be a way out of a lapsed subscription.
+        await subscribedOrganisationsOf(server.db, caller.id)
+        return { id: (await createOrganisation(server, body, caller)).id }
+      },
     )
 
     api.patch(

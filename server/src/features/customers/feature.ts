@@ -16,10 +16,11 @@ import type { OrgWriter } from '../../storage/orgWriter'
 import type { Member } from '../access/callers'
 import type { Feature } from '../feature'
 import { logChanges, readChangeLog } from './changeLog'
+import { endDefaultContracts, giveDefaultContracts } from './defaultContracts'
 import { findDefaultTerms, setDefaultTerms } from './defaultTerms'
 import { deleteRow, saveRow } from './editing'
 import { addNote, dropNotesOfDeleted, removeNote } from './notes'
-import { giveDefaultContracts, proposalKind } from './proposalKind'
+import { proposalKind } from './proposalKind'
 
 const forAdmins = { access: 'administer' } as const
 const params = z.object({ id: idValue })
@@ -33,7 +34,10 @@ export const customersFeature: Feature = {
       await logChanges(org, 'customers', changes)
       await dropNotesOfDeleted(org, changes)
     },
-    contracts: (org, changes) => logChanges(org, 'contracts', changes),
+    async contracts(org, changes) {
+      await logChanges(org, 'contracts', changes)
+      await endDefaultContracts(org, changes)
+    },
     specialPrices: (org, changes) => logChanges(org, 'specialPrices', changes),
     customerProposals: giveDefaultContracts,
   },

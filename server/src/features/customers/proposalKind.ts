@@ -7,9 +7,8 @@ import {
   detailsOf,
   findLikelyDuplicates,
 } from '@sales/domain/rules/proposals'
-import type { Change, OrgWriter } from '../../storage/orgWriter'
+import type { OrgWriter } from '../../storage/orgWriter'
 import { requireEverHeld, type DocumentKind, type Examined, type Upload } from '../documents/kind'
-import { findDefaultTerms } from './defaultTerms'
 
 type Proposal = Row<'customerProposals'>
 
@@ -89,25 +88,4 @@ export const proposalKind: DocumentKind<'customer'> = {
     await admit(org, proposal, customerId)
     return { customerId }
   },
-}
-
-/** Runs as the transaction ends, by when a contract that came with the result has been stored. */
-export async function giveDefaultContracts(org: OrgWriter, changes: Change<Proposal>[]) {
-  for (const { before, after } of changes) {
-    if (after?.status !== 'accepted' || before?.status === 'accepted' || after.correctionOf)
-      continue
-    const { id, customerId, backOfficeNumber } = after
-    const contracts = await org.findBy('contracts', 'customerId', [customerId])
-    if (contracts.length > 0 || !(await org.find('customers', customerId))) continue
-    // The author chose the document's id, so it is never used where it could hit another's row.
-    await org.put('contracts', [
-      {
-        ...(await findDefaultTerms(org.db, org.orgId)),
-        id: crypto.randomUUID(),
-        customerId,
-        number: backOfficeNumber?.trim() || id.slice(0, 8).toUpperCase(),
-        source: 'app',
-      },
-    ])
-  }
 }

@@ -1,5 +1,6 @@
 import { Refusal } from '@sales/domain/protocol/refusal'
-import { manages } from '@sales/domain/rules/access'
+import { can, manages } from '@sales/domain/rules/access'
+import type { OrgWriter } from '../../storage/orgWriter'
 import type { Database } from '../../storage/schema'
 import type { Member } from '../access/callers'
 
@@ -16,6 +17,12 @@ export async function teamOf(db: Database, manager: Member) {
   return new Map(staff.filter((person) => manages(manager, person)).map((one) => [one.id, one]))
 }
 export type Team = Awaited<ReturnType<typeof teamOf>>
+
+/** What someone left behind on leaving the organisation is for an admin to decide. */
+export async function answersFor(org: OrgWriter, manager: Member, userId: string) {
+  const person = await org.find('users', userId)
+  return person ? manages(manager, person) : can(manager.role, 'administer')
+}
 
 export async function listContacts(db: Database, manager: Member) {
   const team = await teamOf(db, manager)

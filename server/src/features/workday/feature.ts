@@ -42,7 +42,7 @@ export const workdayFeature: Feature = {
     api.post(
       '/cash/refused',
       {
-        config: { access: 'takePayments' },
+        // Open to every role, as its taker may have been promoted since.
         schema: {
           summary: 'Report cash taken with a refused payment; a repeat is harmless',
           body: refusedCashBody,

@@ -1,22 +1,20 @@
 import type { Row } from '@sales/domain/entities/registry'
-import { Refusal } from '@sales/domain/protocol/refusal'
+import { conflict, Refusal } from '@sales/domain/protocol/refusal'
 import { rowToWire } from '@sales/domain/protocol/wire'
 import type { HandIn, WriteOff } from '@sales/domain/protocol/workdayBodies'
-import { manages } from '@sales/domain/rules/access'
 import { settleHandIn, unbackedCash } from '@sales/domain/rules/cash'
 import { moneyToWire, type Money } from '@sales/domain/rules/money'
 import type { OrgWriter } from '../../storage/orgWriter'
 import type { Member } from '../access/callers'
 import { audit } from '../admin/audit'
+import { answersFor, notFound } from '../team/members'
 
 type Settlement = Row<'cashSettlements'>
 
-const conflict = (reason: string, message: string) => new Refusal('conflict', message, { reason })
-
-async function requireManaged(org: OrgWriter, manager: Member, userId: string | undefined) {
-  const person = userId ? await org.find('users', userId) : undefined
-  if (!person || !manages(manager, person)) throw new Refusal('not_found', 'No such cash')
-  if (person.id === manager.id) throw new Refusal('forbidden', 'Another manager settles your cash')
+async function requireManaged(org: OrgWriter, manager: Member, userId: string) {
+  const isKnown = (await org.find('cashBalances', userId)) ?? (await org.find('users', userId))
+  if (!isKnown || !(await answersFor(org, manager, userId))) throw notFound('cash')
+  if (userId === manager.id) throw new Refusal('forbidden', 'Another manager settles your cash')
 }
 
 /** A request that comes again gets its first reply, so a lost reply never settles cash twice. */
@@ -77,7 +75,7 @@ export async function writeOffCash(
   { id, paymentId, note }: WriteOff,
 ) {
   const taking = await org.find('cashTakings', paymentId)
-  if (!taking) throw new Refusal('not_found', 'No such cash')
+  if (!taking) throw notFound('cash')
   const { userId } = taking
   await requireManaged(org, manager, userId)
   const repeat = await findRepeat(org, { id, paymentId })

@@ -158,6 +158,10 @@ test('a lapsed organisation locks only itself, and with none left sign-in is ref
   expect((await admin.get(`/sync/products?orgId=${second.id}`)).status).toBe(200)
   expect((await refresh(installation, agent.refreshToken)).code).toBe('subscription_inactive')
   expect((await attemptSignIn(installation, 'agent')).code).toBe('subscription_inactive')
+
+  await changeOrganisation(installation.context, second.id, { subscriptionActive: false })
+  const another = { name: 'Another', timeZone: 'UTC', currency: 'UZS' }
+  expect((await admin.post('/admin/organisations', another)).code).toBe('subscription_inactive')
 })
 
 test("an admin's one-time code stands in for a messenger that is down, once and for 30 minutes", async () => {

@@ -41,7 +41,6 @@ export type SheetLanguage = (typeof SHEET_LANGUAGES)[number]
 /** What an import can say about a file. The app words each in the reader's language. */
 export const IMPORT_NOTES = {
   ...TERMS_PROBLEMS,
-  file_too_big: 'A file takes at most {{limit}} MB',
   too_many_rows: 'A file takes at most {{limit}} rows. Split it',
   too_many_columns: 'A file takes at most {{limit}} columns',
   unpacks_too_big: 'The archive unpacks to more than {{limit}} MB',

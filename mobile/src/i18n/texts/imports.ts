@@ -1,7 +1,11 @@
+import { IMPORT_NOTES } from '@sales/domain/protocol/imports'
+
 import { defineTexts } from '../defineTexts'
+import { russianImportNotes } from './importNotes'
 
 export const imports = defineTexts({
   en: {
+    note: IMPORT_NOTES,
     title: 'Import and export',
     load: 'Load in this order',
     template: 'Download a template',
@@ -41,7 +45,8 @@ export const imports = defineTexts({
     refusal: { export_too_large: 'Too many documents for one file. Choose a shorter range' },
   },
   ru: {
-    title: 'Загрузка и выгрузка',
+    note: russianImportNotes,
+    title: 'Импорт и экспорт',
     load: 'Загружайте по порядку',
     template: 'Скачать шаблон',
     pick: 'Выбрать файл',

@@ -6,6 +6,7 @@ import { rooms } from '../../realtime/realtime'
 import { createCounters } from '../../storage/feed/counters'
 import type { Database } from '../../storage/schema'
 import { organisationsOf } from '../access/callers'
+import { invoiceOpenOrders } from '../exchange/standalone/openOrders'
 import { rerouteWaitingDocuments } from '../exchange/standalone/reroute'
 import { audit } from './audit'
 import { mirrorMember } from './membership'
@@ -66,6 +67,7 @@ export async function changeOrganisation(
     actorId,
   )
   if (isSwitched) await rerouteWaitingDocuments(server, orgId)
+  if (isSwitched && changed.backOffice === 'none') await invoiceOpenOrders(server, orgId)
   return changed
 }
 

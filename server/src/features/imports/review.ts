@@ -17,13 +17,36 @@ function checkValues(plan: ImportPlan, list: ExchangeList, { number, row }: Plan
   }
 }
 
+const withoutId = ({ productId, priceTypeId, price }: AnyRow) => ({ productId, priceTypeId, price })
+
+/** A price is a narrow row that nobody holds personally, so a slice takes more of them. */
+const PRICE_SLICE_ROWS = 4000
+
+/**
+ * Prices are grouped by how their ids start, so that a slice rewrites a few pages of the table and
+ * not all of them. A full sort would hold up the server. Other lists keep the file's order.
+ */
+async function inKeyOrder(plan: ImportPlan, list: ExchangeList) {
+  const planned = [...plan.rowsOf(list).values()]
+  if (list !== 'prices') return planned
+  const groups = new Map<string, PlannedRow[]>()
+  for await (const entries of inTurns(planned, 20_000)) {
+    for (const entry of entries) {
+      const start = entry.row.id.slice(0, 3)
+      if (!groups.get(start)?.push(entry)) groups.set(start, [entry])
+    }
+  }
+  return [...groups.keys()].sort().flatMap((start) => groups.get(start) ?? [])
+}
+
 /** Checks the planned rows as `applyChanges` will, and slices up those that change something. */
 export async function reviewPlan(plan: ImportPlan, { pricesCountAsProducts = false } = {}) {
   const unchangedProducts = new Set<unknown>()
   for (const list of EXCHANGE_LISTS) {
     const { fields } = entityOf(list)
     const columns = Object.keys(fields)
-    for await (const planned of inTurns([...plan.rowsOf(list).values()], SLICE_ROWS)) {
+    const sliceRows = list === 'prices' ? PRICE_SLICE_ROWS : SLICE_ROWS
+    for await (const planned of inTurns(await inKeyOrder(plan, list), sliceRows)) {
       if (list !== 'prices') for (const entry of planned) checkValues(plan, list, entry)
       if (plan.errors.isFull) return
       const given = planned.map(({ row }) => row)
@@ -58,7 +81,10 @@ export async function reviewPlan(plan: ImportPlan, { pricesCountAsProducts = fal
         }
         return !isSame
       })
-      if (changed.length > 0) plan.slices.push({ changes: { [list]: changed } })
+      if (changed.length > 0)
+        plan.slices.push({
+          changes: { [list]: list === 'prices' ? changed.map(withoutId) : changed },
+        })
     }
   }
 }

@@ -120,6 +120,13 @@ const REQUESTS = {
     body: { currentPassword: 'not the password', password: PASSWORD },
   }),
 
+  'POST /admin/imports/{kind}': () => {
+    const body = new FormData()
+    body.append('file', new Blob(['name\nTea']), 'products.csv')
+    return { id: 'products', body }
+  },
+  'GET /admin/imports/{kind}/template': () => ({ id: 'products' }),
+  'GET /admin/export': () => ({ query: { from: today(), to: today() } }),
   'POST /admin/organisations': () => ({ body: { name: 'New', timeZone: 'UTC', currency: 'USD' } }),
   'PATCH /admin/organisations/{id}': ofOrganisation({ currency: 'UZS' }),
   'POST /admin/organisations/{id}/exchange-key': ofOrganisation(),

@@ -4,6 +4,7 @@ import { View } from 'react-native'
 
 import { AppText } from '../../../components/ui/AppText'
 import { Card } from '../../../components/ui/Card'
+import { i18n } from '../../../i18n/i18n'
 
 type Props = { title: string; tone: 'error' | 'waiting'; notes: ImportNote[] }
 
@@ -15,14 +16,16 @@ export function ImportNotes({ title, tone, notes }: Props) {
       <AppText variant="subheading" tone={tone}>
         {title}
       </AppText>
-      {notes.map(({ row, column, message }, index) => (
+      {notes.map(({ row, column, message, code, values }, index) => (
         <View key={index}>
           {row || column ? (
             <AppText variant="strong">
               {[row && t('row', { row }), column].filter(Boolean).join(' · ')}
             </AppText>
           ) : null}
-          <AppText>{message}</AppText>
+          <AppText>
+            {i18n.t(`imports:note.${code}`, { replace: values, defaultValue: message })}
+          </AppText>
         </View>
       ))}
     </Card>

@@ -17,6 +17,19 @@ import { saveWorkbook } from '../../../services/api/imports'
 import { useWorkspace } from '../../../state/session'
 import { useToday } from '../../common/home/useClock'
 
+const ICONS = {
+  users: 'person-add-outline',
+  products: 'cube-outline',
+  prices: 'pricetags-outline',
+  customers: 'people-outline',
+  contracts: 'document-text-outline',
+  'special-prices': 'ribbon-outline',
+  debts: 'wallet-outline',
+  plans: 'trending-up-outline',
+  pictures: 'images-outline',
+  commerceml: 'code-slash-outline',
+} as const
+
 export function ImportsScreen() {
   const { t, i18n } = useTranslation('imports')
   const workspace = useWorkspace()
@@ -34,11 +47,11 @@ export function ImportsScreen() {
   return (
     <Page bar={<ScreenBar title={t('title')} />}>
       <SectionTitle title={t('load')} />
-      <Card padded={false}>
+      <Card className="gap-3">
         {IMPORT_KINDS.map((kind) => (
           <ListRow
             key={kind}
-            icon="cloud-upload-outline"
+            icon={ICONS[kind]}
             title={t(`kind.${kind}`)}
             chevron
             onPress={() => goTo('FileImport', { kind })}

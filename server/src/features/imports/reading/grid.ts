@@ -22,4 +22,5 @@ export function addGridRow(rows: GridRow[], number: number, cells: Cell[]) {
   if (cells.length > 0) rows.push({ number, cells })
 }
 
-export const tidy = (text: string) => text.replace(/[\u200b\ufeff]/g, '').trim()
+export const tidy = (text: string) =>
+  text.replace(/[\u200b\ufeff\u00a0]/g, (space) => (space === '\u00a0' ? ' ' : '')).trim()

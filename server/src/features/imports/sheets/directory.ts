@@ -11,9 +11,17 @@ const PAGE = 5000
 export class Directory<Entry extends { id: string }> {
   readonly byId = new Map<string, Entry>()
   private readonly indexes = new Map<keyof Entry, Map<string, Entry[]>>()
+  private readonly folded = new Map<string, string>()
 
   constructor(keys: readonly (keyof Entry)[]) {
     for (const key of keys) this.indexes.set(key, new Map())
+  }
+
+  /** A price list names the same product or price type in row after row. */
+  private fold(value: string) {
+    const folded = this.folded.get(value) ?? foldName(value)
+    this.folded.set(value, folded)
+    return folded
   }
 
   add(entry: Entry) {
@@ -29,8 +37,9 @@ export class Directory<Entry extends { id: string }> {
   }
 
   matching(key: keyof Entry, value: string): Entry[] {
-    const entry = key === 'id' && this.byId.get(value)
-    return entry ? [entry] : (this.indexes.get(key)?.get(foldName(value)) ?? [])
+    if (key !== 'id') return this.indexes.get(key)?.get(this.fold(value)) ?? []
+    const entry = this.byId.get(value)
+    return entry ? [entry] : []
   }
 
   /** Tries the keys in turn. Where several rows match, `narrow` may tell them apart. */

@@ -44,14 +44,19 @@ export class SheetRow<Kind extends SheetKind> {
     this.sheet.plan.errors.add(code, this.placeOf(column), values)
   }
 
+  private cell(column: string | number): Cell {
+    const index = this.sheet.indexOf(column)
+    return index < 0 ? '' : (this.row.cells[index] ?? '')
+  }
+
   isFilled(column: FieldOf<Kind> | number) {
-    const cell = this.row.cells[this.sheet.indexOf(column)] ?? ''
+    const cell = this.cell(column)
     return cell !== '' && !DASHES.has(cell)
   }
 
   /** A cell's text as it stands, unchecked; '' for none. */
   peek(field: FieldOf<Kind>): string {
-    return this.isFilled(field) ? unwrapCode(this.row.cells[this.sheet.indexOf(field)] ?? '') : ''
+    return this.isFilled(field) ? unwrapCode(this.cell(field)) : ''
   }
 
   /** At least one of these cells must be filled in. */
@@ -61,7 +66,7 @@ export class SheetRow<Kind extends SheetKind> {
   }
 
   read<Value>(column: FieldOf<Kind> | number, reader: (cell: Cell) => Value) {
-    const cell = this.row.cells[this.sheet.indexOf(column)] ?? ''
+    const cell = this.cell(column)
     if (cell === '') return undefined
     if (DASHES.has(cell)) return null
     if (typeof cell === 'string' && FORMULA_ERROR.test(cell)) {
@@ -105,7 +110,7 @@ export class SheetRow<Kind extends SheetKind> {
 
   decimal(field: FieldOf<Kind>, { min = 0, max = 100, decimals = 3 }) {
     return this.read(field, (cell) => {
-      const bare = typeof cell === 'string' ? cell.replace(UNIT, '') : cell
+      const bare = typeof cell === 'string' ? cell.replace(UNIT, '') || cell : cell
       const plain = plainNumber(bare, () => {
         // Excel separates with semicolons exactly where the comma is the decimal mark.
         const usual = ({ ',': '.', ';': ',' } as const)[this.sheet.delimiter ?? '']

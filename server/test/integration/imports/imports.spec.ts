@@ -1,20 +1,11 @@
 import { readSheet } from 'read-excel-file/node'
 import writeXlsxFile from 'write-excel-file/node'
 import { expect, test } from 'vitest'
-import { ok, startCompany } from '../setup/company'
-
-async function start(settings = {}) {
-  const company = await startCompany({ settings })
-  function send(kind, content, query = '') {
-    const form = new FormData()
-    form.append('file', new Blob([content]), 'file')
-    return company.admin.post(`/admin/imports/${kind}?orgId=${company.orgId}${query}`, form)
-  }
-  return { ...company, send }
-}
+import { startImporting } from '../../setup/imports'
+import { ok } from '../../setup/people'
 
 test('every kind of sheet is previewed, imported, and changes nothing the second time', async () => {
-  const { send, admin } = await start()
+  const { send, admin } = await startImporting()
   const files = {
     users:
       'login,name,role,password,Manager\nanna,Anna,agent,long enough,oleg\noleg,Oleg,супервайзер,long enough,',
@@ -48,7 +39,7 @@ test('every kind of sheet is previewed, imported, and changes nothing the second
 })
 
 test("a workbook's percentages, dates and padded codes mean what their cells show", async () => {
-  const { send, admin } = await start()
+  const { send, admin } = await startImporting()
   const date = { value: new Date('2030-04-03'), format: 'dd/mm/yyyy' }
   const rows = [
     ['Customer', 'Number', 'Discount', 'Valid to'],
@@ -61,7 +52,7 @@ test("a workbook's percentages, dates and padded codes mean what their cells sho
 })
 
 test('errors name their row and column, and nothing is stored', async () => {
-  const { send, admin } = await start()
+  const { send, admin } = await startImporting()
   const reply = await send('products', 'Name,Barcode,Price\nTea,,1\n\nRice,4.6E+12,1\nSalt,,13,75')
   expect(reply.status).toBe(422)
   expect(reply.body.errors).toMatchObject([
@@ -72,7 +63,7 @@ test('errors name their row and column, and nothing is stored', async () => {
 })
 
 test('an offer never revives a deleted product, stored or not', async () => {
-  const { send, admin } = await start()
+  const { send, admin } = await startImporting()
   const xml = (list, item, ids, attributes = '') =>
     `<КоммерческаяИнформация><${list}>${ids.map((id) => `<${item} ${attributes}><Ид>${id}</Ид><Наименование>N</Наименование></${item}>`).join('')}</${list}></КоммерческаяИнформация>`
   ok(await send('commerceml', xml('Товары', 'Товар', ['curd', 'gone'], 'Статус="Удален"')))
@@ -87,7 +78,7 @@ test('an offer never revives a deleted product, stored or not', async () => {
 })
 
 test('with no back office an order takes stock and opens an invoice that cash settles', async () => {
-  const { admin, agent } = await start({ backOffice: 'none' })
+  const { admin, agent } = await startImporting({ backOffice: 'none' })
   ok(await agent.upload('order', agent.order()))
   expect(await admin.row('products', 'milk')).toMatchObject({ stockQty: 47 })
   for (const [amount, open] of [
@@ -105,7 +96,7 @@ test('with no back office an order takes stock and opens an invoice that cash se
 })
 
 test('switching the back office hands waiting documents to whoever answers now', async () => {
-  const { admin, agent, backOffice, orgId } = await start()
+  const { admin, agent, backOffice, orgId } = await startImporting()
   const switchTo = async (value) =>
     ok(await admin.patch(`/admin/organisations/${orgId}`, { backOffice: value }))
   const order = agent.order()
@@ -125,7 +116,7 @@ test('switching the back office hands waiting documents to whoever answers now',
 })
 
 test("the export holds an order's lines, with users' text as text", async () => {
-  const { admin, agent, backOffice, orgId } = await start()
+  const { admin, agent, backOffice, orgId } = await startImporting()
   await backOffice.send({ products: [{ id: 'milk', name: '=1+1' }] })
   ok(await agent.upload('order', agent.order()))
   const file = ok(await admin.get(`/admin/export?orgId=${orgId}&from=2020-01-01&to=2099-01-01`))

@@ -36,6 +36,9 @@ export function documentToWire(type: DocumentType, source: object): Record<strin
   return z.encode(schema, { ...source })
 }
 
+/** The reason of a conflict that ends once the revision before this one is rejected. */
+export const EARLIER_REVISION_WAITS = 'earlier_revision_waits'
+
 export const uploadReply = z.object({
   status: z.enum(STATUSES),
   backOfficeNumber: z.string().nullish(),

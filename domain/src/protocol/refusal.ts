@@ -30,16 +30,15 @@ export type RefusalReply = z.output<typeof refusalReply>
 
 /** The server's considered "no": thrown by its features, and again by the app's client. */
 export class Refusal extends Error {
-  readonly status: number
-
   constructor(
     readonly code: string,
     message: string,
     /** Facts for a client that words the refusal itself, such as the `field` at fault. */
     readonly details?: Record<string, unknown>,
+    /** A client gives the one that it got, as a newer server may have codes unknown to it. */
+    readonly status = STATUS_BY_CODE[code] ?? 422,
   ) {
     super(message)
-    this.status = STATUS_BY_CODE[code] ?? 422
   }
 
   toReply(): RefusalReply {
@@ -48,7 +47,9 @@ export class Refusal extends Error {
 
   /** Whether the same request may succeed later, so that queued work must stay queued. */
   get isTemporary(): boolean {
-    return this.status >= 500 || [401, 426, 429].includes(this.status) || this.concernsOrganisation
+    return (
+      this.status >= 500 || [401, 408, 426, 429].includes(this.status) || this.concernsOrganisation
+    )
   }
 
   /** The organisation has lapsed or is no longer the caller's: no fault of the request's own. */

@@ -110,7 +110,7 @@ function requireOurServer(response: AxiosResponse): AxiosResponse {
   const isBytes = response.config.responseType === 'arraybuffer'
   const body: unknown = isBytes ? JSON.parse(new TextDecoder().decode(data)) : data
   const { error, ...rest } = parseReply({ data: body }, refusalReply.loose())
-  throw new Refusal(error.code, error.message, { ...rest, ...error.details })
+  throw new Refusal(error.code, error.message, { ...rest, ...error.details }, response.status)
 }
 
 function parseReply<Reply>({ data }: { data: unknown }, reply: z.ZodType<Reply>): Reply {

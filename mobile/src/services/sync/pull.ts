@@ -57,7 +57,8 @@ export async function pullChanges(
   let reply = await ask({
     cursors,
     head: knownHead,
-    unsent: await countUnsent(workspace),
+    // A pull that was cut off may be a reset, at whose end lost documents are queued again.
+    unsent: knownHead === null ? null : await countUnsent(workspace),
     countRemaining: true,
   })
   const rowsIn = ({ pages }: PullReply) => pages.reduce((sum, page) => sum + rowCountOf(page), 0)

@@ -1,7 +1,7 @@
 import type { Row } from '@sales/domain/entities/registry'
 import type { DocumentBody, DocumentEntity, DocumentType } from '@sales/domain/protocol/documents'
 import type { DocumentResult } from '@sales/domain/protocol/exchange'
-import { Refusal } from '@sales/domain/protocol/refusal'
+import { invalidAt, Refusal } from '@sales/domain/protocol/refusal'
 import type { Day, Instant } from '@sales/domain/rules/calendar'
 import type { Money } from '@sales/domain/rules/money'
 import type { ServerContext } from '../../context'
@@ -64,4 +64,22 @@ export async function requireEverHeld(
     const subject = entity === 'customers' ? 'customer' : 'order'
     throw new Refusal('forbidden', `That ${subject} was never assigned to you`)
   }
+}
+
+/**
+ * For a document that may name one of its customer's orders: holding either is enough. The order
+ * may be unknown, having been refused on its way here, while the money or the goods were taken.
+ */
+export async function requireCustomerOrOrder(
+  org: OrgWriter,
+  author: Member,
+  { customerId, orderId }: { customerId: string; orderId?: string | null },
+) {
+  const order = orderId ? await org.find('orders', orderId) : undefined
+  if (order && order.customerId !== customerId) {
+    await requireEverHeld(org, author, 'orders', order.id)
+    throw invalidAt(['orderId'], 'That order belongs to another customer')
+  }
+  if (order && (await hasEverHeld(org.db, author, 'orders', order.id))) return
+  await requireEverHeld(org, author, 'customers', customerId)
 }

@@ -1,13 +1,14 @@
 import { entityOf, type Row } from '@sales/domain/entities/registry'
 import {
   DOCUMENTS,
+  EARLIER_REVISION_WAITS,
   documentToWire,
   type DocumentBody,
   type DocumentEntity,
   type DocumentType,
   type UploadReply,
 } from '@sales/domain/protocol/documents'
-import { Refusal } from '@sales/domain/protocol/refusal'
+import { conflict, Refusal } from '@sales/domain/protocol/refusal'
 import { dayIn } from '@sales/domain/rules/calendar'
 import { judgedAt } from '@sales/domain/rules/lifecycle'
 import { whoAnswers } from '@sales/domain/rules/routing'
@@ -15,12 +16,12 @@ import { completeRow } from '@sales/domain/tables/fields'
 import type { ServerContext } from '../../context'
 import type { OrgWriter } from '../../storage/orgWriter'
 import type { Member } from '../access/callers'
+import { routingOf } from '../oneC/routing'
 import { findContact } from '../sync/contacts'
 import { answerDocument, nextDocumentNumber } from './answer'
+import { lastKnownName } from './customerName'
 import { kindOf } from './kind'
 import { fingerprintOf, revisionsOf } from './revisions'
-
-const conflict = (message: string) => new Refusal('conflict', message)
 
 /** Stores an upload exactly once, however often it arrives, and says how it stands now. */
 export async function receiveDocument(
@@ -34,16 +35,20 @@ export async function receiveDocument(
   const [latest] = revisions
   const repeated = revisions.find(({ revision }) => revision === body.revision)
   if (latest && (latest.type !== type || latest.authorId !== author.id)) {
-    throw conflict('Another document has this id')
+    throw conflict('id_taken', 'Another document has this id')
   }
   if (repeated) {
     if (repeated.fingerprint !== fingerprintOf(body)) {
-      throw conflict('This revision was already uploaded with other contents')
+      throw conflict('other_contents', 'This revision was already uploaded with other contents')
     }
     if (repeated !== latest) return { status: 'rejected', error: repeated.error }
   } else {
     if (latest && (latest.status !== 'rejected' || body.revision < latest.revision)) {
-      throw conflict('Only a rejected document can be posted again, with a higher revision')
+      const mayYetBe = latest.status === 'sent' && body.revision > latest.revision
+      throw conflict(
+        mayYetBe ? EARLIER_REVISION_WAITS : 'not_rejected',
+        'Only a rejected document can be posted again, with a higher revision',
+      )
     }
     await storeRevision(server, org, author, type, body)
   }
@@ -71,15 +76,14 @@ async function storeRevision(
   const day = dayIn(org.organisation.timeZone, judged)
   const { fields, forBackOffice } = await kind.examine(org, { author, body, judgedAt: judged, day })
 
-  const customer = await org.find('customers', fields.customerId)
   const examined = completeRow(entityOf(entity).fields, fields, body, {
     status: 'sent',
     authorId: author.id,
     authorName: author.name,
-    customerName: customer?.name,
+    customerName: fields.customerName ?? (await lastKnownName(org, fields.customerId)),
     postedDay: dayIn(org.organisation.timeZone, body.postedAt < org.now ? body.postedAt : org.now),
   }) as Row<DocumentEntity>
-  const answerer = whoAnswers({ ...examined, type }, org.organisation)
+  const answerer = whoAnswers({ ...examined, type }, await routingOf(org))
   const waitsFor = answerer === 'server' ? null : answerer
   const row = { ...examined, waitsFor }
   await org.put(entity, [row])
@@ -114,6 +118,7 @@ async function storeRevision(
 export async function discardDocument(org: OrgWriter, author: Member, id: string) {
   const [latest] = await revisionsOf(org, id)
   if (latest?.authorId !== author.id) throw new Refusal('not_found', 'No such document')
-  if (latest.status !== 'rejected') throw conflict('Only a rejected document can be deleted')
+  if (latest.status !== 'rejected')
+    throw conflict('not_rejected', 'Only a rejected document can be deleted')
   await org.patch(DOCUMENTS[latest.type].entity, [{ id, deletedAt: org.now }])
 }

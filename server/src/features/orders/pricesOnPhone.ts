@@ -12,16 +12,19 @@ import { loadReplacedTerms, oldestKept, type ReplacedTerm } from './replacedTerm
 type Posting = Pick<Upload<DocumentType>, 'author' | 'judgedAt' | 'day'>
 
 /**
- * When the phone can have got its prices, by the server's own record of it: at its last sync, or,
- * if it has synced since posting, at any time from when its outbox was last empty until posting.
+ * When the phone can have got its prices, by the server's own record of it: from the last sync
+ * that is known to have reached it or, if it has synced since posting, from when its outbox was
+ * last empty.
  */
 async function syncMoments(org: OrgWriter, { author, judgedAt }: Posting) {
   const contact = await findContact(org.db, author)
   const last = contact?.lastSyncedAt
   if (!last) return null
-  const earliest = judgedAt < last ? (contact.outboxEmptyAt ?? last) : last
+  const [from = last] = [last, contact.confirmedSyncAt, judgedAt < last && contact.outboxEmptyAt]
+    .filter((moment) => typeof moment === 'string')
+    .sort()
   const kept = (moment: Instant) => (moment < oldestKept(org.now) ? oldestKept(org.now) : moment)
-  return { from: kept(earliest < last ? earliest : last), last: kept(last) }
+  return { from: kept(from), last: kept(last) }
 }
 
 /** Each replaced row as it stood at the moment, by entity and id; null if it was not there yet. */

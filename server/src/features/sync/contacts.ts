@@ -17,6 +17,9 @@ export interface Visit {
   /** Whether the phone now has all the prices and terms that there are. */
   caughtUp: boolean
   receivedChanges: boolean
+  /** Whether the phone would go on with older prices, should this reply be lost. */
+  mayKeepOlder?: boolean
+  shownHead?: string | null
 }
 
 /** A visit that tells nothing new is written once a minute at most, as each write costs a flush. */
@@ -26,7 +29,11 @@ export async function recordContact({ db, now }: ServerContext, member: Member, 
   const unsent = visit.unsent ?? last?.unsent ?? null
   const isRecent = last && last.lastContactAt > addMs(at, -MINUTE_MS)
   if (isRecent && unsent === last.unsent && !(visit.caughtUp && visit.receivedChanges)) return
+  const shownHead = visit.shownHead ?? undefined
+  const earlierSync = shownHead && shownHead !== last?.shownHead ? last?.lastSyncedAt : undefined
   const contact = {
+    shownHead,
+    confirmedSyncAt: visit.caughtUp && !visit.mayKeepOlder ? at : earlierSync,
     lastContactAt: at,
     unsent,
     unsentSince: unsent ? (last?.unsentSince ?? at) : null,

@@ -130,6 +130,13 @@ export async function pullAll(
     })
   }
   const receivedChanges = reply.pages.length > 0
-  await recordContact(server, member, { unsent, caughtUp: reply.head !== null, receivedChanges })
+  await recordContact(server, member, {
+    // After a restore the phone has yet to find out which of its documents must go up again.
+    unsent: reply.pages.some(({ reset }) => reset) ? null : unsent,
+    caughtUp: reply.head !== null,
+    receivedChanges,
+    mayKeepOlder: receivedChanges && Object.keys(cursors).length > 0,
+    shownHead: head,
+  })
   return reply
 }

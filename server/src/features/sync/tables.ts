@@ -8,8 +8,12 @@ export const syncTables = {
       orgId: f.id,
       userId: f.id,
       lastContactAt: f.instant,
-      /** When the phone last had everything that there was to pull. */
+      /** When the phone was last sent everything that there was to pull. */
       lastSyncedAt: f.optional(f.instant),
+      /** The last such moment whose reply is known to have reached it. */
+      confirmedSyncAt: f.optional(f.instant),
+      /** The `head` that the phone last showed. A new one means that a reply has reached it. */
+      shownHead: f.optional(f.text()),
       unsent: f.optional(f.integer),
       /** When the phone first reported what is still unsent. */
       unsentSince: f.optional(f.instant),

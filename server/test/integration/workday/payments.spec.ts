@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto'
+import { DAY_MS } from '@sales/domain/rules/calendar'
 import { expect, test } from 'vitest'
-import { ok, startCompany } from '../../setup/company'
+import { retireOldWork } from '../../../src/features/documents/retire'
+import { ok, signIn, startCompany } from '../../setup/company'
 import { debtOf, dispatchOrder, paymentOf, posted } from '../../setup/workday'
 
 const visitOf = (agent, fields = {}) =>
@@ -73,4 +75,27 @@ test("a forwarder learns of the agent's prepayment, even one that came before it
   expect((await forwarder.row('orders', id)).paidBy).toEqual([{ id: payment.id, amount: '85.00' }])
   await backOffice.reject(payment)
   expect((await forwarder.row('orders', id)).paidBy).toEqual([])
+})
+
+test('either the order or its customer is enough to take a payment on it', async () => {
+  const company = await startCompany()
+  const { installation, admin, forwarder, backOffice, orgId } = company
+  const old = await dispatchOrder(company, { forwarderLogin: null })
+  await company.addUser('successor', 'agent')
+  installation.advanceClock(100 * DAY_MS)
+  await retireOldWork(installation.context)
+  const successor = await signIn(installation, 'successor', orgId)
+  await backOffice.send({ customers: [{ id: 'shop', debt: '0', agentLogins: ['successor'] }] })
+  expect(await successor.rows('orders')).toEqual([])
+  await posted(successor, 'payment', paymentOf(successor, '5.00', { orderId: old.id }))
+
+  const order = await dispatchOrder({ agent: successor, backOffice }, { forwarderLogin: null })
+  await backOffice.send({ deleted: { customers: ['shop'] } })
+  const manager = await signIn(installation, admin.login, orgId)
+  const carrier = await signIn(installation, forwarder.login, orgId)
+  const payment = paymentOf(carrier, '5.00', { orderId: order.id })
+  expect((await carrier.upload('payment', payment)).status).toBe(403)
+  ok(await manager.post('/orders/assign', { orgId, orderIds: [order.id], forwarderId: carrier.id }))
+  await posted(carrier, 'payment', payment)
+  expect(await carrier.rows('payments')).toMatchObject([{ customerName: 'Corner Shop' }])
 })

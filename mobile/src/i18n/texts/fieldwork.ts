@@ -26,7 +26,6 @@ export const fieldwork = defineTexts({
     addProduct: 'Add product',
     removeLine: 'Remove {{name}}',
     draftSaved: 'The draft is saved as you go',
-    gone: 'This document can no longer be edited',
     return: {
       goods: 'Returned goods',
       photos: 'Photos',
@@ -36,7 +35,6 @@ export const fieldwork = defineTexts({
       nothingBought: 'No recent purchases',
       nothingBoughtText: 'Goods from this customer’s accepted orders appear here.',
       wholeCatalogue: 'Find in the catalogue',
-      search: 'Product name',
       posted: 'Return posted',
       ownReason: 'What is wrong',
       reasons: {
@@ -92,7 +90,6 @@ export const fieldwork = defineTexts({
     addProduct: 'Добавить товар',
     removeLine: 'Убрать {{name}}',
     draftSaved: 'Черновик сохраняется сам',
-    gone: 'Этот документ больше нельзя изменить',
     return: {
       goods: 'Товары к возврату',
       photos: 'Фото',
@@ -102,7 +99,6 @@ export const fieldwork = defineTexts({
       nothingBought: 'Недавних покупок нет',
       nothingBoughtText: 'Здесь появятся товары из принятых заказов этого клиента.',
       wholeCatalogue: 'Найти в каталоге',
-      search: 'Название товара',
       posted: 'Возврат проведён',
       ownReason: 'Что не так',
       reasons: {

@@ -15,6 +15,8 @@ export type ScanMessage = { text: string; ok: boolean }
 
 type Props = {
   visible: boolean
+  title?: string
+  scanner?: typeof PRODUCT_SCANNER
   /** Called once per scan, one at a time. What it returns or throws is shown under the picture. */
   onScan: (text: string) => ScanMessage | void | Promise<ScanMessage | void>
   onClose: () => void
@@ -25,7 +27,12 @@ export function ScanSheet({ visible, ...props }: Props) {
   return visible ? <OpenScanSheet {...props} /> : null
 }
 
-function OpenScanSheet({ onScan, onClose }: Omit<Props, 'visible'>) {
+function OpenScanSheet({
+  title,
+  scanner = PRODUCT_SCANNER,
+  onScan,
+  onClose,
+}: Omit<Props, 'visible'>) {
   const { t } = useTranslation(['fieldwork', 'common'])
   const [message, setMessage] = React.useState<ScanMessage | null>(null)
   const [typed, setTyped] = React.useState('')
@@ -54,13 +61,13 @@ function OpenScanSheet({ onScan, onClose }: Omit<Props, 'visible'>) {
   return (
     <Sheet
       visible
-      title={t('scan.title')}
+      title={title ?? t('scan.title')}
       onClose={onClose}
       footer={<AppButton label={t('common:done')} onPress={onClose} />}
     >
       <Viewfinder
         height={240}
-        barcodeScannerSettings={PRODUCT_SCANNER}
+        barcodeScannerSettings={scanner}
         onBarcodeScanned={(result) => {
           const text = readScannedText(result)
           if (isNewScan(text, Date.now())) take(text)

@@ -1,0 +1,162 @@
+import {
+  MAX_QUESTION_LENGTH,
+  MAX_QUESTIONS,
+  QUESTION_KINDS,
+  type Question,
+} from '@sales/domain/entities/fieldwork'
+import { templateForm, type TemplateForm } from '@sales/domain/protocol/fieldworkBodies'
+import * as React from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { AppButton } from '../../../components/ui/AppButton'
+import { Card } from '../../../components/ui/Card'
+import { confirm } from '../../../components/ui/confirm'
+import { IconButton } from '../../../components/ui/IconButton'
+import { Input } from '../../../components/ui/Input'
+import { LoadingView } from '../../../components/ui/LoadingView'
+import { Page } from '../../../components/ui/Page'
+import { SelectField } from '../../../components/ui/SelectField'
+import { SwitchRow } from '../../../components/ui/SwitchRow'
+import { toast } from '../../../components/ui/toast'
+import { useAction } from '../../../hooks/useAction'
+import { useLiveQuery } from '../../../hooks/useLiveQuery'
+import { goBack } from '../../../navigation/navigator'
+import { ScreenBar } from '../../../navigation/ScreenBar'
+import type { ScreenProps } from '../../../navigation/types'
+import { deleteTemplate, saveTemplate } from '../../../services/api/reports'
+import { useEngine } from '../../../state/session'
+import { findTemplate } from '../../../storage/queries/reports'
+import { useLeaveGuard } from '../../common/customers/useLeaveGuard'
+
+export function TemplateEditorScreen({ id }: ScreenProps<'TemplateEditor'>) {
+  const { data } = useLiveQuery(findTemplate, id)
+  return data === undefined ? <LoadingView /> : <TemplateFields id={id} stored={data} />
+}
+
+function TemplateFields({ id, stored }: { id: string; stored: TemplateForm | null }) {
+  const { t } = useTranslation(['reports', 'common', 'errors'])
+  const engine = useEngine()
+  const blank = (): Question => ({
+    id: engine.connected.newId(),
+    text: '',
+    kind: 'text',
+    required: false,
+  })
+  const [saved, setSaved] = React.useState(() => stored ?? { name: '', questions: [blank()] })
+  const [form, setForm] = React.useState(saved)
+  const [tried, setTried] = React.useState(false)
+  const [deleted, setDeleted] = React.useState(false)
+  useLeaveGuard(form !== saved && !deleted)
+  React.useEffect(() => {
+    if (deleted) goBack()
+  }, [deleted])
+
+  const { questions } = form
+  const setQuestions = (next: Question[]) => setForm({ ...form, questions: next })
+  const errorFor = (text: string) => (tried && !text.trim() ? t('errors:required') : undefined)
+
+  const save = useAction(async () => {
+    setTried(true)
+    const checked = templateForm.safeParse(form)
+    if (!checked.success) return
+    await saveTemplate(engine.connected, id, checked.data)
+    setSaved(form)
+    await engine.pull()
+    toast(t('common:saved'))
+  })
+  const remove = useAction(async () => {
+    const question = { title: t('template.deleteTitle'), text: t('template.keepsReports') }
+    if (!(await confirm({ ...question, confirmLabel: t('common:delete'), destructive: true })))
+      return
+    await deleteTemplate(engine.connected, id)
+    await engine.pull()
+    setDeleted(true)
+  })
+
+  return (
+    <Page
+      bar={<ScreenBar title={t(stored ? 'template.edit' : 'template.new')} />}
+      footer={<AppButton label={t('common:save')} busy={save.busy} onPress={save.run} />}
+    >
+      <Input
+        label={t('template.name')}
+        hint={t('template.keepsReports')}
+        maxLength={300}
+        error={errorFor(form.name)}
+        value={form.name}
+        onChangeText={(name) => setForm({ ...form, name })}
+      />
+      {questions.map((question, index) => {
+        const number = index + 1
+        const others = questions.filter((each) => each !== question)
+        const moveTo = (at: number) =>
+          setQuestions([...others.slice(0, at), question, ...others.slice(at)])
+        const edit = (changes: Partial<Question>) =>
+          setQuestions(
+            questions.map((each) => (each === question ? { ...each, ...changes } : each)),
+          )
+        return (
+          <Card key={question.id} className="gap-3">
+            <Input
+              label={t('template.question', { number })}
+              maxLength={MAX_QUESTION_LENGTH}
+              error={errorFor(question.text)}
+              value={question.text}
+              onChangeText={(text) => edit({ text })}
+            />
+            <SelectField
+              label={t('template.kind')}
+              value={question.kind}
+              onChange={(kind) => edit({ kind })}
+              options={QUESTION_KINDS.map((kind) => ({ value: kind, label: t(`kind.${kind}`) }))}
+            />
+            <SwitchRow
+              label={t('required')}
+              value={question.required}
+              onChange={(required) => edit({ required })}
+            />
+            <View className="flex-row justify-end gap-2">
+              <IconButton
+                kind="soft"
+                icon="arrow-up"
+                label={t('template.moveUp', { number })}
+                disabled={index === 0}
+                onPress={() => moveTo(index - 1)}
+              />
+              <IconButton
+                kind="soft"
+                icon="arrow-down"
+                label={t('template.moveDown', { number })}
+                disabled={index === others.length}
+                onPress={() => moveTo(index + 1)}
+              />
+              <IconButton
+                kind="destructive"
+                icon="trash-outline"
+                label={t('template.remove', { number })}
+                disabled={others.length === 0}
+                onPress={() => setQuestions(others)}
+              />
+            </View>
+          </Card>
+        )
+      })}
+      <AppButton
+        kind="secondary"
+        icon="add"
+        label={t('template.addQuestion')}
+        disabled={questions.length >= MAX_QUESTIONS}
+        onPress={() => setQuestions([...questions, blank()])}
+      />
+      {stored && (
+        <AppButton
+          kind="destructive"
+          label={t('template.delete')}
+          busy={remove.busy}
+          onPress={remove.run}
+        />
+      )}
+    </Page>
+  )
+}

@@ -1,0 +1,71 @@
+import * as React from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { Band } from '../../../components/ui/Band'
+import { Card } from '../../../components/ui/Card'
+import { ListRow } from '../../../components/ui/ListRow'
+import { Page } from '../../../components/ui/Page'
+import { RecordList } from '../../../components/ui/RecordList'
+import { SegmentedTabs } from '../../../components/ui/SegmentedTabs'
+import { Tag } from '../../../components/ui/Tag'
+import { useFormat } from '../../../hooks/useFormat'
+import { useLiveQuery } from '../../../hooks/useLiveQuery'
+import { useRefresh } from '../../../hooks/useRefresh'
+import { goTo } from '../../../navigation/navigator'
+import { ScreenBar } from '../../../navigation/ScreenBar'
+import { listReports, type ReportFilter } from '../../../storage/queries/reports'
+
+const PAGE = 50
+
+export function ReportsScreen() {
+  const { t } = useTranslation(['reports', 'common', 'shell'])
+  const format = useFormat()
+  const refresh = useRefresh()
+  const [filter, setFilter] = React.useState<ReportFilter>('toReview')
+  const [limit, setLimit] = React.useState(PAGE)
+  const { data, error } = useLiveQuery(listReports, filter, limit)
+  const options = [
+    { value: 'toReview', label: t('toReview') },
+    { value: 'all', label: t('common:all') },
+  ] as const
+  return (
+    <Page
+      scroll={false}
+      bar={<ScreenBar title={t('shell:screen.Reports')} />}
+      band={
+        <Band>
+          <SegmentedTabs options={options} value={filter} onChange={setFilter} />
+        </Band>
+      }
+    >
+      <RecordList
+        {...refresh}
+        items={data}
+        error={error}
+        keyOf={({ id }) => id}
+        onEndReached={() => data?.length === limit && setLimit(limit + PAGE)}
+        empty={{ icon: 'clipboard-outline', title: t(`empty.${filter}`), text: t('emptyText') }}
+        renderItem={({
+          id,
+          customerName,
+          templateName,
+          authorName,
+          postedAt,
+          photoIds,
+          reviewedAt,
+        }) => (
+          <Card onPress={() => goTo('Document', { type: 'outlet-report', id })}>
+            <ListRow
+              icon={photoIds.length > 0 ? 'images-outline' : 'clipboard-outline'}
+              title={customerName}
+              subtitle={[templateName, authorName, postedAt && format.dateTime(postedAt)].join(
+                ' · ',
+              )}
+              trailing={reviewedAt ? <Tag tone="success" label={t('reviewed')} /> : undefined}
+            />
+          </Card>
+        )}
+      />
+    </Page>
+  )
+}

@@ -48,7 +48,9 @@ test('live chat with read ticks, typing, an offline queue and a card', async ({
   await openCard(agent)
   await button(agent, 'Ask manager').click()
   await say(agent, 'About this one')
-  await bubble(manager, 'About this one').getByTestId('subject-card').click()
+  await bubble(manager, 'About this one')
+    .getByRole('button', { name: /Corner Shop/ })
+    .click()
   await expect(manager.getByTestId('customer-card')).toContainText('Corner Shop')
 })
 

@@ -1,6 +1,5 @@
-import type { Day } from '@sales/domain/rules/calendar'
+import { addDays, type Day } from '@sales/domain/rules/calendar'
 import { orderValue } from '@sales/domain/rules/credit'
-import type { Status } from '@sales/domain/rules/lifecycle'
 import { lineValue, type Sale } from '@sales/domain/rules/plan'
 import { sql } from 'kysely'
 
@@ -38,7 +37,9 @@ function postedIn({ db }: Workspace, table: 'orders' | 'returns', scope: SalesSc
 
 function add(found: SalesByKey, { key, name }: { key: string | null; name: string }, sale: Sale) {
   const entry = found.get(key ?? '') ?? { name, sales: [] }
-  entry.sales.push(sale)
+  const alike = entry.sales.find(({ kind, status }) => kind === sale.kind && status === sale.status)
+  if (alike) alike.amount += sale.amount
+  else entry.sales.push(sale)
   found.set(key ?? '', entry)
 }
 
@@ -71,29 +72,26 @@ export async function salesBy(
   return found
 }
 
-type LineGroup = Parameters<typeof lineValue>[0] & {
-  key: string
-  name: string
-  status: Status
-  count: number
-}
+/** A large team's lines are read this many days at a time, to bound the memory that they take. */
+const DAYS_AT_ONCE = 4
 
-/** Each line is rounded by itself, so the database only counts the lines that are alike. */
+/** Adding up the lines here is several times quicker than the database's own reading of JSON. */
 export async function salesByProduct(workspace: Workspace, scope: SalesScope) {
   const found: SalesByKey = new Map()
-  for (const [kind, table] of TABLES) {
-    // A shortfall counts from its delivery's acceptance, in the lines as in the order's total.
-    const fellShort = (kind === 'order' ? sql`shortfall > 0` : sql`0`).as('fellShort')
-    const documents = postedIn(workspace, table, scope).select(['status', 'lines', fellShort])
-    const { rows } = await sql<LineGroup>`
-      select status, value ->> 'productId' as key, value ->> 'price' as price,
-        value ->> 'qty' as qty, value ->> 'confirmedQty' as confirmedQty,
-        iif(fellShort, value ->> 'deliveredQty', null) as deliveredQty,
-        value ->> 'name' as name, count(*) as count
-      from ${documents}, json_each(lines) group by 1, 2, 3, 4, 5, 6
-    `.execute(workspace.db)
-    for (const row of rows) {
-      add(found, row, { kind, status: row.status, amount: lineValue(row) * row.count })
+  for (let first = scope.first; first <= scope.last; first = addDays(first, DAYS_AT_ONCE)) {
+    for (const [kind, table] of TABLES) {
+      // A shortfall counts from its delivery's acceptance, in the lines as in the order's total.
+      const fellShort = (kind === 'order' ? sql`shortfall > 0` : sql`0`).as('fellShort')
+      const [last = first] = [addDays(first, DAYS_AT_ONCE - 1), scope.last].sort()
+      const documents = await postedIn(workspace, table, { ...scope, first, last })
+        .select(['status', 'lines', fellShort])
+        .execute()
+      for (const { status, lines, fellShort } of documents) {
+        for (const line of lines) {
+          const amount = lineValue(fellShort ? line : { ...line, deliveredQty: null })
+          add(found, { key: line.productId, name: line.name }, { kind, status, amount })
+        }
+      }
     }
   }
   return found

@@ -2,23 +2,30 @@ import { addDays, type Day } from '@sales/domain/rules/calendar'
 import { standingOfStop } from '@sales/domain/rules/stops'
 
 import { todayIn, type Workspace } from '../workspace'
+import { listed } from './matching'
+
+function byOrder<Row extends { orderId: string | null }>(rows: readonly Row[]) {
+  const groups = new Map<string | null, Row[]>()
+  for (const row of rows) groups.set(row.orderId, [...(groups.get(row.orderId) ?? []), row])
+  return (orderId: string) => groups.get(orderId) ?? []
+}
 
 async function stopsOf(workspace: Workspace, orderIds: readonly string[], today: Day) {
   const { db, me } = workspace
-  const orders = await db.selectFrom('orders').selectAll().where('id', 'in', orderIds).execute()
+  const orders = await db
+    .selectFrom('orders')
+    .selectAll()
+    .where('id', 'in', listed(orderIds))
+    .execute()
   const customers = await db
     .selectFrom('customers')
     .select(['id', 'name', 'address', 'geo', 'contacts'])
-    .where(
-      'id',
-      'in',
-      orders.map(({ customerId }) => customerId),
-    )
+    .where('id', 'in', listed(orders.map(({ customerId }) => customerId)))
     .execute()
   const deliveries = await db
     .selectFrom('deliveries')
     .selectAll()
-    .where('orderId', 'in', orderIds)
+    .where('orderId', 'in', listed(orderIds))
     .where('authorId', '=', me.id)
     .where('deletedAt', 'is', null)
     .orderBy('postedAt', 'desc')
@@ -26,14 +33,15 @@ async function stopsOf(workspace: Workspace, orderIds: readonly string[], today:
   const payments = await db
     .selectFrom('payments')
     .selectAll()
-    .where('orderId', 'in', orderIds)
+    .where('orderId', 'in', listed(orderIds))
     .execute()
+  const customerById = new Map(customers.map((customer) => [customer.id, customer]))
+  const [deliveriesOf, paymentsOf] = [byOrder(deliveries), byOrder(payments)]
   return orders.map((order) => {
-    const onOrder = ({ orderId }: { orderId: string | null }) => orderId === order.id
-    const own = { deliveries: deliveries.filter(onOrder), payments: payments.filter(onOrder) }
+    const own = { deliveries: deliveriesOf(order.id), payments: paymentsOf(order.id) }
     return {
       order,
-      customer: customers.find(({ id }) => id === order.customerId),
+      customer: customerById.get(order.customerId),
       ...own,
       ...standingOfStop(order, own.deliveries, own.payments, today),
     }
@@ -57,7 +65,10 @@ export async function listStops(workspace: Workspace, today: Day): Promise<Stop[
     .where('status', 'in', ['accepted', 'rejected'])
     .where('forwarderId', '=', me.id)
     .where((eb) => eb('status', '=', 'accepted').or('deliveryDate', '>=', yesterday))
-    .union(db.selectFrom('deliveries').select('orderId as id').where('postedDay', '>=', yesterday))
+    // A plain union would read every delivery ever made, to have them in order of id.
+    .unionAll(
+      db.selectFrom('deliveries').select('orderId as id').where('postedDay', '>=', yesterday),
+    )
     .execute()
   const stops = await stopsOf(
     workspace,

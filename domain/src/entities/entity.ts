@@ -30,7 +30,7 @@ export function defineEntity<F extends f.Fields & { id: f.Field<string, true> }>
 }
 
 /** What every document has. Names are copied in, as a document outlives its reader's scope. */
-export const documentFields = {
+const documentFields = {
   id: f.id,
   revision: f.orElse(f.integer, 1),
   status: f.orElse(f.oneOf(STATUSES), 'draft'),

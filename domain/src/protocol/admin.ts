@@ -73,7 +73,7 @@ export type Health = z.output<typeof health>
 
 const snapshot = z.record(z.string(), z.unknown()).nullable()
 
-export const auditEntry = z.object({
+const auditEntry = z.object({
   position: z.number(),
   at: z.string(),
   /** Null for the operator's commands. */

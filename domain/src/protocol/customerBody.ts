@@ -49,8 +49,6 @@ export const EDIT_ACTIONS = ['created', 'changed', 'deleted'] as const
 /** Values are as the plain API shows them, with money as decimal text. */
 export const fieldChange = z.object({ field: z.string(), before: z.unknown(), after: z.unknown() })
 
-export const MAX_LOG_PAGE = 1000
-
 export const changeLogReply = z.object({
   items: z.array(
     z.object({

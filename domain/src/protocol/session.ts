@@ -24,6 +24,9 @@ export const codeBody = z.object({
 })
 
 export const refreshBody = z.object({ refreshToken: textValue(500) })
+/** The reason of a refused refresh, where the session may have been lost with other data. */
+export const SERVER_RESTORED = 'server_restored'
+
 export const tokenPair = z.object({ accessToken: z.string(), refreshToken: z.string() })
 export type TokenPair = z.output<typeof tokenPair>
 

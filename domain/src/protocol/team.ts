@@ -3,7 +3,7 @@ import { monthValue, TARGET_KINDS } from '../entities/team'
 import { idValue, moneyValue, textValue } from './values'
 
 export const MAX_ASSIGNED = 5000
-export const MAX_TARGETS = 5000
+const MAX_TARGETS = 5000
 
 const ids = z.array(idValue).min(1).max(MAX_ASSIGNED)
 
@@ -35,7 +35,7 @@ export const documentDecision = z.object({
 })
 export type DocumentDecision = z.output<typeof documentDecision>
 
-export const planTarget = z.object({
+const planTarget = z.object({
   agentId: idValue,
   month: monthValue,
   kind: z.enum(TARGET_KINDS),

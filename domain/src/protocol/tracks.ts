@@ -2,7 +2,7 @@ import { z } from 'zod'
 import { splitByShift, trackLengthMetres } from '../rules/tracking'
 import { clientIdValue, dayValue, geoValue, idValue, instantValue } from './values'
 
-export const MAX_TRACK_POINTS = 5000
+const MAX_TRACK_POINTS = 5000
 
 const trackPoint = geoValue.extend({ ts: instantValue, accuracyM: z.number().min(0).max(1e7) })
 

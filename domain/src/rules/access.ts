@@ -34,7 +34,7 @@ export function can(role: Role, ability: Ability): boolean {
 export type Reach = 'all' | 'own' | 'team' | 'manager' | 'customer' | 'priceType'
 
 // prettier-ignore
-export const VISIBILITY = {
+const VISIBILITY = {
   everyone:         { agent: ['all'],             forwarder: ['all'],      supervisor: ['all'],                     admin: ['all'] },
   prices:           { agent: ['priceType'],       forwarder: [],           supervisor: ['priceType'],               admin: ['all'] },
   customerFile:     { agent: ['customer'],        forwarder: ['customer'], supervisor: ['customer'],                admin: ['all'] },

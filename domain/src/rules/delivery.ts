@@ -23,7 +23,7 @@ const dueLinesOf = (lines: readonly OrderLine[]) =>
 export const dueTotalOf = (lines: readonly OrderLine[]): Money => totalOf(dueLinesOf(lines))
 
 /** One entry per product, in order of first mention. */
-export function sumByProduct<Line extends Quantity>(lines: readonly Line[]): Line[] {
+function sumByProduct<Line extends Quantity>(lines: readonly Line[]): Line[] {
   const sums = new Map<string, Line>()
   for (const line of lines) {
     const qty = sumQuantities([sums.get(line.productId)?.qty ?? 0, line.qty])

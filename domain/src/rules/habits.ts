@@ -2,6 +2,7 @@ import type { Row } from '../entities/registry'
 import { addDays, monthOf, type Day } from './calendar'
 import { orderValue, type ValuedOrder } from './credit'
 import { lineAmount, sumMoney, sumQuantities, type Money } from './money'
+import { soldQtyOf } from './ordering'
 import { QUIET_DAYS } from './standing'
 
 type PostedOrder = ValuedOrder & Pick<Row<'orders'>, 'postedDay' | 'lines'>
@@ -36,7 +37,7 @@ function boughtProducts(orders: readonly PostedOrder[]): BoughtProduct[] {
   const products = new Map<string, BoughtProduct>()
   for (const { postedDay, lines } of orders) {
     for (const { productId, name, unit, price, ...line } of lines) {
-      const qty = line.deliveredQty ?? line.confirmedQty ?? line.qty
+      const qty = soldQtyOf(line)
       if (qty === 0 || !postedDay) continue
       const known = products.get(productId)
       products.set(productId, {

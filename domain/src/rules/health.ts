@@ -21,7 +21,7 @@ export type Concern = (typeof CONCERNS)[number]
 
 type Device = Health['devices'][number]
 
-export function concernOf(device: Device, now: Date): Concern | null {
+function concernOf(device: Device, now: Date): Concern | null {
   const olderThan = (at: Instant | null, ms: number) => at !== null && at < addMs(now, -ms)
   const applies: Record<Concern, boolean> = {
     locked: device.lockedUntil !== null,

@@ -1,3 +1,4 @@
+import type { OrderLine } from '../entities/orders'
 import type { Row } from '../entities/registry'
 import { isValidOn, type Day } from './calendar'
 import { availableCredit } from './credit'
@@ -69,6 +70,12 @@ export function findOrderProblem(order: PostedOrder, facts: OrderFacts): OrderPr
 
   return facts.approved ? null : findCreditBlock(contract.creditLimit, exposure, order.total)
 }
+
+export type CountedQuantities = Pick<OrderLine, 'qty' | 'confirmedQty' | 'deliveredQty'>
+
+/** A line counts at what was handed over, or else confirmed, or else ordered. */
+export const soldQtyOf = (line: CountedQuantities): number =>
+  line.deliveredQty ?? line.confirmedQty ?? line.qty
 
 /** Only a warning, and only for orders: a pre-sale is not limited by stock. */
 export function exceedsStock(type: Row<'orders'>['type'], qty: number, stockQty: number): boolean {

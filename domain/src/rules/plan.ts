@@ -1,7 +1,7 @@
-import type { OrderLine } from '../entities/orders'
 import { daysBetween, type Day } from './calendar'
 import { isAccepted, isPending, type Status } from './lifecycle'
 import { lineAmount, sumMoney, type Money } from './money'
+import { soldQtyOf, type CountedQuantities } from './ordering'
 import { daysOfMonth, type Month } from './periods'
 
 /** Orders, at what they are worth now, or returns. */
@@ -31,11 +31,8 @@ export function progressOf(target: Money | null, sales: readonly Sale[]): Progre
   return { target, actual, pending: sum('order', isPending), percent }
 }
 
-/** A line counts at what was handed over, or else confirmed, or else ordered. */
-export function lineValue(
-  line: Pick<OrderLine, 'price' | 'qty' | 'confirmedQty' | 'deliveredQty'>,
-): Money {
-  return lineAmount({ price: line.price, qty: line.deliveredQty ?? line.confirmedQty ?? line.qty })
+export function lineValue(line: CountedQuantities & { price: Money }): Money {
+  return lineAmount({ price: line.price, qty: soldQtyOf(line) })
 }
 
 /** The percentage that even selling would have reached by this morning. */

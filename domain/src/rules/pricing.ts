@@ -1,5 +1,6 @@
 import type { Row } from '../entities/registry'
 import { isValidOn, type Day } from './calendar'
+import { groupBy } from './grouping'
 import { lessDiscount, type Money } from './money'
 
 type SpecialPrice = Row<'specialPrices'>
@@ -65,13 +66,8 @@ export function quotePrice(product: PricedProduct, qty: number, terms: PriceTerm
 
 /** Indexes special prices once, so that pricing a long list does not scan them for every row. */
 export function specialsByTarget(specialPrices: readonly SpecialPrice[]) {
-  const ofProduct = new Map<string | null, SpecialPrice[]>()
-  const ofGroup = new Map<string | null, SpecialPrice[]>()
-  for (const special of specialPrices) {
-    const index = special.productId ? ofProduct : ofGroup
-    const target = special.productId ?? special.groupId
-    index.set(target, [...(index.get(target) ?? []), special])
-  }
+  const ofProduct = groupBy(specialPrices, ({ productId }) => productId)
+  const ofGroup = groupBy(ofProduct.get(null) ?? [], ({ groupId }) => groupId)
   return (product: Pick<PricedProduct, 'id' | 'groupId'>): SpecialPrice[] => [
     ...(ofProduct.get(product.id) ?? []),
     ...(ofGroup.get(product.groupId) ?? []),

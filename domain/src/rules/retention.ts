@@ -1,7 +1,7 @@
 import type { DocumentRow } from '../entities/entity'
 import { addDays, type Day } from './calendar'
 
-const DAYS_ON_PHONES = 90
+export const DAYS_ON_PHONES = 90
 
 /** Phones hold the documents posted from this day on, and older ones while they are open. */
 export const firstDayOnPhones = (today: Day): Day => addDays(today, -DAYS_ON_PHONES)

@@ -2,9 +2,9 @@ import type { DocumentRow } from '../entities/entity'
 import type { Row } from '../entities/registry'
 import { orderValue } from './credit'
 import { sumMoney, type Money } from './money'
+import { DAYS_ON_PHONES } from './retention'
 
-/** As far back as a phone holds documents. */
-export const STATEMENT_DAYS = 90
+export const STATEMENT_DAYS = DAYS_ON_PHONES
 
 interface AcceptedDocuments {
   orders: readonly Row<'orders'>[]

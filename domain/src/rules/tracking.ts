@@ -1,7 +1,7 @@
-export const TRACK_INTERVAL_MS = 60_000
-export const TRACK_DISTANCE_M = 100
+const TRACK_INTERVAL_MS = 60_000
+const TRACK_DISTANCE_M = 100
 /** A vaguer fix could pass the distance rule while the phone lies still. */
-export const WORST_ACCURACY_M = 100
+const WORST_ACCURACY_M = 100
 /** The server deletes older points. */
 export const TRACK_RETENTION_DAYS = 90
 

@@ -3,8 +3,8 @@ import { cpSync, rmSync } from 'node:fs'
 
 import { DAY_MS, dayIn } from '@sales/domain/rules/calendar'
 import { voidAllCursors } from '@sales/server/storage/feed/counters'
-import { startCompany } from '@sales/server/test/company'
-import { describe, expect, onTestFinished, test } from 'vitest'
+import { ok, startCompany } from '@sales/server/test/company'
+import { describe, expect, onTestFinished, test, vi } from 'vitest'
 
 import { onHand } from '../../../server/test/setup/workday'
 import { postPayment } from '../../src/storage/commands/payments'
@@ -29,8 +29,8 @@ async function start() {
         cpSync(copy, data, { recursive: true })
       })
       await voidAllCursors(installation.context.db)
-      await phone.sync()
-      await phone.sync()
+      await phone.engine.pull()
+      await phone.engine?.syncNow()
     },
   }
 }
@@ -67,6 +67,31 @@ describe.skipIf(process.env.TEST_DATABASE_URL)('after the server is restored', (
     await backOffice.reject({ id, revision: 1 })
     await phone.sync()
     expect(await backOffice.waiting()).toMatchObject([{ id, revision: 2 }])
+  })
+
+  test('a phone that signed in after the backup keeps what the server lost', async () => {
+    const { phone, admin, agent, backOffice, installation, backUp, restore } = await start()
+    const validTo = dayIn('Asia/Tashkent', installation.now())
+    await backOffice.send({ contracts: [{ id: 'shop-contract', validTo }] })
+    await phone.session.signOut()
+    await backUp()
+    await phone.signIn('agent')
+    const id = await queueOrder(phone)
+    await phone.sync()
+    installation.advanceClock(2 * DAY_MS)
+
+    await restore()
+    await vi.waitFor(() => expect(phone.engine).toBe(null))
+    await phone.signIn('agent')
+    await phone.sync()
+    expect(await backOffice.waiting()).toMatchObject([{ id, revision: 1 }])
+
+    const { db } = phone.workspace
+    ok(await admin.post(`/admin/users/${agent.id}/reset-device`))
+    await phone.sync()
+    await vi.waitFor(async () =>
+      expect(await db.selectFrom('orders').select('id').execute()).toEqual([]),
+    )
   })
 
   test('the cash of a rejected payment is counted again', async () => {

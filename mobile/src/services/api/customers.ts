@@ -1,8 +1,8 @@
+import { MAX_LOG_PAGE } from '@sales/domain/protocol/admin'
 import { termFields, type Terms } from '@sales/domain/entities/customers'
 import {
   changeLogReply,
   EDITED_LISTS,
-  MAX_LOG_PAGE,
   termsBody,
   type EditedList,
   type EditedRow,

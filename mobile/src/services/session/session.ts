@@ -2,6 +2,7 @@ import { Refusal } from '@sales/domain/protocol/refusal'
 import {
   loginReply,
   profile as profileShape,
+  SERVER_RESTORED,
   signInReply,
   tokenPair,
   type Profile,
@@ -15,6 +16,7 @@ import type { Preferences } from '../../storage/preferences'
 import { Shelf } from '../../storage/shelf'
 import { anyReply, ServerClient } from '../api/serverClient'
 import type { PhoneFeature } from '../sync/phoneFeature'
+import { doubtOwnDocuments } from '../sync/resend'
 import { serial } from '../sync/serial'
 import { SyncEngine } from '../sync/syncEngine'
 
@@ -166,6 +168,14 @@ export class Session {
     this.tokens = tokens
   }
 
+  /** The wipe must not take the only copy of a document that a restored server has lost. */
+  private async endOnRefusal({ code, details }: Refusal) {
+    if (details?.reason === SERVER_RESTORED) {
+      for (const { connected } of [...this.engines]) await doubtOwnDocuments(connected)
+    }
+    await this.signOut(code)
+  }
+
   private async checkProfile() {
     try {
       const profile = await this.api?.get('/auth/me', {}, profileShape)
@@ -209,7 +219,7 @@ export class Session {
     const api = new ServerClient(this.serverUrl, {
       current: () => this.tokens,
       replace: async (tokens) => void (this.tokens && (await this.keepTokens(tokens))),
-      refused: ({ code }) => void this.signOut(code),
+      refused: (refusal) => void this.endOnRefusal(refusal),
     })
     const options = { ...this.options, onAccessChanged: () => void this.refreshProfile() }
     const { profile, orgId } = wanted

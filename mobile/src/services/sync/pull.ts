@@ -3,7 +3,7 @@ import { pullReply, rowCountOf, type PullBody, type PullReply } from '@sales/dom
 import { countUnsent } from '../../storage/outbox'
 import { inTransaction, type Workspace } from '../../storage/workspace'
 import type { ServerClient } from '../api/serverClient'
-import { resendLostDocuments } from './resend'
+import { hasDoubtedDocuments, resendLostDocuments } from './resend'
 import { clearStream, storePage } from './storePage'
 
 export interface PullOptions {
@@ -54,11 +54,12 @@ export async function pullChanges(
     api.post('/sync', { ...body, orgId: organisation.id, limit: pageSize }, pullReply)
 
   let cursors: Cursors = Object.fromEntries(stored.map(({ stream, cursor }) => [stream, cursor]))
+  // An outbox reported empty would make the dates of the documents queued again unbelievable.
+  const mayResend = !knownHead && (await hasDoubtedDocuments(workspace))
   let reply = await ask({
     cursors,
     head: knownHead,
-    // A pull that was cut off may be a reset, at whose end lost documents are queued again.
-    unsent: knownHead === null ? null : await countUnsent(workspace),
+    unsent: mayResend ? null : await countUnsent(workspace),
     countRemaining: true,
   })
   const rowsIn = ({ pages }: PullReply) => pages.reduce((sum, page) => sum + rowCountOf(page), 0)

@@ -6,6 +6,23 @@ import { queuePhotos } from '../../storage/commands/photos'
 import { queueDocument } from '../../storage/documents'
 import { anyDocument } from '../../storage/schema'
 import { todayIn, type Workspace } from '../../storage/workspace'
+import { clearStream } from './storePage'
+
+/** As after a reset: each own document stays until the server confirms it or gets it again. */
+export async function doubtOwnDocuments(workspace: Workspace) {
+  for (const type of DOCUMENT_TYPES) await clearStream(workspace, DOCUMENTS[type].entity)
+}
+
+export async function hasDoubtedDocuments({ db }: Workspace): Promise<boolean> {
+  for (const type of DOCUMENT_TYPES) {
+    const doubted = anyDocument(db)
+      .selectFrom(DOCUMENTS[type].entity)
+      .select('id')
+      .where('origin', '=', 'unconfirmed')
+    if (await doubted.limit(1).executeTakeFirst()) return true
+  }
+  return false
+}
 
 /**
  * After a reset has been pulled to its end, an own document that did not come back is one that the

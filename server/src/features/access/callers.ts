@@ -16,7 +16,8 @@ export interface Member extends Caller, Person {
   organisation: Organisation
 }
 
-export const unauthorized = () => new Refusal('unauthorized', 'Sign in again')
+export const unauthorized = (details?: { reason: string }) =>
+  new Refusal('unauthorized', 'Sign in again', details)
 export const subscriptionInactive = () =>
   new Refusal('subscription_inactive', "The organisation's subscription is inactive")
 

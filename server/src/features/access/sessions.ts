@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto'
-import type { Profile, TokenPair } from '@sales/domain/protocol/session'
+import { SERVER_RESTORED, type Profile, type TokenPair } from '@sales/domain/protocol/session'
 import { addMs, DAY_MS } from '@sales/domain/rules/calendar'
 import type { ServerContext } from '../../context'
+import { readHeads } from '../../storage/feed/counters'
 import type { Database } from '../../storage/schema'
 import { organisationsOf, subscriptionInactive, unauthorized } from './callers'
 
@@ -22,13 +23,25 @@ export async function loadProfile(db: Database, userId: string): Promise<Profile
 }
 
 export async function openSession(db: Database, userId: string, now: Date) {
-  const session = { id: randomUUID(), generation: 1 }
+  const [organisation] = await organisationsOf(db, userId)
+  const { epoch } = await readHeads(db, organisation?.id ?? '')
+  const session = { id: `${epoch}:${randomUUID()}`, generation: 1 }
   const expiresAt = addMs(now, SESSION_LIFE_MS)
   await db
     .insertInto('sessions')
     .values({ ...session, userId, expiresAt })
     .execute()
   return session
+}
+
+/** A session's id starts with the epoch that it began in, and only a restore ends an epoch. */
+async function beganBeforeRestore(db: Database, sessionId: string): Promise<boolean> {
+  const [epoch = ''] = sessionId.split(':')
+  return !(await db
+    .selectFrom('counters')
+    .select('orgId')
+    .where('epoch', '=', epoch)
+    .executeTakeFirst())
 }
 
 /** A token stays good until its successor has been used, since the reply may have been lost. */
@@ -45,7 +58,10 @@ export async function refreshSession(server: ServerContext, token: string): Prom
     .where('expiresAt', '>', now().toISOString())
     .returning(['id', 'generation', 'userId'])
     .executeTakeFirst()
-  if (!session) throw unauthorized()
+  if (!session) {
+    const isRestored = await beganBeforeRestore(db, presented.id)
+    throw unauthorized(isRestored ? { reason: SERVER_RESTORED } : undefined)
+  }
   const { user } = await loadProfile(db, session.userId)
   return tokens.issue(user, session)
 }

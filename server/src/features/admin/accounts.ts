@@ -1,5 +1,6 @@
 import type { Account } from '@sales/domain/protocol/admin'
 import { Refusal } from '@sales/domain/protocol/refusal'
+import { groupBy } from '@sales/domain/rules/grouping'
 import type { ServerContext } from '../../context'
 import { subscribedOrganisationsOf, type Caller, type Member } from '../access/callers'
 import { orgIdsOf } from './users'
@@ -29,8 +30,7 @@ async function loadAccounts(
     .select(['users.id', 'users.orgId', 'lastContactAt', 'unsent', 'unsentSince'])
     .where('users.id', 'in', wanted)
     .execute()
-  const byUser = new Map<string, typeof memberships>()
-  for (const row of memberships) byUser.set(row.id, [...(byUser.get(row.id) ?? []), row])
+  const byUser = groupBy(memberships, ({ id }) => id)
 
   return accounts.map(({ messengerChatId, lockedUntil, ...account }) => {
     const own = byUser.get(account.id) ?? []

@@ -6,14 +6,13 @@ import {
   oneTimeCode,
 } from '@sales/domain/protocol/admin'
 import { newUserBody, organisationSettings, userChangesBody } from '@sales/domain/protocol/session'
-import { idValue } from '@sales/domain/protocol/values'
 import { MINUTE_MS, DAY_MS } from '@sales/domain/rules/calendar'
-import { z } from 'zod'
 import { subscribedOrganisationsOf } from '../access/callers'
 import { createInvite, publicUrl } from '../access/invites'
 import { issueOneTimeCode } from '../access/oneTimeCodes'
 import { replaceExchangeKey } from '../exchange/keys'
 import type { Feature } from '../feature'
+import { idParams as params, inOrganisation } from '../requests'
 import { findAccount, listAccounts } from './accounts'
 import { reportStalledExchanges } from './health'
 import { addMonitoringRoutes } from './monitoringRoutes'
@@ -23,7 +22,6 @@ import { logTraffic } from './traffic'
 import { changeUser, createUser, resetDevice } from './users'
 
 const config = { access: 'administer' } as const
-const params = z.object({ id: idValue })
 
 export const adminFeature: Feature = {
   jobs: [
@@ -90,7 +88,7 @@ export const adminFeature: Feature = {
         config,
         schema: {
           summary: "An organisation's users, with their devices",
-          querystring: z.object({ orgId: idValue }),
+          querystring: inOrganisation,
           response: { 200: listOf(account) },
         },
       },

@@ -1,20 +1,17 @@
+import { MAX_LOG_PAGE } from '@sales/domain/protocol/admin'
 import {
   changeLogReply,
   EDITED_LIST_NAMES,
   EDITED_LISTS,
   noteBody,
-  MAX_LOG_PAGE,
   termsBody,
   type EditedRow,
 } from '@sales/domain/protocol/customerBody'
 import { Refusal } from '@sales/domain/protocol/refusal'
-import { idValue } from '@sales/domain/protocol/values'
-import type { FastifyRequest } from 'fastify'
 import { z } from 'zod'
 import { seesRow } from '../../storage/feed/holdings'
-import type { OrgWriter } from '../../storage/orgWriter'
-import type { Member } from '../access/callers'
 import type { Feature } from '../feature'
+import { idParams as params, inOrganisation, writeAs, writeBody } from '../requests'
 import { logChanges, readChangeLog } from './changeLog'
 import { endDefaultContracts, giveDefaultContracts } from './defaultContracts'
 import { findDefaultTerms, setDefaultTerms } from './defaultTerms'
@@ -23,8 +20,6 @@ import { addNote, dropNotesOfDeleted, removeNote } from './notes'
 import { proposalKind } from './proposalKind'
 
 const forAdmins = { access: 'administer' } as const
-const params = z.object({ id: idValue })
-const inOrganisation = z.object({ orgId: idValue })
 
 export const customersFeature: Feature = {
   documents: { customer: proposalKind },
@@ -43,21 +38,10 @@ export const customersFeature: Feature = {
   },
 
   routes(api, server) {
-    async function write(
-      request: FastifyRequest,
-      orgId: string,
-      work: (org: OrgWriter, member: Member) => Promise<void>,
-    ) {
-      const member = await request.memberOf(orgId)
-      await server.store.write(orgId, (org) => work(org, member), member.id)
-      return {}
-    }
-
     api.post(
       '/customer-notes',
       { schema: { summary: 'Leave a note on a customer; a repeat is harmless', body: noteBody } },
-      (request) =>
-        write(request, request.body.orgId, (org, author) => addNote(org, author, request.body)),
+      (request) => writeBody(server, request, addNote),
     )
 
     api.post(
@@ -70,9 +54,7 @@ export const customersFeature: Feature = {
         },
       },
       (request) =>
-        write(request, request.body.orgId, (org, member) =>
-          removeNote(org, member, request.params.id),
-        ),
+        writeBody(server, request, (org, member) => removeNote(org, member, request.params.id)),
     )
 
     api.get(
@@ -109,7 +91,7 @@ export const customersFeature: Feature = {
         },
         (request) => {
           const { orgId, ...fields } = request.body
-          return write(request, orgId, (org) =>
+          return writeAs(server, request, orgId, (org) =>
             saveRow(org, list, fields as EditedRow<typeof list>),
           )
         },
@@ -125,7 +107,9 @@ export const customersFeature: Feature = {
           },
         },
         (request) =>
-          write(request, request.query.orgId, (org) => deleteRow(org, list, request.params.id)),
+          writeAs(server, request, request.query.orgId, (org) =>
+            deleteRow(org, list, request.params.id),
+          ),
       )
     }
 
@@ -147,7 +131,8 @@ export const customersFeature: Feature = {
         config: forAdmins,
         schema: { summary: 'Change the default terms', params, body: termsBody },
       },
-      (request) => write(request, request.params.id, (org) => setDefaultTerms(org, request.body)),
+      (request) =>
+        writeAs(server, request, request.params.id, (org) => setDefaultTerms(org, request.body)),
     )
   },
 }

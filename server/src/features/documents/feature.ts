@@ -1,9 +1,8 @@
 import { MAX_DOCUMENT_BYTES } from '@sales/domain/protocol/documentBody'
 import { DOCUMENT_TYPES, DOCUMENTS, uploadReply } from '@sales/domain/protocol/documents'
-import { idValue } from '@sales/domain/protocol/values'
 import { DAY_MS } from '@sales/domain/rules/calendar'
-import { z } from 'zod'
 import type { Feature } from '../feature'
+import { idParams, inOrganisation, writeBody } from '../requests'
 import { discardDocument, receiveDocument } from './receive'
 import { retireOldWork } from './retire'
 
@@ -20,14 +19,10 @@ export const documentsFeature: Feature = {
           bodyLimit: MAX_DOCUMENT_BYTES,
           schema: { summary: 'Upload; a repeat is harmless', body, response: { 200: uploadReply } },
         },
-        async (request) => {
-          const author = await request.memberOf(request.body.orgId)
-          return server.store.write(
-            author.orgId,
-            (org) => receiveDocument(server, org, author, type, request.body),
-            author.id,
-          )
-        },
+        (request) =>
+          writeBody(server, request, (org, author) =>
+            receiveDocument(server, org, author, type, request.body),
+          ),
       )
     }
 
@@ -36,17 +31,14 @@ export const documentsFeature: Feature = {
       {
         schema: {
           summary: "Delete one's own rejected document",
-          params: z.object({ id: idValue }),
-          body: z.object({ orgId: idValue }),
+          params: idParams,
+          body: inOrganisation,
         },
       },
-      async (request) => {
-        const author = await request.memberOf(request.body.orgId)
-        await server.store.write(author.orgId, (org) =>
+      (request) =>
+        writeBody(server, request, (org, author) =>
           discardDocument(org, author, request.params.id),
-        )
-        return {}
-      },
+        ),
     )
   },
 }

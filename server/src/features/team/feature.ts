@@ -7,13 +7,9 @@ import {
   planTargetsBody,
   teamContactsReply,
 } from '@sales/domain/protocol/team'
-import { idValue } from '@sales/domain/protocol/values'
 import { DAY_MS } from '@sales/domain/rules/calendar'
-import type { FastifyRequest } from 'fastify'
-import { z } from 'zod'
-import type { OrgWriter } from '../../storage/orgWriter'
-import type { Member } from '../access/callers'
 import type { Feature } from '../feature'
+import { idParams, inOrganisation, writeBody } from '../requests'
 import { assignCustomers, assignOrders } from './assignments'
 import { decideDocument } from './decisions'
 import { listContacts } from './members'
@@ -29,18 +25,6 @@ export const teamFeature: Feature = {
   routes(api, server) {
     trackRoutes(api, server)
 
-    async function decide<Body extends { orgId: string }, Result>(
-      request: Pick<FastifyRequest, 'memberOf'> & { body: Body },
-      work: (org: OrgWriter, manager: Member, body: Body) => Promise<Result>,
-    ) {
-      const manager = await request.memberOf(request.body.orgId)
-      return server.store.write(
-        manager.orgId,
-        (org) => work(org, manager, request.body),
-        manager.id,
-      )
-    }
-
     api.post(
       '/customers/assign',
       {
@@ -51,7 +35,7 @@ export const teamFeature: Feature = {
           response: { 200: changedReply },
         },
       },
-      (request) => decide(request, assignCustomers),
+      (request) => writeBody(server, request, assignCustomers),
     )
 
     api.post(
@@ -64,7 +48,7 @@ export const teamFeature: Feature = {
           response: { 200: changedReply },
         },
       },
-      (request) => decide(request, assignOrders),
+      (request) => writeBody(server, request, assignOrders),
     )
 
     api.post(
@@ -73,13 +57,13 @@ export const teamFeature: Feature = {
         config,
         schema: {
           summary: 'Approve or decline a document that waits for a person',
-          params: z.object({ id: idValue }),
+          params: idParams,
           body: documentDecision,
           response: { 200: uploadReply },
         },
       },
       (request) =>
-        decide(request, (org, manager, body) =>
+        writeBody(server, request, (org, manager, body) =>
           decideDocument(server, org, manager, request.params.id, body),
         ),
     )
@@ -90,7 +74,8 @@ export const teamFeature: Feature = {
         config: { access: 'administer' },
         schema: { summary: 'Set or remove monthly targets', body: planTargetsBody },
       },
-      (request) => decide(request, (org, _admin, { targets }) => setTargetsByHand(org, targets)),
+      (request) =>
+        writeBody(server, request, (org, _admin, { targets }) => setTargetsByHand(org, targets)),
     )
 
     api.get(
@@ -99,7 +84,7 @@ export const teamFeature: Feature = {
         config,
         schema: {
           summary: "When each team member's phone was last heard from",
-          querystring: z.object({ orgId: idValue }),
+          querystring: inOrganisation,
           response: { 200: teamContactsReply },
         },
       },

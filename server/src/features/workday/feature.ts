@@ -1,8 +1,6 @@
 import { handInBody, refusedCashBody, writeOffBody } from '@sales/domain/protocol/workdayBodies'
-import type { FastifyRequest } from 'fastify'
-import type { OrgWriter } from '../../storage/orgWriter'
-import type { Member } from '../access/callers'
 import type { Feature } from '../feature'
+import { writeBody } from '../requests'
 import { deliveryKind } from './deliveryKind'
 import { listPaymentsOn } from './orderPayments'
 import { paymentKind } from './paymentKind'
@@ -31,14 +29,6 @@ export const workdayFeature: Feature = {
   },
 
   routes(api, server) {
-    async function write<Body extends { orgId: string }, Reply>(
-      request: Pick<FastifyRequest, 'memberOf'> & { body: Body },
-      work: (org: OrgWriter, member: Member, body: Body) => Promise<Reply>,
-    ) {
-      const member = await request.memberOf(request.body.orgId)
-      return server.store.write(member.orgId, (org) => work(org, member, request.body), member.id)
-    }
-
     api.post(
       '/cash/refused',
       {
@@ -48,10 +38,8 @@ export const workdayFeature: Feature = {
           body: refusedCashBody,
         },
       },
-      async (request) => {
-        await write(request, (org, { id }, body) => countRefusedCash(org, id, body))
-        return {}
-      },
+      (request) =>
+        writeBody(server, request, (org, { id }, body) => countRefusedCash(org, id, body)),
     )
 
     api.post(
@@ -60,7 +48,7 @@ export const workdayFeature: Feature = {
         config: { access: 'manageTeam' },
         schema: { summary: "Confirm a hand-in of a team member's cash", body: handInBody },
       },
-      (request) => write(request, confirmHandIn),
+      (request) => writeBody(server, request, confirmHandIn),
     )
 
     api.post(
@@ -72,7 +60,7 @@ export const workdayFeature: Feature = {
           body: writeOffBody,
         },
       },
-      (request) => write(request, writeOffCash),
+      (request) => writeBody(server, request, writeOffCash),
     )
   },
 }

@@ -9,7 +9,7 @@ type Bar = { label: string; value: number; text: string }
 
 type Props = { bars: readonly Bar[]; hue?: Hue; height?: number }
 
-const MOST_LABELS = 7
+const MOST_LABELS = 6
 
 /** Spells out one bar's figure: the last, until another is tapped. */
 export function BarChart({ bars, hue = 'brand', height = 112 }: Props) {
@@ -23,7 +23,7 @@ export function BarChart({ bars, hue = 'brand', height = 112 }: Props) {
   return (
     <View className="gap-2">
       {shown && <LabelValue large label={shown.label} value={shown.text} />}
-      <View className="flex-row">
+      <View className="flex-row" testID="bars">
         {bars.map(({ label, value, text }, index) => (
           <Pressable
             key={index}

@@ -1,3 +1,4 @@
+import { parseTypedNumber, sumQuantities } from '@sales/domain/rules/money'
 import * as React from 'react'
 import { useTranslation } from 'react-i18next'
 import { TextInput, View } from 'react-native'
@@ -40,19 +41,19 @@ function Stepper({
   const [typed, setTyped] = React.useState<string | null>(null)
 
   function change(next: number) {
-    const allowed = Math.min(max, Math.max(min, Number(next.toFixed(3))))
+    const allowed = Math.min(max, Math.max(min, next))
     if (allowed !== value) onChange(allowed)
   }
 
   function handleStep(step: number) {
     setTyped(null)
-    change(value + step)
+    change(sumQuantities([value, step]))
   }
 
   function handleType(text: string) {
     if (!upToThreeDecimals.test(text)) return
     // A whole count still takes the mark, or typing "1,5" would come out as 15.
-    const exact = Number(`0${text.replace(',', '.')}`)
+    const exact = parseTypedNumber(text) ?? 0
     const next = whole ? Math.trunc(exact) : exact
     setTyped(next > max ? null : text)
     // Zero waits for the end of typing: it may begin "0,5", and it can remove the line.

@@ -10,6 +10,7 @@ import { describeError } from '../../../i18n/describeError'
 import { goTo } from '../../../navigation/navigator'
 import { GreetingBar } from '../../../navigation/ScreenBar'
 import { ShortcutGrid } from '../../common/home/ShortcutGrid'
+import { TeamOverview } from '../../common/team/TeamOverview'
 import { BackOfficeCard } from '../health/BackOfficeCard'
 import { DeviceRow } from '../health/DeviceRow'
 import { useHealth } from '../health/useHealth'
@@ -79,6 +80,8 @@ export function AdminHome() {
         <DeviceRow key={device.id} device={device} />
       ))}
       <ShortcutGrid />
+      <SectionTitle title={t('home.field')} />
+      <TeamOverview />
     </Page>
   )
 }

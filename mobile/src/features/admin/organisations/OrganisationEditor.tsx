@@ -26,7 +26,6 @@ import { useSession, useWorkspace } from '../../../state/session'
 import { CopyableValue } from '../../common/profile/CopyableValue'
 import { problemOf, showAtField } from '../../common/profile/fieldProblems'
 import { AwaitingServer } from '../AwaitingServer'
-import { useFirstAnswer } from '../useFirstAnswer'
 import { useLeaveGuard } from '../../common/customers/useLeaveGuard'
 import { ExchangeKeyCard } from './ExchangeKeyCard'
 
@@ -143,7 +142,7 @@ function OrganisationForm({ organisation }: { organisation: AdministeredOrganisa
 function ExistingOrganisation({ id }: { id: string }) {
   const { t } = useTranslation('shell')
   const query = useServerQuery(fetchOrganisations)
-  const organisation = useFirstAnswer(query.data?.find((each) => each.id === id))
+  const organisation = query.data?.find((each) => each.id === id)
   if (!organisation) return <AwaitingServer title={t('screen.Organisations')} query={query} />
   if (organisation.subscriptionActive) return <OrganisationForm organisation={organisation} />
   return (

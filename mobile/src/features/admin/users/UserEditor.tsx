@@ -20,7 +20,6 @@ import { useSessionState } from '../../../state/session'
 import { listPossibleManagers } from '../../../storage/queries/users'
 import { problemOf } from '../../common/profile/fieldProblems'
 import { AwaitingServer } from '../AwaitingServer'
-import { useFirstAnswer } from '../useFirstAnswer'
 import { useUserForm } from './useUserForm'
 
 const ROLE_ICONS = {
@@ -140,7 +139,7 @@ function UserForm({ user }: { user: Account | null }) {
 function ExistingUser({ id }: { id: string }) {
   const { t } = useTranslation('admin')
   const query = useServerQuery(fetchAccount, id)
-  const user = useFirstAnswer(query.data)
+  const user = query.data
   return user ? <UserForm user={user} /> : <AwaitingServer title={t('editor.edit')} query={query} />
 }
 

@@ -1,6 +1,9 @@
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 
 import { AppButton } from '../../../components/ui/AppButton'
+import { AppText } from '../../../components/ui/AppText'
+import { OptionRow } from '../../../components/ui/OptionRow'
 import { SelectField } from '../../../components/ui/SelectField'
 import { Sheet } from '../../../components/ui/Sheet'
 import { useLiveQuery } from '../../../hooks/useLiveQuery'
@@ -30,12 +33,19 @@ export function ListOptionsSheet({ options, onChange, onClose }: Props) {
       onClose={onClose}
       footer={<AppButton label={t('common:done')} onPress={onClose} />}
     >
-      <SelectField
-        label={t('sortBy')}
-        value={options.sort}
-        options={CUSTOMER_SORTS.map((value) => ({ value, label: t(`sort.${value}`) }))}
-        onChange={(sort) => onChange({ ...options, sort })}
-      />
+      <View role="radiogroup" aria-label={t('sortBy')} className="gap-2">
+        <AppText variant="label" weight="semibold" tone="body">
+          {t('sortBy')}
+        </AppText>
+        {CUSTOMER_SORTS.map((sort) => (
+          <OptionRow
+            key={sort}
+            label={t(`sort.${sort}`)}
+            selected={sort === options.sort}
+            onPress={() => onChange({ ...options, sort })}
+          />
+        ))}
+      </View>
       <SelectField
         label={t('field.category')}
         value={options.category}

@@ -4,10 +4,11 @@ export const en = {
   home: {
     users: 'Active users',
     unsent: 'Unsent on phones',
-    waiting: 'Await back office',
+    waiting: 'Awaiting an answer',
     noHealth: 'Sync health is not available',
     allWell: 'Every device is in order',
     attention: 'Need attention: {{number}}',
+    field: 'In the field',
     setup: 'Get your company started',
     step: {
       users: 'Add your people',

@@ -9,16 +9,28 @@ type Props = TouchProps & {
   stripe?: Hue
   /** Washes the card in a tone, as for something unread. */
   tone?: Tone
+  /** Its subject is open beside the list. */
+  current?: boolean
   padded?: boolean
   className?: string
   children: React.ReactNode
 }
 
-export function Card({ stripe, tone, padded = true, className = '', children, ...touch }: Props) {
-  const colours = {
-    backgroundColor: tone ? tones[tone].wash : palette.white,
-    borderColor: tone ? tones[tone].line : palette.line.soft,
-  }
+export function Card({
+  stripe,
+  tone,
+  current,
+  padded = true,
+  className = '',
+  children,
+  ...touch
+}: Props) {
+  const colours = current
+    ? { backgroundColor: palette.white, borderColor: hues.brand }
+    : {
+        backgroundColor: tone ? tones[tone].wash : palette.white,
+        borderColor: tone ? tones[tone].line : palette.line.soft,
+      }
   return (
     <Touchable
       {...touch}

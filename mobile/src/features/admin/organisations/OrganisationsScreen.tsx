@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { AddButton } from '../../../components/ui/AddButton'
-import { Card } from '../../../components/ui/Card'
 import { ListRow } from '../../../components/ui/ListRow'
 import { Page } from '../../../components/ui/Page'
 import { RecordList } from '../../../components/ui/RecordList'
@@ -12,6 +11,7 @@ import { describeError } from '../../../i18n/describeError'
 import { goTo } from '../../../navigation/navigator'
 import { ScreenBar } from '../../../navigation/ScreenBar'
 import { fetchOrganisations } from '../../../services/api/admin'
+import { ListedCard } from '../../common/ListedCard'
 
 export function OrganisationsScreen() {
   const { t } = useTranslation(['admin', 'shell'])
@@ -31,7 +31,8 @@ export function OrganisationsScreen() {
         keyOf={({ id }) => id}
         empty={{ icon: 'business-outline', title: t('organisation.add') }}
         renderItem={({ id, name, currency, activeUsers, subscriptionActive, backOffice }) => (
-          <Card
+          <ListedCard
+            id={id}
             className="gap-3"
             stripe={subscriptionActive ? 'brand' : 'idle'}
             onPress={() => goTo('OrganisationEditor', { id })}
@@ -49,7 +50,7 @@ export function OrganisationsScreen() {
               />
               <Tag label={t(`organisation.backOffice.${backOffice}`)} />
             </View>
-          </Card>
+          </ListedCard>
         )}
       />
     </Page>

@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import type { Terms } from '@sales/domain/entities/customers'
-import * as React from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
@@ -40,11 +39,8 @@ function DefaultTermsForm({ terms }: { terms: Terms }) {
 export function DefaultTermsScreen() {
   const { t } = useTranslation('customers')
   const loaded = useServerQuery(fetchDefaultTerms)
-  // Once open, the form stays, so that a lost signal does not take what was typed.
-  const [terms, setTerms] = React.useState<Terms>()
-  if (!terms && loaded.data) setTerms(loaded.data)
-  return terms ? (
-    <DefaultTermsForm terms={terms} />
+  return loaded.data ? (
+    <DefaultTermsForm terms={loaded.data} />
   ) : (
     <PendingPage title={t('defaults.title')} {...loaded} />
   )

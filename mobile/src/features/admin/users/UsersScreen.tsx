@@ -2,7 +2,6 @@ import { ROLES } from '@sales/domain/rules/access'
 import * as React from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { Card } from '../../../components/ui/Card'
 import { FilterChips } from '../../../components/ui/FilterChips'
 import { ListRow } from '../../../components/ui/ListRow'
 import { Page } from '../../../components/ui/Page'
@@ -14,6 +13,7 @@ import { useRefresh } from '../../../hooks/useRefresh'
 import { goTo } from '../../../navigation/navigator'
 import { ScreenBar } from '../../../navigation/ScreenBar'
 import { listUsers, type UserGroup } from '../../../storage/queries/users'
+import { ListedCard } from '../../common/ListedCard'
 
 const ROLE_HUES = {
   agent: 'brand',
@@ -61,7 +61,7 @@ export function UsersScreen() {
         searching={search !== ''}
         empty={{ icon: 'people-outline', title: t('users.none'), action: add }}
         renderItem={({ id, name, login, role, active, managerName }) => (
-          <Card onPress={() => goTo('User', { id })}>
+          <ListedCard id={id} onPress={() => goTo('User', { id })}>
             <ListRow
               avatar={name}
               hue={active ? ROLE_HUES[role] : 'neutral'}
@@ -73,7 +73,7 @@ export function UsersScreen() {
               trailing={!active && <StatusPill label={t('users.inactive')} tone="neutral" />}
               chevron
             />
-          </Card>
+          </ListedCard>
         )}
       />
     </Page>

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { Card } from '../../../components/ui/Card'
 import { Divider } from '../../../components/ui/Divider'
 import { ListRow } from '../../../components/ui/ListRow'
 import { Tag } from '../../../components/ui/Tag'
 import { useFormat } from '../../../hooks/useFormat'
 import { goTo } from '../../../navigation/navigator'
 import type { CustomerSummary } from '../../../storage/queries/customers'
+import { ListedCard } from '../ListedCard'
 import { BalanceFigures } from './BalanceFigures'
 
 type Props = { customer: CustomerSummary; showsLastOrder?: boolean; onPress?: () => void }
@@ -20,7 +20,8 @@ export function CustomerRow({ customer, showsLastOrder = false, onPress }: Props
     ? t('lastOrder', { day: format.shortDay(lastOrderDay) })
     : t('noOrders')
   return (
-    <Card
+    <ListedCard
+      id={id}
       stripe={blocked ? 'idle' : 'brand'}
       onPress={onPress ?? (() => goTo('Customer', { id }))}
       className="gap-2.5"
@@ -41,6 +42,6 @@ export function CustomerRow({ customer, showsLastOrder = false, onPress }: Props
       )}
       <Divider />
       <BalanceFigures {...customer} />
-    </Card>
+    </ListedCard>
   )
 }

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { AppText } from '../../../components/ui/AppText'
-import { Card } from '../../../components/ui/Card'
 import { StatusPill } from '../../../components/ui/StatusPill'
 import { Tag } from '../../../components/ui/Tag'
 import { TintedIcon } from '../../../components/ui/TintedIcon'
@@ -10,6 +9,7 @@ import { useFormat } from '../../../hooks/useFormat'
 import { goTo } from '../../../navigation/navigator'
 import { useWorkspace } from '../../../state/session'
 import type { DocumentSummary } from '../../../storage/queries/documents'
+import { ListedCard } from '../ListedCard'
 import { describeRejection, DOCUMENT_LOOKS } from './documentLooks'
 
 type Props = { document: DocumentSummary }
@@ -28,7 +28,7 @@ export function DocumentCard({ document }: Props) {
   }
 
   return (
-    <Card onPress={handleOpen} className="gap-2" testID="document">
+    <ListedCard id={id} onPress={handleOpen} className="gap-2" testID="document">
       <View className="flex-row items-center gap-3">
         <TintedIcon name={DOCUMENT_LOOKS[type].icon} hue={DOCUMENT_LOOKS[type].hue} />
         <View className="flex-1">
@@ -57,6 +57,6 @@ export function DocumentCard({ document }: Props) {
           {trouble}
         </AppText>
       )}
-    </Card>
+    </ListedCard>
   )
 }

@@ -1,6 +1,7 @@
 import type { DocumentRow } from '@sales/domain/entities/entity'
 import { useTranslation } from 'react-i18next'
 
+import { AppText } from '../../../components/ui/AppText'
 import { Notice } from '../../../components/ui/Notice'
 import { useFormat } from '../../../hooks/useFormat'
 import type { OutboxEntry } from '../../../storage/outbox'
@@ -39,8 +40,13 @@ export function DocumentProgress({ document, failure }: Props) {
     <Notice
       tone="error"
       title={t(failure.refId === document.id ? 'sendFailed' : 'heldUp')}
-      text={[failure.lastError, nextTry].filter(Boolean).join('\n')}
+      text={[t('keptOnDevice'), nextTry].filter(Boolean).join(' ')}
     >
+      {!!failure.lastError && (
+        <AppText selectable variant="label" tone="body">
+          {t('forSupport', { error: failure.lastError })}
+        </AppText>
+      )}
       <SendNowButton />
     </Notice>
   )

@@ -9,7 +9,7 @@ import { useDistanceText } from './useDistanceText'
 export const canShowMap = () => true
 
 const SCALE_BAR_PIXELS = 80
-const LABEL_LETTERS = 18
+const LABEL_LETTERS = 12
 const LETTERING = { fontSize: 12, fontWeight: 600, fontFamily: 'sans-serif' }
 
 type Project = (position: Position) => readonly [x: number, y: number]
@@ -74,6 +74,12 @@ function Lines({ track, project }: LayerProps) {
   ))
 }
 
+/** "Nino B.", as whole names run into each other where people work side by side. */
+function shortName(name: string): string {
+  const [first = '', second] = name.split(' ')
+  return first.slice(0, LABEL_LETTERS) + (second ? ` ${second.charAt(0)}.` : '')
+}
+
 function LastPosition({ track, project, width }: LayerProps) {
   const last = track.points.at(-1)
   if (!last) return null
@@ -91,9 +97,7 @@ function LastPosition({ track, project, width }: LayerProps) {
         fill={palette.ink.DEFAULT}
         {...LETTERING}
       >
-        {track.name.length > LABEL_LETTERS
-          ? `${track.name.slice(0, LABEL_LETTERS - 1)}…`
-          : track.name}
+        {shortName(track.name)}
       </text>
     </g>
   )

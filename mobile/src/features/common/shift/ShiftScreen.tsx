@@ -40,10 +40,9 @@ export function ShiftScreen() {
         icon="time-outline"
         title={open ? t('openSince', { time: format.time(open.startedAt) }) : t('offShift')}
         subtitle={open ? format.date(open.startedAt) : format.day(today)}
-      >
-        <ShiftButton />
-        {waiting > 0 && <AppText variant="label">{t('waitingPoints', { count: waiting })}</AppText>}
-      </HeroCard>
+      />
+      <ShiftButton />
+      {waiting > 0 && <AppText variant="label">{t('waitingPoints', { count: waiting })}</AppText>}
       <AppText tone="muted">{t('privacy', { days: TRACK_RETENTION_DAYS })}</AppText>
       {ended.length > 0 && (
         <>

@@ -3,11 +3,11 @@ import { View } from 'react-native'
 
 import { AppText } from '../../../components/ui/AppText'
 import { Avatar } from '../../../components/ui/Avatar'
-import { Card } from '../../../components/ui/Card'
 import { LabelValue } from '../../../components/ui/LabelValue'
 import { useFormat } from '../../../hooks/useFormat'
 import { goTo } from '../../../navigation/navigator'
 import type { MemberDay } from '../../../storage/queries/teamDay'
+import { ListedCard } from '../ListedCard'
 import { ConcernTags } from './ConcernTags'
 import { CONCERN_TONES, isOnShift, useMemberWording } from './memberWording'
 
@@ -18,7 +18,8 @@ export function MemberCard({ member }: { member: MemberDay }) {
   const [concern] = member.concerns
   const onShift = isOnShift(member)
   return (
-    <Card
+    <ListedCard
+      id={member.id}
       stripe={concern ? CONCERN_TONES[concern] : onShift ? 'success' : 'idle'}
       onPress={() => goTo('Member', { id: member.id })}
       className="grow gap-2.5"
@@ -52,6 +53,6 @@ export function MemberCard({ member }: { member: MemberDay }) {
           value={format.amount(member.cash)}
         />
       </View>
-    </Card>
+    </ListedCard>
   )
 }

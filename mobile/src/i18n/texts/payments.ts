@@ -4,6 +4,8 @@ export const payments = defineTexts({
   en: {
     debt: 'Owes {{amount}}',
     prepaid: 'Prepaid {{amount}}',
+    checkAmount: 'Take {{amount}}?',
+    checkAmountText: 'Only {{owed}} is owed. A posted payment cannot be changed.',
     wholeDebt: 'The whole debt: {{amount}}',
     wholeOrder: 'Unpaid on the order: {{amount}}',
     aboveOwed: 'That is {{amount}} more than is owed.',
@@ -57,6 +59,8 @@ export const payments = defineTexts({
   ru: {
     debt: 'Долг {{amount}}',
     prepaid: 'Предоплата {{amount}}',
+    checkAmount: 'Принять {{amount}}?',
+    checkAmountText: 'К оплате всего {{owed}}. Проведённую оплату изменить нельзя.',
     wholeDebt: 'Весь долг: {{amount}}',
     wholeOrder: 'Остаток по заказу: {{amount}}',
     aboveOwed: 'Это на {{amount}} больше, чем нужно оплатить.',

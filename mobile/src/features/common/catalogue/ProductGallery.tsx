@@ -19,7 +19,7 @@ export function ProductGallery({ name, photoUrls }: Props) {
         source={url && full(url)}
         label={name}
         fit="contain"
-        className={url ? 'h-56' : 'h-32'}
+        className={url ? 'h-64 w-64 self-center' : 'h-32'}
       />
       {photoUrls.length > 1 && (
         <ScrollView

@@ -7,6 +7,7 @@ import { View } from 'react-native'
 
 import { AppButton } from '../../../components/ui/AppButton'
 import { Card } from '../../../components/ui/Card'
+import { confirm } from '../../../components/ui/confirm'
 import { ListRow } from '../../../components/ui/ListRow'
 import { Notice } from '../../../components/ui/Notice'
 import { NumberInput } from '../../../components/ui/NumberInput'
@@ -30,6 +31,8 @@ import { METHOD_ICONS } from './methodIcons'
 import { editableMoney } from './typedMoney'
 
 const NO_ORDER = 'none'
+/** This many times what is owed is more often an extra digit or a lost comma than an advance. */
+const LIKELY_SLIP = 5
 
 type Props = { initial: PaymentFields; stored?: Row<'payments'> }
 
@@ -58,16 +61,24 @@ export function PaymentForm({ initial, stored }: Props) {
     )
   }
   const { amount } = fieldsOf(form)
+  const debt = payer?.customer?.debt
+  const order = payer?.orders.find((each) => each.id === form.orderId)
+  const owed: Money = order?.unpaid ?? debt ?? 0
+
+  const confirmAmount = () =>
+    confirm({
+      title: t('checkAmount', { amount: format.money(amount) }),
+      text: t('checkAmountText', { owed: format.money(owed) }),
+      confirmLabel: t('common:confirm'),
+    })
   const post = useAction(async () => {
     setTried(true)
     if (amount === 0) return
+    if (owed > 0 && amount >= owed * LIKELY_SLIP && !(await confirmAmount())) return
     await postPayment(workspace, fieldsOf(form))
     replaceWith('Document', { type: 'payment', id })
   })
 
-  const debt = payer?.customer?.debt
-  const order = payer?.orders.find((each) => each.id === form.orderId)
-  const owed: Money = order?.unpaid ?? debt ?? 0
   const debtText = debt
     ? t(debt < 0 ? 'prepaid' : 'debt', { amount: format.money(Math.abs(debt)) })
     : null

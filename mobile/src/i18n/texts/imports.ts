@@ -17,8 +17,26 @@ export const imports = defineTexts({
     progress: 'Importing',
     imported: 'Imported',
     preview: 'Nothing is stored until you confirm',
-    counts:
-      'New: {{created}}. Changed: {{updated}}. Unchanged: {{unchanged}}. Deleted: {{deleted}}.',
+    counts: { created: 'New', updated: 'Changed', unchanged: 'Unchanged', deleted: 'Deleted' },
+    hint: {
+      users: 'An Excel or CSV file with a login, name, role and first password for each person.',
+      products:
+        'An Excel or CSV file with a name for each product and, if you have them, its SKU, group, barcodes and stock.',
+      prices: 'An Excel or CSV file with the SKU and a column of prices for each price type.',
+      customers:
+        'An Excel or CSV file with a name for each customer. Add the agent’s login, so that they see it.',
+      contracts:
+        'An Excel or CSV file with the customer, number, price type, discount and credit limit.',
+      'special-prices':
+        'An Excel or CSV file with the customer, a SKU or group, and a price or discount.',
+      debts:
+        'An Excel or CSV file with the customer, number, date, due date and amount of each unpaid invoice.',
+      plans:
+        'An Excel or CSV file with the agent, month and target. Add a SKU or customer for a target of its own.',
+      pictures:
+        'A ZIP of pictures named by SKU, such as M-1.jpg and M-1_2.jpg, or the import_files folder from 1C.',
+      commerceml: 'Load the catalogue (import.xml) first, then the offers (offers.xml).',
+    },
     errors: 'Errors to fix: {{total}}',
     warnings: 'Warnings: {{total}}',
     row: 'Row {{row}}',
@@ -57,8 +75,29 @@ export const imports = defineTexts({
     progress: 'Идёт загрузка',
     imported: 'Загружено',
     preview: 'Ничего не сохранится без подтверждения',
-    counts:
-      'Новых: {{created}}. Изменённых: {{updated}}. Без изменений: {{unchanged}}. Удалённых: {{deleted}}.',
+    counts: {
+      created: 'Новых',
+      updated: 'Изменённых',
+      unchanged: 'Без изменений',
+      deleted: 'Удалённых',
+    },
+    hint: {
+      users: 'Файл Excel или CSV с логином, именем, ролью и первым паролем каждого сотрудника.',
+      products:
+        'Файл Excel или CSV с названиями товаров. Можно добавить артикул, группу, штрихкоды и остаток.',
+      prices: 'Файл Excel или CSV с артикулом и отдельным столбцом для каждого типа цены.',
+      customers:
+        'Файл Excel или CSV с названиями клиентов. Укажите логин агента, чтобы он увидел клиента.',
+      contracts: 'Файл Excel или CSV: клиент, номер, тип цены, скидка и кредитный лимит.',
+      'special-prices': 'Файл Excel или CSV: клиент, артикул или группа, цена или скидка.',
+      debts:
+        'Файл Excel или CSV: клиент, номер, дата, срок оплаты и сумма каждой неоплаченной накладной.',
+      plans:
+        'Файл Excel или CSV: агент, месяц и план. Для плана по товару или клиенту добавьте артикул или клиента.',
+      pictures:
+        'ZIP-архив с фото, названными по артикулу (M-1.jpg, M-1_2.jpg), или папка import_files из 1С.',
+      commerceml: 'Сначала загрузите каталог (import.xml), затем предложения (offers.xml).',
+    },
     errors: 'Исправьте ошибки: {{total}}',
     warnings: 'Предупреждения: {{total}}',
     row: 'Строка {{row}}',

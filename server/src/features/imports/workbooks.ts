@@ -7,8 +7,9 @@ import { Refusal } from '@sales/domain/protocol/refusal'
 import type { Day } from '@sales/domain/rules/calendar'
 import { orderValue } from '@sales/domain/rules/credit'
 import { lineAmount, type Money } from '@sales/domain/rules/money'
-import writeXlsxFile, { type Cell } from 'write-excel-file/node'
+import type { Cell } from 'write-excel-file/node'
 import type { Database } from '../../storage/schema'
+import { writeWorkbook } from './writeWorkbook'
 
 const MAX_EXPORT_ROWS = 100_000
 
@@ -33,21 +34,16 @@ const money = (amount: Money): Cell => ({ value: amount / 100, format: '#,##0.00
 const date = (day: Day | null): Cell =>
   day ? { value: new Date(day), format: 'yyyy-mm-dd' } : null
 
-const sheetOf = ([sheet, ...titles]: string[], rows: Cell[][]) => ({
-  sheet,
-  data: [titles.map((value): Cell => ({ value, fontWeight: 'bold' })), ...rows],
-  columns: titles.map(() => ({ width: 22 })),
-  stickyRowsCount: 1,
-})
+const sheetOf = ([name = '', ...titles]: string[], rows: Cell[][]) => ({ name, titles, rows })
 
 /** Other ways to name the same thing, which a template leaves out. */
 const ALTERNATIVE = /^(id|(?!tax|messenger)\w+Id|lat|lon|contacts|kind|product|photoUrls)$/
 
 export function templateOf(kind: SheetKind, language: SheetLanguage) {
   const fields = Object.keys(columnsOf(kind)).filter((field) => !ALTERNATIVE.test(field))
-  return writeXlsxFile([
+  return writeWorkbook([
     sheetOf([kind, ...fields.map((field) => columnLabel(kind, field, language))], []),
-  ]).toBuffer()
+  ])
 }
 
 /** Orders, payments and returns posted within the range, with customers and debts as they stand. */
@@ -126,7 +122,7 @@ export async function exportOf(
   }
   const names = new Map(customers.map(({ id, name }) => [id, name]))
   const titles = TITLES[language]
-  return writeXlsxFile([
+  return writeWorkbook([
     sheetOf(titles.documents, documents),
     sheetOf(titles.lines, lines),
     sheetOf(
@@ -144,5 +140,5 @@ export async function exportOf(
         row.id,
       ]),
     ),
-  ]).toBuffer()
+  ])
 }

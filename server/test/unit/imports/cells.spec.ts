@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest'
 import { readDay, readMonth } from '../../../src/features/imports/sheets/dates'
 import { plainNumber } from '../../../src/features/imports/sheets/numbers'
+import { readBarcodes } from '../../../src/features/imports/sheets/words'
 
 const unknownMark = () => undefined
 
@@ -42,3 +43,14 @@ test.each([
 test.each(['2027-04', '04.2027', 'Апрель 2027', '2027-04-01'])('the month %s is April', (cell) =>
   expect(readMonth(cell)).toBe('2027-04'),
 )
+
+test.each([
+  4601234567893,
+  '4601234567893.0',
+  '4,601,234,567,893',
+  '4 601 234 567 893,00',
+  '4 601234 567893',
+])('%s is one barcode', (cell) => expect(readBarcodes(cell)).toEqual(['4601234567893']))
+
+test('a cell may list several barcodes', () =>
+  expect(readBarcodes('04601234, 46012345')).toEqual(['04601234', '46012345']))

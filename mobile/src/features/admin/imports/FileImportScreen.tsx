@@ -9,8 +9,8 @@ import * as React from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { AppButton } from '../../../components/ui/AppButton'
+import { AppText } from '../../../components/ui/AppText'
 import { Card } from '../../../components/ui/Card'
-import { Notice } from '../../../components/ui/Notice'
 import { Page } from '../../../components/ui/Page'
 import { ProgressBar } from '../../../components/ui/ProgressBar'
 import { SectionTitle } from '../../../components/ui/SectionTitle'
@@ -25,6 +25,7 @@ import {
 } from '../../../services/api/imports'
 import { pickFile } from '../../../services/device/pickFile'
 import { useWorkspace } from '../../../state/session'
+import { ImportCounts } from './ImportCounts'
 import { ImportNotes } from './ImportNotes'
 
 const ENCODINGS = ['windows-1251', 'windows-1252', 'utf-16le', 'ibm866']
@@ -94,6 +95,7 @@ export function FileImportScreen({ kind }: { kind: ImportKind }) {
   return (
     <Page bar={<ScreenBar title={t(`kind.${kind}`)} />} footer={footer || undefined}>
       <Card className="gap-3">
+        {!upload && <AppText tone="muted">{t(`hint.${kind}`)}</AppText>}
         <AppButton
           kind={upload ? 'secondary' : 'main'}
           icon="document-outline"
@@ -123,12 +125,8 @@ export function FileImportScreen({ kind }: { kind: ImportKind }) {
         )}
       </Card>
       {store.busy && <ProgressBar label={t('progress')} value={progress} />}
-      {report?.errorCount === 0 && (
-        <Notice
-          tone={isStored ? 'success' : 'progress'}
-          title={t(isStored ? 'imported' : 'preview')}
-          text={`${upload?.file.name}\n${t('counts', { ...report })}`}
-        />
+      {upload && report?.errorCount === 0 && (
+        <ImportCounts report={report} fileName={upload.file.name} isStored={Boolean(isStored)} />
       )}
       {!isStored && unclear.length > 0 && (
         <Card className="gap-3">

@@ -51,6 +51,7 @@ export function ImportsScreen() {
         {IMPORT_KINDS.map((kind) => (
           <ListRow
             key={kind}
+            testID={`import-${kind}`}
             icon={ICONS[kind]}
             title={t(`kind.${kind}`)}
             chevron

@@ -2,7 +2,7 @@ import { IMPORT_LIMITS } from '@sales/domain/protocol/imports'
 import { MAX_MONEY, sumQuantities } from '@sales/domain/rules/money'
 import { Fault } from '../notes'
 import type { ImportFile, ImportPlan } from '../plan'
-import { decodeText, inChunks } from '../reading/text'
+import { decodeText, inChunks, tidy } from '../reading/text'
 import { childOf, childrenOf, readXml, type XmlElement } from '../reading/xml'
 import { plainNumber, toHundredths } from '../sheets/numbers'
 
@@ -12,10 +12,10 @@ const UNITS = new Map(
 )
 
 const textOf = (element: XmlElement | undefined, name: string) =>
-  childOf(element, name)?.text.trim() || undefined
+  tidy(childOf(element, name)?.text ?? '') || undefined
 const textsOf = (element: XmlElement | undefined, name: string) =>
   childrenOf(element, name)
-    .map(({ text }) => text.trim())
+    .map(({ text }) => tidy(text))
     .filter(Boolean)
 
 function numberIn(text: string, { line, name }: XmlElement) {

@@ -1,12 +1,9 @@
 import { MAX_QUANTITY } from '@sales/domain/rules/money'
 import { stableId } from '../plan'
-import type { Cell } from '../reading/grid'
 import { loadDirectory } from '../sheets/directory'
 import { isNamed, labelFinder } from '../sheets/references'
 import type { Sheet } from '../sheets/sheet'
-import { foldName, readCode, readYesNo, splitList } from '../sheets/words'
-
-const readBarcodes = (cell: Cell) => splitList(readCode(cell), /[\s,;|]/).map(readCode)
+import { foldName, readBarcodes, readCode, readYesNo, splitList } from '../sheets/words'
 
 export async function planProducts(sheet: Sheet<'products'>) {
   const { plan } = sheet

@@ -2,8 +2,8 @@ import { pipeline } from 'node:stream/promises'
 import { CsvError, parse } from 'csv-parse'
 import { parse as parseAtOnce } from 'csv-parse/sync'
 import { Fault } from '../notes'
-import { addGridRow, HEADER_DEPTH, tidy, type GridRow } from './grid'
-import { decodeText, inChunks } from './text'
+import { addGridRow, HEADER_DEPTH, type GridRow } from './grid'
+import { decodeText, inChunks, tidy } from './text'
 
 const DELIMITERS = [',', ';', '\t', '|']
 

@@ -19,8 +19,6 @@ export function addGridRow(rows: GridRow[], number: number, cells: Cell[]) {
   while (cells.at(-1) === '') cells.pop()
   if (cells.length > columns) throw new Fault('too_many_columns', { limit: columns })
   if (rows.length > maxRows + HEADER_DEPTH) throw new Fault('too_many_rows', { limit: maxRows })
-  if (cells.length > 0) rows.push({ number, cells })
+  // A table copied out of a chat comes between fences.
+  if (cells.length > 0 && !String(cells[0]).startsWith('```')) rows.push({ number, cells })
 }
-
-export const tidy = (text: string) =>
-  text.replace(/[\u200b\ufeff\u00a0]/g, (space) => (space === '\u00a0' ? ' ' : '')).trim()

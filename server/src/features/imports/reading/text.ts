@@ -23,3 +23,15 @@ export async function* decodeText(chunks: AsyncIterable<Uint8Array>, encoding = 
     throw error
   }
 }
+
+const PLAIN = /^[ -~А-я]*$/
+
+/** Drops what cannot be seen, so that text which looks the same is the same. */
+export const tidy = (text: string) =>
+  (PLAIN.test(text)
+    ? text
+    : text
+        .normalize()
+        .replaceAll('\u00a0', ' ')
+        .replace(/[\u200b\ufeff]/g, '')
+  ).trim()

@@ -35,8 +35,8 @@ export function plainNumber(cell: Cell, markInUse: () => DecimalMark | undefined
   if (typeof cell === 'number') return cell.toFixed(10).replace(/\.?0+$/, '')
   if (PLAIN.test(cell)) return cell
   // An exponent is taken only where it hides no digits: 7.5E+00, but not 1.23457E+11.
-  const [, shown, exponent] = /^-?\d[.,](\d+)E([+-]?\d\d?)$/i.exec(cell) ?? []
-  if (shown && Number(exponent) <= shown.length)
+  const [, shown = '', exponent] = /^-?\d(?:[.,](\d+))?E([+-]?\d\d?)$/i.exec(cell) ?? []
+  if (exponent && Number(exponent) <= shown.length)
     return plainNumber(Number(cell.replace(',', '.')), markInUse)
   const { sign, digits } = splitSign(cell)
   const mark = TWO_WAYS.test(digits) ? markInUse() : (markProvedBy(digits) ?? '.')

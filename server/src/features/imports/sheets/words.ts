@@ -9,14 +9,24 @@ export const foldName = (text: string) =>
 export const splitList = (text: string, separator = /[,;|\n]/) =>
   [...new Set(text.split(separator).map((item) => item.trim()))].filter(Boolean)
 
-/** `="007"` and `'007` are how programs and people keep Excel from dropping the zeros. */
-export const unwrapCode = (cell: Cell) => String(cell).replace(/^="(.*)"$|^'(\d+)$/, '$1$2')
+/** `="007"` and `'007` keep Excel from dropping zeros; a long code taken for a number gains `.0`. */
+export const unwrapCode = (cell: Cell) =>
+  String(cell).replace(/^="(.*)"$|^'(\d+)$|^(\d{8,})[.,]00?$/, '$1$2$3')
 
 /** A code is text: its leading zeros stay, and one that Excel has rounded is refused. */
 export function readCode(cell: Cell): string {
   const isMangled = typeof cell === 'number' ? cell >= 1e15 : /^\d([.,]\d+)?E\+\d+$/i.test(cell)
   if (isMangled) throw new Fault('mangled_code', { value: cell })
   return unwrapCode(cell)
+}
+
+/** One barcode that a number format has split into thousands, or as it is printed under the bars. */
+const SPACED_BARCODE = /^(\d{1,3}([ .,]\d{3}){2,}|\d \d{6} \d{6})$/
+
+export function readBarcodes(cell: Cell): string[] {
+  const text = readCode(cell).replace(/(?<=\d{3})[.,]00?$/, '')
+  if (SPACED_BARCODE.test(text)) return [text.replace(/\D/g, '')]
+  return splitList(text, /[\s,;|]/).map(readCode)
 }
 
 const YES = ['yes', 'y', 'true', 't', '1', '+', 'x', 'да', 'д', 'истина', '✓']

@@ -36,7 +36,11 @@ async function inKeyOrder(plan: ImportPlan, list: ExchangeList) {
       if (!groups.get(start)?.push(entry)) groups.set(start, [entry])
     }
   }
-  return [...groups.keys()].sort().flatMap((start) => groups.get(start) ?? [])
+  let place = 0
+  for (const start of [...groups.keys()].sort()) {
+    for (const entry of groups.get(start) ?? []) planned[place++] = entry
+  }
+  return planned
 }
 
 /** Checks the planned rows as `applyChanges` will, and slices up those that change something. */

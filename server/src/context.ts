@@ -1,8 +1,9 @@
-import { pino, type Logger } from 'pino'
+import type { Logger } from 'pino'
 import type { Settings } from './config/settings'
 import { Tokens } from './features/access/tokens'
 import type { Feature } from './features/feature'
 import { Realtime } from './realtime/realtime'
+import { openLog } from './services/log'
 import { Messenger } from './services/messenger'
 import { openDatabase } from './storage/database'
 import { migrate } from './storage/migrate'
@@ -44,7 +45,7 @@ export async function openContext(
       now,
       tokens: new Tokens(await loadSecret(db, 'tokens'), now),
       messenger: new Messenger(settings),
-      log: pino({ level: settings.LOG_LEVEL }),
+      log: openLog(settings),
     }
   } catch (error) {
     await db.destroy()

@@ -5,6 +5,8 @@ import type { Feature } from './features/feature'
 import { FEATURES } from './features/features'
 import type { Api } from './http/api'
 import { buildApp } from './http/app'
+import { requireEncryption } from './http/encryption'
+import { joinOtherServers } from './realtime/otherServers'
 import { serveSockets } from './realtime/sockets'
 import { startJobs } from './services/jobs'
 
@@ -22,15 +24,15 @@ export interface ServerOptions {
   now?: () => Date
 }
 
-const isLoopback = (host: string) => /^(localhost|::1|127(\.\d{1,3}){3})$/.test(host)
+const DRAIN_MS = 20_000
 
-function requireEncryption({ HOST, TLS_CERT_FILE, TLS_KEY_FILE, TRUST_PROXY }: Settings) {
-  if (!TLS_CERT_FILE !== !TLS_KEY_FILE) throw new Error('Set both TLS_CERT_FILE and TLS_KEY_FILE')
-  if (!isLoopback(HOST) && !TLS_CERT_FILE && !TRUST_PROXY) {
-    throw new Error(
-      `Refusing to serve ${HOST} unencrypted: set TLS_CERT_FILE and TLS_KEY_FILE, or TRUST_PROXY`,
-    )
-  }
+async function drain(app: Api) {
+  // A kept-alive connection falls idle only once its request is answered.
+  const sweep = setInterval(() => app.server.closeIdleConnections(), 50)
+  const deadline = setTimeout(() => app.server.closeAllConnections(), DRAIN_MS)
+  await app.close()
+  clearInterval(sweep)
+  clearTimeout(deadline)
 }
 
 export async function startServer(
@@ -39,8 +41,11 @@ export async function startServer(
 ): Promise<RunningServer> {
   requireEncryption(settings)
   const context = await openContext(settings, [...FEATURES, ...extraFeatures], now)
+  let leaveOthers = async () => {}
+  const close = () => leaveOthers().finally(() => context.db.destroy())
   try {
     const app = await buildApp(context)
+    leaveOthers = await joinOtherServers(context)
     await app.listen({ host: settings.HOST, port: settings.PORT })
     const stops = [
       serveSockets(context, app.server),
@@ -54,12 +59,12 @@ export async function startServer(
       context,
       app,
       async stop() {
-        await Promise.all([...stops.map((stop) => stop()), app.close()])
-        await context.db.destroy()
+        await Promise.all([...stops.map((stop) => stop()), drain(app)])
+        await close()
       },
     }
   } catch (error) {
-    await context.db.destroy()
+    await close()
     throw error
   }
 }

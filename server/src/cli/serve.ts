@@ -16,6 +16,9 @@ export function addServeCommand(program: Command) {
       const stopped = untilStopped()
       const server = await startServer(readSettings(process.env))
       await stopped
+      server.context.log.info('finishing the requests under way')
       await server.stop()
+      // The socket adapter would go on retrying a PostgreSQL that is down.
+      process.exit()
     })
 }

@@ -1,4 +1,3 @@
-import { readFileSync } from 'node:fs'
 import { constants as zlib } from 'node:zlib'
 import compress from '@fastify/compress'
 import cors from '@fastify/cors'
@@ -8,7 +7,7 @@ import rateLimit from '@fastify/rate-limit'
 import swagger from '@fastify/swagger'
 import { Refusal } from '@sales/domain/protocol/refusal'
 import { PROTOCOL_HEADER, PROTOCOL_VERSION } from '@sales/domain/protocol/version'
-import Fastify, { type FastifyBaseLogger, type FastifyReply } from 'fastify'
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyReply } from 'fastify'
 import {
   jsonSchemaTransform,
   serializerCompiler,
@@ -20,12 +19,15 @@ import packageJson from '../../../package.json'
 import type { ServerContext } from '../context'
 import { guardRoutes, type Api } from './api'
 import { serveBrowserApp } from './browserApp'
+import { encryptionCheck, proxiesOf, readCertificate } from './encryption'
 import { toRefusal } from './refusals'
-
-const REQUESTS_PER_MINUTE = 12_000
+import { REQUESTS_PER_MINUTE, sharedRequestCounts } from './requestLimit'
 
 function refuse(reply: FastifyReply, error: unknown) {
   const refusal = toRefusal(error, reply.log)
+  // An access token runs out every quarter of an hour, and a flood must not fill the disk.
+  const level = ['unauthorized', 'rate_limited'].includes(refusal.code) ? 'debug' : 'info'
+  reply.log[level]({ req: reply.request, status: refusal.status, code: refusal.code }, 'refused')
   return reply
     .header(PROTOCOL_HEADER, PROTOCOL_VERSION)
     .code(refusal.status)
@@ -33,16 +35,17 @@ function refuse(reply: FastifyReply, error: unknown) {
 }
 
 export async function buildApp(server: ServerContext): Promise<Api> {
-  const { TLS_CERT_FILE, TLS_KEY_FILE, TRUST_PROXY, DEV_ORIGIN } = server.settings
+  const { TRUST_PROXY, DEV_ORIGIN, DATABASE_URL } = server.settings
+  const https = readCertificate(server.settings)
   const loggerInstance: FastifyBaseLogger = server.log
   const app: Api = Fastify({
     loggerInstance,
-    trustProxy: TRUST_PROXY ?? false,
+    // Phones poll all day, so only refusals and failures get a line.
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: TRUST_PROXY ? proxiesOf(server.settings) : false,
     routerOptions: { maxParamLength: 1000 },
     frameworkErrors: (error, _request, reply) => void refuse(reply, error),
-    ...(TLS_CERT_FILE && TLS_KEY_FILE
-      ? { https: { cert: readFileSync(TLS_CERT_FILE), key: readFileSync(TLS_KEY_FILE) } }
-      : {}),
+    ...(https ? { https } : {}),
   }).withTypeProvider<ZodTypeProvider>()
 
   app.setValidatorCompiler(validatorCompiler)
@@ -71,6 +74,19 @@ export async function buildApp(server: ServerContext): Promise<Api> {
       },
     },
   })
+  if (TRUST_PROXY) {
+    const isEncrypted = encryptionCheck(server.settings)
+    app.addHook('onRequest', async ({ raw, routeOptions }) => {
+      if (isEncrypted(raw) || routeOptions.url === '/health') return
+      // 426 keeps a phone's documents queued while the operator mends the proxy.
+      throw new Refusal('https_required', "Use the server's https:// address", undefined, 426)
+    })
+  }
+  if (server.log.isLevelEnabled('debug')) {
+    app.addHook('onResponse', async (req, { statusCode: status, elapsedTime }) =>
+      req.log.debug({ req, status, ms: Math.round(elapsedTime) }, 'answered'),
+    )
+  }
   if (DEV_ORIGIN) {
     await app.register(cors, { origin: DEV_ORIGIN, methods: '*', exposedHeaders: PROTOCOL_HEADER })
   }
@@ -100,6 +116,7 @@ export async function buildApp(server: ServerContext): Promise<Api> {
       hook: 'preParsing',
       max: REQUESTS_PER_MINUTE,
       timeWindow: '1 minute',
+      ...(DATABASE_URL ? { store: sharedRequestCounts(server) } : {}),
       keyGenerator: (request) => request.caller?.id ?? (request.exchangeOrgId || request.ip),
     })
     const config = { access: 'public' } as const

@@ -24,7 +24,9 @@ export class Realtime {
   async connectedAmong(orgId: string, userIds: readonly string[]): Promise<Set<string>> {
     // No room at all would mean every socket.
     if (userIds.length === 0) return new Set()
-    const sockets = await this.io.in(userIds.map((id) => rooms.member(orgId, id))).fetchSockets()
+    const among = this.io.in(userIds.map((id) => rooms.member(orgId, id)))
+    // A server that has just died never answers, and its users are no longer connected.
+    const sockets = await among.fetchSockets().catch(() => among.local.fetchSockets())
     return new Set(sockets.map(({ data }) => String(data.id)))
   }
 

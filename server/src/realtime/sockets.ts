@@ -5,6 +5,7 @@ import type { Socket } from 'socket.io'
 import { z } from 'zod'
 import type { ServerContext } from '../context'
 import { findCaller, findMember, openSessionsAmong, type Member } from '../features/access/callers'
+import { encryptionCheck } from '../http/encryption'
 import { toRefusal } from '../http/refusals'
 import { EventLimits } from './eventLimits'
 import { rooms } from './realtime'
@@ -50,7 +51,11 @@ export function serveSockets(server: ServerContext, http: HttpServer): () => voi
   const members = new Map<Socket, Member>()
   const limits = new EventLimits(server.now)
   const { DEV_ORIGIN } = server.settings
-  io.attach(http, DEV_ORIGIN ? { cors: { origin: DEV_ORIGIN } } : {})
+  const isEncrypted = encryptionCheck(server.settings)
+  io.attach(http, {
+    allowRequest: (request, decide) => decide(null, isEncrypted(request)),
+    ...(DEV_ORIGIN ? { cors: { origin: DEV_ORIGIN } } : {}),
+  })
 
   io.use((socket, next) => {
     admit(server, socket).then(

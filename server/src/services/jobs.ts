@@ -3,10 +3,12 @@ import type { ServerContext } from '../context'
 import type { Job } from '../features/feature'
 
 const TICK_MS = 5_000
+/** How long a job stays a server's own after that server was last seen running it. */
+const HOLD_MS = 3 * TICK_MS
 
 /** Whoever moves a job's due time forward is the one to run it. */
 async function claim({ db, now }: ServerContext, { name, everyMs }: Job): Promise<boolean> {
-  const dueAt = addMs(now(), everyMs)
+  const dueAt = addMs(now(), Math.max(everyMs, HOLD_MS))
   const claimed = await db
     .insertInto('jobRuns')
     .values({ name, dueAt })
@@ -24,7 +26,24 @@ async function claim({ db, now }: ServerContext, { name, everyMs }: Job): Promis
 const jobsOf = (server: ServerContext) => server.features.flatMap((feature) => feature.jobs ?? [])
 
 async function runIfDue(server: ServerContext, job: Job) {
-  if (await claim(server, job)) await job.run(server)
+  if (!(await claim(server, job))) return
+  const { db, now, log } = server
+  const dueAt = addMs(now(), job.everyMs)
+  const row = db.updateTable('jobRuns').where('name', '=', job.name)
+  const hold = setInterval(() => {
+    const heldUntil = addMs(now(), HOLD_MS)
+    row
+      .set({ dueAt: heldUntil })
+      .where('dueAt', '<', heldUntil)
+      .execute()
+      .catch((error: unknown) => log.error({ err: error, job: job.name }, 'job not held'))
+  }, TICK_MS)
+  try {
+    await job.run(server)
+  } finally {
+    clearInterval(hold)
+    await row.set({ dueAt }).execute()
+  }
 }
 
 export async function runDueJobs(server: ServerContext) {

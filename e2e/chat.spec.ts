@@ -1,5 +1,5 @@
 import { button, draftOrder, openCard, shown } from './fixtures/ordering'
-import { expect, goOffline, goOnline, openSection, test } from './fixtures/test'
+import { expect, goOffline, goOnline, ok, openSection, test } from './fixtures/test'
 
 const field = (page) => page.getByRole('textbox', { name: 'Message', exact: true })
 const bubble = (page, text) => page.getByTestId('message').filter({ hasText: text, visible: true })
@@ -35,10 +35,11 @@ test('live chat with read ticks, typing, an offline queue and a card', async ({
 
   await goOffline(agent)
   await say(agent, 'From the cellar')
-  await field(agent).fill('Half written')
   await expect(tick(agent, 'From the cellar', 'Waiting to be sent')).toBeVisible()
-  await openSection(agent, 'Home')
-  await agent.getByRole('tab', { name: 'Chat' }).click()
+  await field(agent).fill('Half written')
+  // Another screen's data comes from the same database, after the draft is saved.
+  await openSection(agent, 'Customers')
+  await expect(agent.getByTestId('customer')).toBeVisible()
   await agent.reload()
   await openSection(agent, 'Chat')
   await expect(field(agent)).toHaveValue('Half written')
@@ -90,4 +91,54 @@ test('blocked, asked, approved, posted from a notification, accepted', async ({
   await expect.poll(company.backOffice.waiting).toHaveLength(1)
   await company.backOffice.accept((await company.backOffice.waiting())[0])
   await expect(agent.getByTestId('credit-request')).toContainText('Accepted')
+})
+
+test('a long thread opens at its end and pages back in place; search, reply and a photo', async ({
+  company,
+  openApp,
+}) => {
+  const { supervisor, orgId } = company
+  const { id: threadId } = (await company.agent.rows('threads'))[0]
+  for (let number = 1; number <= 120; number++) {
+    ok(
+      await supervisor.post('/chat/messages', {
+        orgId,
+        threadId,
+        id: `m${number}`,
+        text: `Note ${number}.`,
+      }),
+    )
+  }
+  const agent = await openApp('agent')
+  await openSection(agent, 'Chat')
+  await expect(bubble(agent, 'Note 120.')).toBeInViewport()
+  await expect(bubble(agent, 'Note 70.')).toHaveCount(0)
+  await bubble(agent, 'Note 71.').scrollIntoViewIfNeeded()
+  await expect(bubble(agent, 'Note 70.')).toHaveCount(1)
+  await expect(bubble(agent, 'Note 71.')).toBeInViewport()
+
+  await button(agent, 'Search messages').click()
+  await agent.getByPlaceholder('A word from the message').fill('note 101')
+  await agent.getByRole('button', { name: /^Note 101\. supervisor/ }).click()
+  await expect(bubble(agent, 'Note 101.')).toBeInViewport()
+  await bubble(agent, 'Note 101.').getByRole('button').click()
+  await button(agent, 'Reply').click()
+  await field(agent).fill('Here it is')
+  await button(agent, 'Attach').click()
+  const choosing = agent.waitForEvent('filechooser')
+  await button(agent, 'Gallery').click()
+  await (await choosing).setFiles('mobile/assets/icon.png')
+  await button(agent, 'Send photo').click()
+  await expect(tick(agent, 'Here it is', 'Sent')).toBeInViewport()
+
+  const manager = await openApp('supervisor')
+  await openAgentThread(manager)
+  await expect(bubble(manager, 'Here it is')).toContainText('Note 101.')
+  await expect
+    .poll(() =>
+      bubble(manager, 'Here it is')
+        .locator('img')
+        .evaluate((image) => image.naturalWidth),
+    )
+    .toBeGreaterThan(0)
 })

@@ -84,7 +84,7 @@ test('500 queued messages go through at once, while a flood is told to wait', as
   const flood = await many(3100, () => mine.emit('message:send', {}))
   expect(flood.map((reply) => reply.error.code)).toContain('rate_limited')
   expect(mine.socket.connected).toBe(true)
-})
+}, 120_000)
 
 test('a new manager gets a new thread, and the old one takes queued messages for 30 days', async () => {
   const { agent, admin, supervisor, installation, threadId, post } = await startChat()

@@ -186,3 +186,10 @@ test('a nudge holds no business data, keeps its distance, and heeds 429, 403 and
   await say()
   expect([await triesAfter(120), await triesAfter(480)]).toEqual([0, 1])
 })
+
+test('someone who is no longer an agent is told nothing of their former customers', async () => {
+  const { agent, admin, backOffice, kinds } = await startTold()
+  ok(await admin.patch(`/admin/users/${agent.id}`, { role: 'forwarder' }))
+  await backOffice.send({ contracts: [{ id: 'shop-contract', discountPct: 7 }] })
+  expect(await kinds(agent)).toEqual([])
+})

@@ -4,6 +4,7 @@ import { describeNotification, previewOf } from '../../i18n/describeNews'
 import { formatFor } from '../../i18n/format'
 import { i18n, toLanguage } from '../../i18n/i18n'
 import { takeAlerts } from '../../storage/commands/inbox'
+import { lastSyncTime } from '../../storage/queries/syncState'
 import { countAllUnread } from '../../storage/queries/unread'
 import type { Workspace } from '../../storage/workspace'
 import { isInForeground } from '../device/connectivity'
@@ -22,6 +23,8 @@ const MOST_BANNERS = 4
 
 let showInApp: ((notice: LocalNotice) => void) | null = null
 let openThreadId: string | null = null
+/** What the first sync brings is a backlog, not news: the badges show it. */
+let awaitsFirstSync = false
 
 /** While the app is on screen, alerts go here instead of to the system's banners. */
 export function presentAlertsWith(present: (notice: LocalNotice) => void) {
@@ -66,7 +69,8 @@ export async function raiseAlerts(workspace: Workspace) {
     title: i18n.t('inbox:several', { number: notices.length }),
     body: [...new Set(notices.map(({ title }) => title))].slice(0, MOST_BANNERS).join(' · '),
   }
-  for (const notice of notices.length > (inApp ? 1 : MOST_BANNERS) ? [summary] : notices) {
+  const shown = notices.length > (inApp ? 1 : MOST_BANNERS) ? [summary] : notices
+  for (const notice of awaitsFirstSync ? [] : shown) {
     if (inApp) inApp(notice)
     else await showNotification(notice)
   }
@@ -84,8 +88,12 @@ export const quietly = (work: Promise<unknown>): Promise<void> =>
   )
 
 export const alertsDeviceFeature: PhoneFeature = {
-  afterPull: (connected) => quietly(raiseAlerts(connected)),
-  start() {
+  async afterPull(connected) {
+    await quietly(raiseAlerts(connected))
+    awaitsFirstSync = false
+  },
+  start(connected) {
+    void quietly(lastSyncTime(connected).then((at) => (awaitsFirstSync = at === null)))
     void quietly(prepareNotifications(i18n.t('inbox:channel')))
     return () => void quietly(setAppBadge(0))
   },

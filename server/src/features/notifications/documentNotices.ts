@@ -110,13 +110,10 @@ const deliveryNotices: Particular<Row<'deliveries'>> = async (org, step) => {
   ]
 }
 
-const reviewTimeOf = (report: object | null) =>
-  report && 'reviewedAt' in report ? report.reviewedAt : null
-
 const reportNotices: Particular<Row<'outletReports'>> = (_, step) => {
   const { before, after, arrived, about: params } = step
   if (arrived) return [{ ...step.toManager, kind: 'report_submitted', params }]
-  const isReviewed = reviewTimeOf(after) && reviewTimeOf(after) !== reviewTimeOf(before)
+  const isReviewed = after.reviewedAt && after.reviewedAt !== before?.reviewedAt
   return isReviewed ? [{ ...step.toAuthor, kind: 'report_reviewed', params }] : []
 }
 

@@ -64,10 +64,12 @@ export async function notify(org: OrgWriter, notices: Notice | readonly Notice[]
   )
 
   const rows = groups.flatMap(({ id, userId, members }): NewRow<'notifications'>[] => {
-    if (!users.get(userId)?.active) return []
     const [first] = members
     const { kind } = first
-    const { bulk, list } = KIND_RULES[kind]
+    const { to, bulk, list } = KIND_RULES[kind]
+    const user = users.get(userId)
+    // A row may still name someone whose new role no longer lets them see it.
+    if (!user?.active || !to.some((ability) => can(user.role, ability))) return []
     const { language } = settings.get(userId) ?? DEFAULT_ALERT_SETTINGS
     const voice = voiceOf(language, org.organisation.currency)
     const row = (params: NotificationParams, link: Target = { kind: 'list', id: list }) => ({

@@ -13,6 +13,7 @@ import { Page } from '../../../components/ui/Page'
 import { useLiveQuery } from '../../../hooks/useLiveQuery'
 import { ScreenBar } from '../../../navigation/ScreenBar'
 import type { ScreenProps } from '../../../navigation/types'
+import { useSyncStatus } from '../../../state/session'
 import { listMessages, type ChatMessage } from '../../../storage/queries/messages'
 import { findThreadOpening, type ThreadOpening } from '../../../storage/queries/threads'
 import { Composer } from './Composer'
@@ -38,6 +39,7 @@ function Conversation({ thread, about, atSeq }: Props) {
   const draft = useMessageDraft(thread, about)
   const upToSeq = soughtSeq === null ? null : soughtSeq + CONTEXT
   const { data: messages, error } = useLiveQuery(listMessages, threadId, { limit, upToSeq })
+  const hasSignal = useSyncStatus((status) => status.online)
   const isTyping = usePartnerTyping(threadId)
   const isOnline = useOnlineUsers().includes(partner.id)
   useReading(threadId, messages?.find(({ isMine }) => !isMine)?.seq)
@@ -64,7 +66,8 @@ function Conversation({ thread, about, atSeq }: Props) {
       scroll={false}
       bar={<ScreenBar title={partner.name} actions={[search]} />}
       band={
-        !closed && (
+        !closed &&
+        hasSignal && (
           <View className="border-b border-line-soft bg-white px-5 py-1.5">
             <AppText
               variant="label"

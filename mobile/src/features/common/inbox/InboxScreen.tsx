@@ -76,22 +76,24 @@ function InboxCard({ notification }: { notification: Row<'notifications'> }) {
     >
       <TintedIcon {...(LOOKS[kind] ?? { name: 'notifications-outline' })} />
       <View className="flex-1 gap-0.5">
-        <AppText variant="strong">{title}</AppText>
+        <View className="flex-row items-center gap-2">
+          <AppText variant="strong" className="flex-1">
+            {title}
+          </AppText>
+          <AppText variant="caption" tone="body">
+            {format.time(createdAt)}
+          </AppText>
+          {!readAt && (
+            <View
+              role="img"
+              aria-label={t('isUnread')}
+              className="h-2.5 w-2.5 rounded-full bg-brand"
+            />
+          )}
+        </View>
         <AppText tone="body" numberOfLines={4}>
           {body}
         </AppText>
-      </View>
-      <View className="items-end gap-2">
-        <AppText variant="caption" tone="body">
-          {format.time(createdAt)}
-        </AppText>
-        {!readAt && (
-          <View
-            role="img"
-            aria-label={t('isUnread')}
-            className="h-2.5 w-2.5 rounded-full bg-brand"
-          />
-        )}
       </View>
     </Card>
   )

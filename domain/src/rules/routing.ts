@@ -25,6 +25,7 @@ export function whoAnswers(
     if (type === 'customer' || flags.length > 0) return 'person'
     return staysOutOfOneC(type) ? 'server' : 'backOffice'
   }
-  if (type === 'return' || type === 'customer' || flags.length > 0) return 'person'
+  if (type === 'return' || type === 'customer') return 'person'
+  if (type === 'order' && flags.length > 0) return 'person'
   return type === 'payment' && method !== 'cashRegister' ? 'person' : 'server'
 }

@@ -14,7 +14,7 @@ import { rowToWire } from '@sales/domain/protocol/wire'
 import { completeRow } from '@sales/domain/tables/fields'
 import type { z } from 'zod'
 import type { ServerContext } from '../../context'
-import { readHeads, type Heads } from '../../storage/feed/counters'
+import { readHeads, type Heads, type Lane } from '../../storage/feed/counters'
 import type { Member } from '../access/callers'
 import { recordContact } from './contacts'
 import { narrowing, priceTypesHeldBy, Stream } from './streams'
@@ -71,6 +71,14 @@ function byColumn(columns: readonly string[], rows: readonly AnyRow[]) {
 const headOf = ({ epoch, main, chat }: Heads, member: Member) =>
   [epoch, member.role, main, chat].join('.')
 
+/** The lanes in which nothing has happened since the phone's last complete pull. */
+function stillLanes(known: string | null | undefined, heads: Heads, member: Member): Lane[] {
+  const [epoch, role, main, chat] = known?.split('.') ?? []
+  if (epoch !== heads.epoch || role !== member.role) return []
+  const positions = { main, chat }
+  return (['main', 'chat'] as const).filter((lane) => positions[lane] === String(heads[lane]))
+}
+
 /** Every entity from one snapshot, so that a small change never reaches a phone in halves. */
 export async function pullAll(
   server: ServerContext,
@@ -101,7 +109,9 @@ export async function pullAll(
       // Products come before prices, so the phone has the product of every price that it is sent.
       let room = clamp(limit, BATCH_LIMIT)
       let complete = true
+      const still = stillLanes(head, heads, member)
       for (const [key, stream] of streams) {
+        if (cursors[key] && still.includes(entityOf(stream.entity).lane ?? 'main')) continue
         const { position, reset } = stream.resume(cursors[key])
         if (room === 0) {
           complete = false

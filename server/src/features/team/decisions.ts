@@ -1,7 +1,6 @@
 import { DOCUMENTS, type UploadReply } from '@sales/domain/protocol/documents'
-import { Refusal } from '@sales/domain/protocol/refusal'
+import { conflict } from '@sales/domain/protocol/refusal'
 import type { DocumentDecision } from '@sales/domain/protocol/team'
-import { can, manages } from '@sales/domain/rules/access'
 import { staysOutOfOneC, whoAnswers } from '@sales/domain/rules/routing'
 import type { ServerContext } from '../../context'
 import type { OrgWriter } from '../../storage/orgWriter'
@@ -10,9 +9,7 @@ import { audit } from '../admin/audit'
 import { answerDocument, nextDocumentNumber } from '../documents/answer'
 import { revisionsOf } from '../documents/revisions'
 import { handOver, routingOf } from '../oneC/routing'
-import { notFound } from './members'
-
-const conflict = (reason: string, message: string) => new Refusal('conflict', message, { reason })
+import { answersFor, notFound } from './members'
 
 /** The first decision stands: the same one again changes nothing, and the other is a conflict. */
 export async function decideDocument(
@@ -23,9 +20,7 @@ export async function decideDocument(
   { decision, note, revision: seen }: DocumentDecision,
 ): Promise<UploadReply> {
   const [latest] = await revisionsOf(org, id)
-  const author = latest && (await org.find('users', latest.authorId))
-  const isTheirs = author ? manages(manager, author) : can(manager.role, 'administer')
-  if (!latest || !isTheirs) throw notFound('document')
+  if (!latest || !(await answersFor(org, manager, latest.authorId))) throw notFound('document')
 
   const { type, revision, waitsFor } = latest
   const status = decision === 'approved' || decision === 'accepted' ? 'accepted' : 'rejected'

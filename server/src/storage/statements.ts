@@ -43,12 +43,14 @@ export async function upsertRows(
   const { table, columns, key, updated } = shape
   const row = placeholders(columns.length)
   const changes = updated.map((column) => `"${column}" = excluded."${column}"`).join(', ')
-  await inSlices(rows, (slice) =>
-    run(
+  await inSlices(rows, (slice) => {
+    const parameters = []
+    for (const values of slice) for (const value of values) parameters.push(toStored(value))
+    return run(
       db,
       `insert into "${table}" (${quoted(columns)}) values ${row}${`, ${row}`.repeat(slice.length - 1)}
-       on conflict (${quoted(key)}) do update set ${changes}`,
-      slice.flat().map(toStored),
-    ),
-  )
+       on conflict (${quoted(key)}) do ${changes ? `update set ${changes}` : 'nothing'}`,
+      parameters,
+    )
+  })
 }

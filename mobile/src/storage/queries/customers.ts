@@ -1,6 +1,7 @@
 import type { Row } from '@sales/domain/entities/registry'
 import { ageingOf } from '@sales/domain/rules/ageing'
 import { addDays, weekdayOf, type Day } from '@sales/domain/rules/calendar'
+import { groupBy } from '@sales/domain/rules/grouping'
 import { ACCEPTED_STATUSES, PENDING_STATUSES } from '@sales/domain/rules/lifecycle'
 import type { Money } from '@sales/domain/rules/money'
 import { ungroupedDigits } from '@sales/domain/rules/search'
@@ -14,7 +15,7 @@ import { sql } from 'kysely'
 
 import { todayIn, type Workspace } from '../workspace'
 import { exposuresOf } from './exposure'
-import { matchesSearch } from './matching'
+import { holds, matchesSearch } from './matching'
 
 export const CUSTOMER_FILTERS = ['route', 'overdue', 'nearLimit', 'expiring', 'quiet'] as const
 export const CUSTOMER_SORTS = ['name', 'debt', 'lastOrder'] as const
@@ -50,9 +51,6 @@ const JUDGED: Partial<Record<CustomerFilter, (customer: CustomerSummary) => bool
   expiring: ({ isExpiring }) => isExpiring,
 }
 const JUDGED_AT_ONCE = 500
-
-const holds = (column: string, value: string | number) =>
-  sql<boolean>`exists (select 1 from json_each(${sql.ref(column)}) where value = ${value})`
 
 function matching(workspace: Workspace, query: CustomerSearch) {
   const { search = '', filters = [], category, agentId, sort = 'name' } = query
@@ -93,9 +91,7 @@ function matching(workspace: Workspace, query: CustomerSearch) {
 }
 
 function byCustomer<Item extends { customerId: string }>(items: readonly Item[]) {
-  const groups = new Map<string, Item[]>()
-  for (const item of items)
-    groups.set(item.customerId, [...(groups.get(item.customerId) ?? []), item])
+  const groups = groupBy(items, ({ customerId }) => customerId)
   return (id: string) => groups.get(id) ?? []
 }
 

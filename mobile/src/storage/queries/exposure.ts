@@ -41,7 +41,6 @@ export async function findAccount(workspace: Workspace, customerId: string) {
   } satisfies Account
   return { ...account, exposure: exposureOf(account) }
 }
-export type CustomerAccount = Awaited<ReturnType<typeof findAccount>>
 
 /** The exposure of each of these customers, in two queries however many they are. */
 export async function exposuresOf(

@@ -10,3 +10,7 @@ export function matchesSearch(typed: string, column = 'search'): RawBuilder<bool
 /** For `in`: a list of any length as one parameter. */
 export const listed = <Value extends string | number>(values: readonly (Value | null)[]) =>
   sql<Value>`(select value from json_each(${JSON.stringify(values)}))`
+
+/** A condition: the list in `column` holds the value. */
+export const holds = (column: string, value: string | number) =>
+  sql<boolean>`exists (select 1 from json_each(${sql.ref(column)}) where value = ${value})`

@@ -7,6 +7,7 @@ import { progressOf, type Progress } from '@sales/domain/rules/plan'
 import { sql } from 'kysely'
 
 import { todayIn, type Workspace } from '../workspace'
+import { listed } from './matching'
 import { salesBy, salesByProduct } from './sales'
 import { listTeam } from './team'
 
@@ -75,7 +76,7 @@ async function planLines(
   const named = await workspace.db
     .selectFrom(SUBJECTS[kind])
     .select(['id', 'name'])
-    .where('id', 'in', sql<string>`(select value from json_each(${JSON.stringify(ids)}))`)
+    .where('id', 'in', listed(ids))
     .execute()
   const names = new Map(named.map(({ id, name }) => [id, name]))
   const rank = ({ percent }: Progress) => percent ?? Number.MAX_SAFE_INTEGER

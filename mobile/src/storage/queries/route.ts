@@ -1,11 +1,10 @@
 import { weekdayOf, type Day } from '@sales/domain/rules/calendar'
 import { planRoute } from '@sales/domain/rules/route'
-import { sql } from 'kysely'
 
 import { todayIn, type Workspace } from '../workspace'
+import { holds } from './matching'
 
-const isVisitedOn = (day: Day) =>
-  sql<boolean>`exists (select 1 from json_each(${sql.ref('visitDays')}) where value = ${weekdayOf(day)})`
+const isVisitedOn = (day: Day) => holds('visitDays', weekdayOf(day))
 
 export interface VisitCounts {
   planned: number

@@ -1,14 +1,9 @@
 import { addDays, type Day } from '@sales/domain/rules/calendar'
+import { groupBy } from '@sales/domain/rules/grouping'
 import { standingOfStop } from '@sales/domain/rules/stops'
 
 import { todayIn, type Workspace } from '../workspace'
 import { listed } from './matching'
-
-function byOrder<Row extends { orderId: string | null }>(rows: readonly Row[]) {
-  const groups = new Map<string | null, Row[]>()
-  for (const row of rows) groups.set(row.orderId, [...(groups.get(row.orderId) ?? []), row])
-  return (orderId: string) => groups.get(orderId) ?? []
-}
 
 async function stopsOf(workspace: Workspace, orderIds: readonly string[], today: Day) {
   const { db, me } = workspace
@@ -36,9 +31,13 @@ async function stopsOf(workspace: Workspace, orderIds: readonly string[], today:
     .where('orderId', 'in', listed(orderIds))
     .execute()
   const customerById = new Map(customers.map((customer) => [customer.id, customer]))
-  const [deliveriesOf, paymentsOf] = [byOrder(deliveries), byOrder(payments)]
+  const deliveriesOf = groupBy(deliveries, ({ orderId }) => orderId)
+  const paymentsOf = groupBy(payments, ({ orderId }) => orderId)
   return orders.map((order) => {
-    const own = { deliveries: deliveriesOf(order.id), payments: paymentsOf(order.id) }
+    const own = {
+      deliveries: deliveriesOf.get(order.id) ?? [],
+      payments: paymentsOf.get(order.id) ?? [],
+    }
     return {
       order,
       customer: customerById.get(order.customerId),

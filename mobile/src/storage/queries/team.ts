@@ -5,7 +5,7 @@ import { weekdayOf } from '@sales/domain/rules/calendar'
 import { sql } from 'kysely'
 
 import { todayIn, type Workspace } from '../workspace'
-import { matchesSearch } from './matching'
+import { holds, listed, matchesSearch } from './matching'
 
 export type TeamMember = Row<'users'>
 
@@ -26,7 +26,7 @@ export const supervisedIds = ({ db, me }: Workspace) =>
 
 /** How many customers each agent has: of all, or of the given ones. */
 export async function countCustomersByAgent({ db }: Workspace, customerIds?: readonly string[]) {
-  const among = sql`where id in (select value from json_each(${JSON.stringify(customerIds)}))`
+  const among = sql`where id in ${listed(customerIds ?? [])}`
   const { rows } = await sql<{ agentId: string; count: number }>`
     select value as agentId, count(*) as count
     from (select agentIds from ${sql.table('customers')} ${customerIds ? among : sql``}),
@@ -58,14 +58,12 @@ export interface HandOverFilter {
 }
 
 export function listCustomersToHandOver(workspace: Workspace, filter: HandOverFilter) {
-  const holds = (column: string, value: unknown) =>
-    sql<boolean>`${value} in (select value from json_each(${sql.ref(column)}))`
   return workspace.db
     .selectFrom('customers')
     .select(['id', 'name', 'address', 'agentIds'])
     .where(matchesSearch(filter.search ?? ''))
     .$if(filter.agentId === null, (query) => query.where(sql<boolean>`agentIds = '[]'`))
-    .$if(Boolean(filter.agentId), (query) => query.where(holds('agentIds', filter.agentId)))
+    .$if(Boolean(filter.agentId), (query) => query.where(holds('agentIds', filter.agentId ?? '')))
     .$if(Boolean(filter.onlyToday), (query) =>
       query.where(holds('visitDays', weekdayOf(todayIn(workspace)))),
     )

@@ -20,10 +20,17 @@ function describe(schema) {
     type(
       name.startsWith('Accumulation') ? 'ComplexType' : 'EntityType',
       name.startsWith('Accumulation') ? `${name}_Balance` : name,
-      [...fields].map((field) => [field, tables[field] && `Collection(S.${name}_${field}_RowType)`]),
+      [...fields].map((field) => [
+        field,
+        tables[field] && `Collection(S.${name}_${field}_RowType)`,
+      ]),
     ),
     ...Object.entries(tables).map(([table, columns]) =>
-      type('ComplexType', `${name}_${table}_RowType`, columns.map((column) => [column])),
+      type(
+        'ComplexType',
+        `${name}_${table}_RowType`,
+        columns.map((column) => [column]),
+      ),
     ),
     `<EntitySet Name="${name}" EntityType="S.${name}"/>`,
   ])
@@ -78,7 +85,11 @@ export async function startFakeOneC() {
       return store(name, row, { Ref_Key: randomUUID(), Number: number, ...given })
     },
     change: (name, key, changes) =>
-      store(name, data.get(name).find((row) => row.Ref_Key === key), changes),
+      store(
+        name,
+        data.get(name).find((row) => row.Ref_Key === key),
+        changes,
+      ),
     stop() {
       http.closeAllConnections()
       http.close()
@@ -133,9 +144,13 @@ export async function startFakeOneC() {
     const body = await text(request)
     fake.requests.push({ method: request.method, path, select: url.searchParams.get('$select') })
     const instead = fake.interfere(request.method, path)
-    const [status, reply, headers] = Array.isArray(instead) ? instead : handle(request, path, url, body)
+    const [status, reply, headers] = Array.isArray(instead)
+      ? instead
+      : handle(request, path, url, body)
     if (instead === 'drop') return request.socket.destroy()
-    response.writeHead(status, headers).end(typeof reply === 'string' ? reply : JSON.stringify(reply))
+    response
+      .writeHead(status, headers)
+      .end(typeof reply === 'string' ? reply : JSON.stringify(reply))
   })
   await once(http.listen(0, '127.0.0.1'), 'listening')
   fake.url = `http://127.0.0.1:${http.address().port}/trade`

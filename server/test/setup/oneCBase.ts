@@ -33,7 +33,10 @@ export async function startSampleBase() {
   ]) {
     fake.add(PRICES, { Номенклатура_Key, ВидЦены_Key, Цена, Валюта_Key: currency })
   }
-  fake.add('InformationRegister_ШтрихкодыНоменклатуры', { Штрихкод: '4600000000015', Номенклатура_Key: milk })
+  fake.add('InformationRegister_ШтрихкодыНоменклатуры', {
+    Штрихкод: '4600000000015',
+    Номенклатура_Key: milk,
+  })
   for (const Склад_Key of [warehouse, item('Склады', 'Брак')]) {
     const stock = { Номенклатура_Key: milk, Склад_Key, ВНаличииBalance: 50, КОтгрузкеBalance: 8 }
     fake.add('AccumulationRegister_ТоварыНаСкладах', stock)
@@ -50,7 +53,11 @@ export async function startSampleBase() {
   const inForce = { Статус: 'Действует', Организация_Key: company }
   const agreement = item('СоглашенияСКлиентами', 'Типовое', { ...inForce, ВидЦен_Key: net })
   const own = { ...inForce, Партнер_Key: shop }
-  const terms = item('СоглашенияСКлиентами', 'Опт', { ...own, ВидЦен_Key: wholesale, ПроцентРучнойСкидки: 5 })
+  const terms = item('СоглашенияСКлиентами', 'Опт', {
+    ...own,
+    ВидЦен_Key: wholesale,
+    ПроцентРучнойСкидки: 5,
+  })
   const contract = item('ДоговорыКонтрагентов', 'Договор', {
     ...own,
     Номер: 'Д-17',
@@ -63,7 +70,10 @@ export async function startSampleBase() {
     АналитикаУчетаПоПартнерам_Key: item('КлючиАналитикиУчетаПоПартнерам', '', own),
     Валюта_Key: currency,
   }
-  const balance = fake.add('AccumulationRegister_РасчетыСКлиентами', { ...account, СуммаBalance: 200 })
+  const balance = fake.add('AccumulationRegister_РасчетыСКлиентами', {
+    ...account,
+    СуммаBalance: 200,
+  })
   fake.add('AccumulationRegister_РасчетыСКлиентамиПоСрокам', {
     ...account,
     РасчетныйДокумент: fake.add('Document_РеализацияТоваровУслуг', { Posted: true }).Ref_Key,

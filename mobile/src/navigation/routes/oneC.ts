@@ -1,3 +1,4 @@
+import { OneCScreen } from '../../features/admin/oneC/OneCScreen'
 import type { Routes } from '../types'
 
 declare global {
@@ -6,4 +7,4 @@ declare global {
   }
 }
 
-export const oneCRoutes: Routes = {}
+export const oneCRoutes: Routes = { OneC: { screen: OneCScreen, ability: 'administer' } }

@@ -19,7 +19,7 @@ const noteOf = ({ address, contacts }: Proposal) =>
 const namesOf = ({ name }: Proposal) => ({ Description: name, НаименованиеПолное: name })
 
 /** Both objects have this key, whichever revision is sent, so a half-made customer is finished. */
-export const newCustomerKey = (link: Link, { id }: Proposal) => keyFor(link, id, 'customer')
+export const newCustomerKey = (link: Link, { id }: { id: string }) => keyFor(link, id, 'customer')
 
 /** Returns 1C's reason where it says no. */
 export async function createCustomer(link: Link, all: Catalogues, proposal: Proposal) {
@@ -82,4 +82,15 @@ export async function correctCustomer(link: Link, all: Catalogues, proposal: Pro
   }
   if (Object.keys(changes).length === 0) return null
   return verdictOn(base.change(partners.name, partner, changes))
+}
+
+/** A customer that is half made comes to us with its document's answer, not with a pull. */
+export async function hideUnansweredCustomers(link: Link, all: Catalogues) {
+  const waiting = await link.server.db
+    .selectFrom('customerProposals')
+    .select('id')
+    .where('orgId', '=', link.orgId)
+    .where('status', '=', 'sent')
+    .execute()
+  for (const proposal of waiting) all.partners.delete(newCustomerKey(link, proposal))
 }

@@ -4,12 +4,14 @@ import { groupRows, priceRows, priceTypeRows, productRows } from './goods'
 import type { Link } from './link'
 import { mirror, type Counts } from './mirror'
 import { contractRows, customerRows } from './partners'
+import { hideUnansweredCustomers } from './proposals'
 import { followOrders } from './shipments'
 import { closeShortfalls, sendShortfalls } from './shortfalls'
 
 export async function pull(link: Link): Promise<Counts> {
   const counts = { created: 0, updated: 0, deleted: 0 }
   const all = await refreshCatalogues(link)
+  await hideUnansweredCustomers(link, all)
   const contracts = await contractRows(link, all)
   const priceTypeIds = new Set(contracts.flatMap(({ priceTypeId }) => priceTypeId ?? []))
   const standard = all.priceTypes.get(all.agreements.get(link.settings.agreement)?.ВидЦен_Key ?? '')

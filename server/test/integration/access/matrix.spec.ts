@@ -115,6 +115,11 @@ const TABLE = {
 
   // These two spend the callers' credentials, so they come last.
   'POST /admin/organisations/{id}/exchange-key':   '403 403 403 200  403 403 403  403 403 404  401 401',
+  'GET /admin/organisations/{id}/1c':             '403 403 403 200  403 403 403  403 403 404  401 401',
+  'POST /admin/organisations/{id}/1c':            '403 403 403 422  403 403 403  403 403 404  401 401',
+  'POST /admin/organisations/{id}/1c/test':       '403 403 403 422  403 403 403  403 403 404  401 401',
+  'POST /admin/organisations/{id}/1c/exchange':   '403 403 403 200  403 403 403  403 403 404  401 401',
+  'DELETE /admin/organisations/{id}/1c':          '403 403 403 200  403 403 403  403 403 404  401 401',
   'POST /auth/logout':                          '200 200 200 200  200 200 200  200 200 200  401 401',
 }
 

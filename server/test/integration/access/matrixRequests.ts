@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+import { ONE_C_DEFAULTS } from '@sales/domain/protocol/oneC'
 import { dayIn } from '@sales/domain/rules/calendar'
 import sharp from 'sharp'
 import { ok, PASSWORD } from '../../setup/people'
@@ -108,6 +109,14 @@ const appRowRequests = Object.entries(APP_ROWS).flatMap(([list, fields]) => {
   ]
 })
 
+/** Having no password, it is refused before anything is sent anywhere. */
+const ONE_C_SETUP = {
+  address: 'http://127.0.0.1:1/trade',
+  user: 'robot',
+  timeZone: 'UTC',
+  ...Object.fromEntries(ONE_C_DEFAULTS.map((field) => [field, randomUUID()])),
+}
+
 /** What makes each request a good one, set up afresh for each caller. The rest need only `orgId`. */
 const REQUESTS = {
   ...Object.fromEntries(appRowRequests),
@@ -132,6 +141,11 @@ const REQUESTS = {
   'POST /admin/organisations/{id}/exchange-key': ofOrganisation(),
   'GET /admin/organisations/{id}/default-terms': ofOrganisation(),
   'PATCH /admin/organisations/{id}/default-terms': ofOrganisation({ discountPct: 1 }),
+  'GET /admin/organisations/{id}/1c': ofOrganisation(),
+  'POST /admin/organisations/{id}/1c': ofOrganisation(ONE_C_SETUP),
+  'POST /admin/organisations/{id}/1c/test': ofOrganisation(ONE_C_SETUP),
+  'POST /admin/organisations/{id}/1c/exchange': ofOrganisation(),
+  'DELETE /admin/organisations/{id}/1c': ofOrganisation(),
   'POST /admin/users': ({ orgId }) => ({
     body: { login: randomUUID(), name: 'New', password: PASSWORD, role: 'agent', orgIds: [orgId] },
   }),

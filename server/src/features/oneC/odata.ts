@@ -43,7 +43,8 @@ async function faultOf(response: Response): Promise<OneCFault> {
 
 function unreachable(error: unknown): never {
   const { name, cause } = error as Error & { cause?: { code?: string } }
-  throw new OneCFault('unreachable', `1C did not answer (${cause?.code ?? name})`)
+  const reason = name === 'AbortError' ? 'timed out' : (cause?.code ?? name)
+  throw new OneCFault('unreachable', `1C did not answer (${reason})`)
 }
 
 export interface Source<Row> {
@@ -75,21 +76,31 @@ export class OData {
   }
 
   private async request(method: string, path: string, body?: object, headers?: object) {
-    const timeout = AbortSignal.timeout(TIMEOUT_MS)
-    const response = await fetch(`${this.root}/${path}`, {
-      method,
-      // The credentials go to the address that the admin gave, and nowhere else.
-      redirect: 'manual',
-      signal: this.stopping ? AbortSignal.any([timeout, this.stopping]) : timeout,
-      headers: {
-        ...headers,
-        ...(body && { 'content-type': 'application/json' }),
-        authorization: this.authorization,
-      },
-      body: body && JSON.stringify(body),
-    }).catch(unreachable)
-    if (!response.ok) throw await faultOf(response)
-    return response.text().catch(unreachable)
+    // `AbortSignal.any` would leave a link on the long-lived `stopping` for every request.
+    const giveUp = new AbortController()
+    const abort = () => giveUp.abort()
+    const timer = setTimeout(abort, TIMEOUT_MS)
+    if (this.stopping?.aborted) abort()
+    this.stopping?.addEventListener('abort', abort)
+    try {
+      const response = await fetch(`${this.root}/${path}`, {
+        method,
+        // The credentials go to the address that the admin gave, and nowhere else.
+        redirect: 'manual',
+        signal: giveUp.signal,
+        headers: {
+          ...headers,
+          ...(body && { 'content-type': 'application/json' }),
+          authorization: this.authorization,
+        },
+        body: body && JSON.stringify(body),
+      }).catch(unreachable)
+      if (!response.ok) throw await faultOf(response)
+      return await response.text().catch(unreachable)
+    } finally {
+      clearTimeout(timer)
+      this.stopping?.removeEventListener('abort', abort)
+    }
   }
 
   metadata() {

@@ -2,7 +2,7 @@ import type { Row } from '@sales/domain/entities/registry'
 import type { DocumentResult } from '@sales/domain/protocol/exchange'
 import { dueQtyOf } from '@sales/domain/rules/delivery'
 import { ACCEPTED_STATUSES } from '@sales/domain/rules/lifecycle'
-import { sumByProduct } from '@sales/domain/rules/delivery'
+import { sumQuantities } from '@sales/domain/rules/money'
 import type { z } from 'zod'
 import { answerDocument } from '../documents/answer'
 import { groupBy, keyFor, type Link } from './link'
@@ -13,7 +13,11 @@ type Order = Pick<Row<'orders'>, 'id' | 'revision' | 'status' | 'lines'>
 export type Quantities = ReadonlyMap<string, number>
 
 export const quantitiesOf = (lines: readonly { productId: string; qty: number }[]): Quantities =>
-  new Map(sumByProduct(lines).map(({ productId, qty }) => [productId, qty]))
+  lines.reduce(
+    (sums, { productId, qty }) =>
+      sums.set(productId, sumQuantities([sums.get(productId) ?? 0, qty])),
+    new Map<string, number>(),
+  )
 
 const goodsIn = (lines: readonly { Номенклатура_Key: string | null; Количество: number }[]) =>
   quantitiesOf(
@@ -44,7 +48,7 @@ function newsOf(
 ): Omit<DocumentResult, 'id' | 'revision'> | null {
   const kept = goodsIn(inOneC.Товары.filter((line) => !line.Отменено))
   const isClosed = inOneC.Статус === 'Закрыт' || inOneC.DeletionMark
-  const lines = sumByProduct(order.lines).map(({ productId, qty }) => ({
+  const lines = [...quantitiesOf(order.lines)].map(([productId, qty]) => ({
     productId,
     qty: Math.min(qty, (isClosed ? shipped : kept).get(productId) ?? 0),
   }))

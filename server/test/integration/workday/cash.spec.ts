@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto'
 import { expect, test } from 'vitest'
 import { foundCompany, ok, startCompany } from '../../setup/company'
 import { handInOf, onHand, paymentOf, posted, writeOffOf } from '../../setup/workday'

@@ -8,6 +8,7 @@ import * as React from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { BrandBar } from '../components/ui/BrandBar'
 import { EmptyView } from '../components/ui/EmptyView'
 import { IsCovered } from '../hooks/useLiveQuery'
 import { useWorkspace } from '../state/session'
@@ -36,8 +37,13 @@ function SplitStack({ lists, children }: Props) {
           </View>
         ))}
         {top === list && (
-          <View className="flex-1 justify-center">
-            <EmptyView icon="arrow-back" hue="idle" title={t('pickFromList')} />
+          <View className="flex-1">
+            <BrandBar>
+              <View className="h-11" />
+            </BrandBar>
+            <View className="flex-1 justify-center">
+              <EmptyView icon="arrow-back" hue="idle" title={t('pickFromList')} />
+            </View>
           </View>
         )}
       </View>

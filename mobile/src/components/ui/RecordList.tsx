@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list'
 import * as React from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { Platform, View } from 'react-native'
 
 import { EmptyView, type EmptyProps } from './EmptyView'
 import { FailureView } from './FailureView'
@@ -68,6 +68,8 @@ export function RecordList<Item>({
 
   return (
     <FlashList
+      // A keyboard can then scroll a list whose rows are not buttons.
+      tabIndex={Platform.OS === 'web' ? 0 : undefined}
       data={items}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => (

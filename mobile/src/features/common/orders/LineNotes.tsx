@@ -13,16 +13,19 @@ type Props = { target: OrderTarget; offer: Offer; qty: number }
 
 /** What is worth knowing at this quantity: short stock, and a better price within reach. */
 export function LineNotes({ target, offer, qty }: Props) {
-  const { t } = useTranslation('orders')
+  const { t } = useTranslation(['orders', 'catalogue'])
   const format = useFormat()
   const reach = useAction((tierQty: number) =>
     target.change((workspace, id) => setQuantity(workspace, id, offer.id, tierQty)),
   )
-  const quantity = format.quantity(Math.max(0, offer.stockQty), offer.unit)
+  const shortage =
+    offer.stockQty > 0
+      ? t('shortStock', { quantity: format.quantity(offer.stockQty, offer.unit) })
+      : t('catalogue:outOfStock')
   return (
     <>
       {qty > 0 && exceedsStock(target.type, qty, offer.stockQty) && (
-        <Tag tone="waiting" icon="warning-outline" label={t('shortStock', { quantity })} />
+        <Tag tone="waiting" icon="warning-outline" label={shortage} />
       )}
       <TierHint offer={offer} qty={qty} onReach={offer.isMarked ? undefined : reach.run} />
     </>

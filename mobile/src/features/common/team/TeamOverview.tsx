@@ -15,6 +15,7 @@ import { useFormat } from '../../../hooks/useFormat'
 import { useLiveQuery } from '../../../hooks/useLiveQuery'
 import { useWideLayout } from '../../../hooks/useWideLayout'
 import { goTo } from '../../../navigation/navigator'
+import { lastSyncTime } from '../../../storage/queries/syncState'
 import { teamDay, teamSalesByDay, type TeamDay } from '../../../storage/queries/teamDay'
 import { DecisionSummary } from '../decisions/DecisionSummary'
 import { MemberCard } from './MemberCard'
@@ -25,6 +26,11 @@ const MEMBERS_AT_FIRST = 8
 
 /** A manager's day, for a page that scrolls by itself. */
 export function TeamOverview() {
+  // Read before the first sync has ended, a full team would show as an empty one.
+  return useLiveQuery(lastSyncTime).data ? <SyncedOverview /> : <LoadingView />
+}
+
+function SyncedOverview() {
   const { t } = useTranslation('team')
   const wide = useWideLayout()
   const { data: day, error } = useLiveQuery(teamDay)

@@ -17,15 +17,21 @@ export const CREDIT_TONES = {
 
 type CreditProps = { credit: CreditStanding; blocked?: boolean; inline?: boolean; large?: boolean }
 
-export function CreditFigure({ credit: { state, available }, blocked, ...look }: CreditProps) {
+export function CreditFigure({
+  credit: { state, available },
+  blocked,
+  bare,
+  ...look
+}: CreditProps & { bare?: boolean }) {
   const { t } = useTranslation('customers')
   const format = useFormat()
+  const money = bare ? format.amount : format.money
   const label = t(state === 'over' && !blocked ? 'overLimit' : 'available')
   if (blocked) return <LabelValue {...look} label={label} value={t('blocked')} tone="error" />
   const value =
     available === null
       ? t(state === 'unlimited' ? 'noLimit' : 'noContract')
-      : format.money(Math.abs(available))
+      : money(Math.abs(available))
   return <LabelValue {...look} label={label} value={value} tone={CREDIT_TONES[state]} />
 }
 
@@ -35,24 +41,26 @@ type Props = CreditProps & { debt: Money; overdue: Money }
 export function BalanceFigures({ debt, overdue, credit, blocked, inline, large }: Props) {
   const { t } = useTranslation('customers')
   const format = useFormat()
+  // Three sums side by side fit a small phone only without their currency.
+  const money = inline ? format.money : format.amount
   const seesCredit = useCan('seePrices')
   return (
     <View className={inline ? 'gap-1.5' : 'flex-row flex-wrap justify-between gap-x-4 gap-y-2'}>
       <LabelValue
         inline={inline}
         label={t(debt < 0 ? 'prepaid' : 'debt')}
-        value={format.money(Math.abs(debt))}
+        value={money(Math.abs(debt))}
         tone={debt < 0 ? 'success' : 'main'}
       />
       {(overdue > 0 || inline) && (
         <LabelValue
           inline={inline}
           label={t('overdue')}
-          value={format.money(overdue)}
+          value={money(overdue)}
           tone={overdue > 0 ? 'error' : 'muted'}
         />
       )}
-      {seesCredit && <CreditFigure {...{ credit, blocked, inline, large }} />}
+      {seesCredit && <CreditFigure {...{ credit, blocked, inline, large }} bare={!inline} />}
     </View>
   )
 }

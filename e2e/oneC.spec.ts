@@ -26,7 +26,7 @@ test('an admin connects 1C, and its customers reach the agent', async ({ company
     await expect(page.getByText('Choose one')).toBeVisible()
     await page.getByLabel('Warehouse').selectOption({ label: 'Главный склад' })
     await press('Save')
-    await expect(page.getByText('Connected', { exact: true })).toBeVisible({ timeout: 30_000 })
+    await expect(page.getByText('Last loaded')).toBeVisible({ timeout: 30_000 })
     await expect(password).toHaveValue('')
     expect(await company.agent.ids('customers')).toContain(base.keys.shop)
   } finally {

@@ -1,4 +1,5 @@
 import type { Row } from '@sales/domain/entities/registry'
+import { soldQtyOf } from '@sales/domain/rules/ordering'
 
 import type { Workspace } from '../workspace'
 
@@ -10,7 +11,7 @@ async function listPaidLines({ db }: Workspace, orderId: string) {
     .where('id', '=', orderId)
     .executeTakeFirst()
   return (order?.lines ?? [])
-    .map((line) => ({ ...line, qty: line.deliveredQty ?? line.confirmedQty ?? line.qty }))
+    .map((line) => ({ ...line, qty: soldQtyOf(line) }))
     .filter(({ qty }) => qty > 0)
 }
 

@@ -5,7 +5,6 @@ import {
   type CreditRequestBody,
 } from '@sales/domain/protocol/creditRequest'
 import { invalidAt, Refusal } from '@sales/domain/protocol/refusal'
-import { manages } from '@sales/domain/rules/access'
 import { moneyToWire } from '@sales/domain/rules/money'
 import type { ServerContext } from '../../context'
 import type { OrgWriter } from '../../storage/orgWriter'
@@ -16,6 +15,7 @@ import { threadIdOf } from '../chat/threads'
 import { requireEverHeld } from '../documents/kind'
 import { notify } from '../notifications/notify'
 import { loadExposure } from '../orders/facts'
+import { answersFor } from '../team/members'
 
 export const noSuchRequest = () => new Refusal('not_found', 'No such credit request')
 
@@ -73,16 +73,7 @@ export async function decideCredit(
   { decision, note }: CreditDecision,
 ): Promise<Row<'creditRequests'>['status']> {
   const request = await org.find('creditRequests', id)
-  if (!request) throw noSuchRequest()
-  // An admin can still close the request of someone who has left.
-  const departed = {
-    id: request.agentId,
-    role: 'agent',
-    supervisorId: null,
-    managerId: null,
-  } as const
-  if (!manages(manager, (await org.find('users', request.agentId)) ?? departed))
-    throw noSuchRequest()
+  if (!request || !(await answersFor(org, manager, request.agentId))) throw noSuchRequest()
   if (request.status === decision && request.deciderId === manager.id) return decision
   if (request.status !== 'pending') {
     throw new Refusal('conflict', 'This request has already been decided', {

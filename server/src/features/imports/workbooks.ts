@@ -7,6 +7,7 @@ import { Refusal } from '@sales/domain/protocol/refusal'
 import type { Day } from '@sales/domain/rules/calendar'
 import { orderValue } from '@sales/domain/rules/credit'
 import { lineAmount, type Money } from '@sales/domain/rules/money'
+import { soldQtyOf } from '@sales/domain/rules/ordering'
 import type { Cell } from 'write-excel-file/node'
 import type { Database } from '../../storage/schema'
 import { writeWorkbook } from './writeWorkbook'
@@ -100,7 +101,7 @@ export async function exportOf(
   ]
   const lines = [...orders, ...returns].flatMap(({ id, backOfficeNumber, lines: own }) =>
     own.map((line: OrderLine): Cell[] => {
-      const qty = line.deliveredQty ?? line.confirmedQty ?? line.qty
+      const qty = soldQtyOf(line)
       return [
         backOfficeNumber,
         line.name,

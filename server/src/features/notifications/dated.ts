@@ -3,6 +3,7 @@ import { clockTimeIn } from '@sales/domain/notifications/settings'
 import type { Row } from '@sales/domain/entities/registry'
 import { ageingOf } from '@sales/domain/rules/ageing'
 import { addDays, addMs, DAY_MS, dayIn, daysBetween, type Day } from '@sales/domain/rules/calendar'
+import { groupBy } from '@sales/domain/rules/grouping'
 import { moneyToWire } from '@sales/domain/rules/money'
 import type { ServerContext } from '../../context'
 import type { OrgWriter } from '../../storage/orgWriter'
@@ -38,14 +39,12 @@ async function endingContracts(org: OrgWriter, today: Day): Promise<Due[]> {
 }
 
 async function overdueDebts(org: OrgWriter, today: Day): Promise<Due[]> {
-  const invoices = new Map<string, Row<'debts'>[]>()
-  for (const invoice of await org.db
+  const debts = await org.db
     .selectFrom('debts')
     .selectAll()
     .where('orgId', '=', org.orgId)
-    .execute()) {
-    invoices.set(invoice.customerId, [...(invoices.get(invoice.customerId) ?? []), invoice])
-  }
+    .execute()
+  const invoices = groupBy(debts, ({ customerId }) => customerId)
   const customers = await org.findBy('customers', 'id', invoices.keys())
   return customers.flatMap((customer): Due[] => {
     const { open, overdue } = ageingOf(customer.debt, invoices.get(customer.id) ?? [], today)

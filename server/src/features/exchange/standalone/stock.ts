@@ -1,6 +1,7 @@
 import type { Row } from '@sales/domain/entities/registry'
 import { isAccepted } from '@sales/domain/rules/lifecycle'
 import { sumQuantities } from '@sales/domain/rules/money'
+import { soldQtyOf } from '@sales/domain/rules/ordering'
 import type { Change, OrgWriter } from '../../../storage/orgWriter'
 
 type Move = { productId: string; qty: number }
@@ -10,7 +11,7 @@ export function orderMoves({ type, status, lines }: Row<'orders'>): Move[] {
   if (type === 'presale' ? status !== 'delivered' : !isAccepted(status)) return []
   return lines.map((line) => ({
     productId: line.productId,
-    qty: -(line.deliveredQty ?? line.confirmedQty ?? line.qty),
+    qty: -soldQtyOf(line),
   }))
 }
 

@@ -2,6 +2,7 @@ import { priceId } from '@sales/domain/entities/catalogue'
 import { MAX_PHOTOS } from '@sales/domain/entities/fieldwork'
 import { invalidAt, Refusal } from '@sales/domain/protocol/refusal'
 import { can } from '@sales/domain/rules/access'
+import { isValidOn } from '@sales/domain/rules/calendar'
 import { ACCEPTED_STATUSES } from '@sales/domain/rules/lifecycle'
 import { MAX_MONEY, moneyToWire, totalOf } from '@sales/domain/rules/money'
 import {
@@ -13,7 +14,8 @@ import {
   type PresentTerms,
 } from '@sales/domain/rules/returning'
 import type { OrgWriter } from '../../storage/orgWriter'
-import { requireEverHeld, type DocumentKind, type Upload } from '../documents/kind'
+import { requireCustomerOrOrder, type DocumentKind, type Upload } from '../documents/kind'
+import { pricesOnPhone } from '../orders/pricesOnPhone'
 import { requireKnownProducts } from './knownProducts'
 import { claimPhotos } from './photos'
 
@@ -43,6 +45,19 @@ async function loadTerms(org: OrgWriter, { body, day }: Upload<'return'>): Promi
   }
 }
 
+/** For each line, the most that the rule can have given on the phone as it was last synced. */
+async function highestOnPhone(org: OrgWriter, upload: Upload<'return'>, terms: PresentTerms) {
+  const { lines } = upload.body
+  const byContract: number[][][] = []
+  for (const contract of terms.contracts.filter((each) => isValidOn(each, terms.day))) {
+    byContract.push(await pricesOnPhone(org, upload, contract, lines))
+  }
+  return lines.map((_, index) => {
+    const priced = byContract.map((prices) => prices[index] ?? []).filter(({ length }) => length)
+    return priced.length > 0 ? Math.min(...priced.map((prices) => Math.max(...prices))) : 0
+  })
+}
+
 /** The author's prices stand. The server only sets its own figure beside each. */
 async function examineLines(org: OrgWriter, upload: Upload<'return'>) {
   const { author, body } = upload
@@ -54,14 +69,17 @@ async function examineLines(org: OrgWriter, upload: Upload<'return'>) {
     body.orderId,
   )
   const terms = await loadTerms(org, upload)
-  return body.lines.map((line) => {
+  const onPhone = await highestOnPhone(org, upload, terms)
+  return body.lines.map((line, index) => {
     const product = products.get(line.productId)
     const sale = carried.get(line.productId) ?? sold.get(line.productId)
     const { name = line.productId, unit = null } = product ?? sale ?? {}
     const expectedPrice = sale?.price ?? (product ? presentPrice(product, line.qty, terms) : null)
     // The row syncs back to its author, and a forwarder may see only their own orders' prices.
     const isShown = can(author.role, 'seePrices') || carried.has(line.productId)
-    return { line, name, unit, expectedPrice, isShown }
+    const wasRight = !sale && line.price <= (onPhone[index] ?? 0)
+    const isTooHigh = !wasRight && refundsTooMuch({ ...line, expectedPrice })
+    return { line, name, unit, expectedPrice, isShown, isTooHigh }
   })
 }
 
@@ -70,8 +88,7 @@ export const returnKind: DocumentKind<'return'> = {
 
   async examine(org, upload) {
     const { author, body } = upload
-    await requireEverHeld(org, author, 'customers', body.customerId)
-    if (body.orderId) await requireEverHeld(org, author, 'orders', body.orderId)
+    await requireCustomerOrOrder(org, author, body)
     if (findReturnGaps(body).includes('photos')) {
       throw new Refusal('photos_required', `A return needs 1 to ${MAX_PHOTOS} photos`)
     }
@@ -80,9 +97,7 @@ export const returnKind: DocumentKind<'return'> = {
     if (total > MAX_MONEY) throw invalidAt(['lines'], 'The total is too large')
 
     const examined = await examineLines(org, upload)
-    const isFlagged = examined.some(({ line, expectedPrice }) =>
-      refundsTooMuch({ ...line, expectedPrice }),
-    )
+    const isFlagged = examined.some(({ isTooHigh }) => isTooHigh)
     return {
       fields: {
         customerId: body.customerId,

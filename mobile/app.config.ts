@@ -1,5 +1,10 @@
 import type { ExpoConfig } from 'expo/config'
-import { AndroidConfig, withAndroidManifest, type ConfigPlugin } from 'expo/config-plugins'
+import {
+  AndroidConfig,
+  withAndroidManifest,
+  withAppDelegate,
+  type ConfigPlugin,
+} from 'expo/config-plugins'
 
 const applicationId = process.env.APP_ID ?? 'app.salesagent'
 const androidMapsKey = process.env.ANDROID_MAPS_KEY
@@ -59,6 +64,7 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: locationReason,
         locationAlwaysAndWhenInUsePermission: locationReason,
         locationAlwaysPermission: locationReason,
+        motionUsagePermission: false,
         isIosBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
       },
@@ -84,4 +90,27 @@ const withoutUsageReports: ConfigPlugin = (app) =>
     return android
   })
 
-export default withoutUsageReports(config)
+const withoutCleartext: ConfigPlugin = (app) =>
+  withAndroidManifest(app, (android) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(android.modResults)
+    application.$['android:usesCleartextTraffic'] = 'false'
+    return android
+  })
+
+// iOS has no setting like allowBackup: the folder of the database and photos must be marked.
+const EXCLUDE_DOCUMENTS = `
+    if var documents = FileManager.default.urls(for: .documentDirectory, in: .userDomainMask).first {
+      var values = URLResourceValues()
+      values.isExcludedFromBackup = true
+      try? documents.setResourceValues(values)
+    }`
+
+const withoutICloudBackup: ConfigPlugin = (app) =>
+  withAppDelegate(app, (ios) => {
+    ios.modResults.contents = ios.modResults.contents
+      .replace(EXCLUDE_DOCUMENTS, '')
+      .replace(/didFinishLaunchingWithOptions launchOptions[^{]+\{/, `$&${EXCLUDE_DOCUMENTS}`)
+    return ios
+  })
+
+export default withoutUsageReports(withoutCleartext(withoutICloudBackup(config)))

@@ -34,7 +34,7 @@ export function lastSoldLines(orders: readonly Sale[], orderId?: string | null) 
 export interface PresentTerms {
   contracts: readonly Row<'contracts'>[]
   /** The product's prices in those contracts' price types. */
-  prices: readonly Row<'prices'>[]
+  prices: readonly Omit<Row<'prices'>, 'id'>[]
   specialPrices: readonly Row<'specialPrices'>[]
   day: Day
 }

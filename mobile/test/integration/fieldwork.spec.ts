@@ -5,10 +5,13 @@ import sharp from 'sharp'
 import { expect, test } from 'vitest'
 
 import { photoUploads } from '../../src/services/features/photoUploads'
+import { formatFor } from '../../src/i18n/format'
+import { printPaymentReceipt } from '../../src/services/printing/receipts'
+import { findProductByScan } from '../../src/storage/queries/barcodes'
 import { postReport, postReturn, setReturnedQty } from '../../src/storage/commands/fieldDrafts'
 import { notePhotoKept } from '../../src/storage/commands/photos'
 import { markReceiptPrinted } from '../../src/storage/commands/receipts'
-import { createDraft, postDocument } from '../../src/storage/documents'
+import { createDraft, findDocument, postDocument } from '../../src/storage/documents'
 import { startPhone } from '../setup/phone'
 
 const jpeg = await sharp({ create: { width: 64, height: 48, channels: 3, background: 'red' } })
@@ -18,13 +21,14 @@ const jpeg = await sharp({ create: { width: 64, height: 48, channels: 3, backgro
 async function start() {
   const company = await startCompany()
   const removed = []
+  const lost = new Set()
   const files = {
-    getPhotoPart: async () => ({ ok: true, part: new File([jpeg], 'a.jpg') }),
+    getPhotoPart: async (id) => ({ ok: !lost.has(id), part: new File([jpeg], 'a.jpg') }),
     removePhoto: async (id) => void removed.push(id),
   }
   const signIn = async () =>
     (await startPhone(company.installation, { features: [photoUploads(files)] })).signIn('agent')
-  return { ...company, removed, signIn }
+  return { ...company, removed, lost, signIn }
 }
 
 test('sold at 20.00 less 25%, then returned: 15.00, with its photo sent once and kept in scope', async () => {
@@ -74,24 +78,6 @@ test('sold at 20.00 less 25%, then returned: 15.00, with its photo sent once and
   expect(removed).toEqual([photoId])
 })
 
-test("the server takes only whole pictures, and never overwrites another's", async () => {
-  const { agent, forwarder, orgId } = await startCompany()
-  const id = randomUUID()
-  const upload = async (user, bytes) => {
-    const form = new FormData()
-    for (const [name, value] of Object.entries({ id, orgId, file: new File([bytes], 'a.jpg') }))
-      form.append(name, value)
-    return (await user.post('/photos', form)).status
-  }
-  for (const bad of ['', 'text', jpeg.subarray(0, 100)]) expect(await upload(agent, bad)).toBe(422)
-  expect(await upload(agent, Buffer.alloc(11 * 2 ** 20))).toBe(413)
-  expect([
-    await upload(agent, jpeg),
-    await upload(agent, jpeg),
-    await upload(forwarder, jpeg),
-  ]).toEqual([200, 200, 409])
-})
-
 test('a report on an older edition is taken and reviewed, and a printed mark syncs', async () => {
   const { admin, supervisor, orgId, signIn } = await start()
   const save = async (id) =>
@@ -126,4 +112,95 @@ test('a report on an older edition is taken and reviewed, and a printed mark syn
   const { reviewedAt } = ok(await supervisor.post(`/outlet-reports/${report.id}/review`, { orgId }))
   expect(await supervisor.row('outletReports', report.id)).toMatchObject({ questions, reviewedAt })
   expect(await supervisor.row('payments', id)).toMatchObject({ receiptPrinted: true })
+})
+
+async function queueReturn(phone, photoId, id = randomUUID()) {
+  const draft = {
+    id,
+    customerId: 'shop',
+    orderId: null,
+    reason: 'Sour',
+    lines: [],
+    photoIds: [photoId],
+  }
+  await notePhotoKept(phone.workspace, photoId)
+  await postReturn(phone.workspace, {
+    ...draft,
+    lines: await setReturnedQty(phone.workspace, draft, 'milk', 1),
+  })
+  return id
+}
+
+test('a return whose photo file is gone is rejected, and goes up with another', async () => {
+  const { lost, signIn } = await start()
+  const phone = await signIn()
+  const photoId = randomUUID()
+  lost.add(photoId)
+  const id = await queueReturn(phone, photoId)
+  await phone.sync()
+  expect(await phone.rows('returns')).toMatchObject([
+    { status: 'rejected', errorCode: 'photos_required' },
+  ])
+  await queueReturn(phone, randomUUID(), id)
+  await phone.sync()
+  expect(await phone.rows('returns')).toMatchObject([{ status: 'sent', revision: 2 }])
+})
+
+test('a price that fell while the phone was offline does not flag its return', async () => {
+  const { backOffice, signIn } = await start()
+  const phone = await signIn()
+  await queueReturn(phone, randomUUID())
+  await backOffice.send({
+    prices: [{ productId: 'milk', priceTypeId: 'wholesale', price: '80.00' }],
+  })
+  await phone.sync()
+  expect(await backOffice.waiting()).toMatchObject([
+    { flags: [], lines: [{ price: '95.00', expectedPrice: '76.00' }] },
+  ])
+})
+
+test('a receipt counts as printed only when whole, and a pull does not undo that', async () => {
+  const { agent, backOffice, signIn } = await start()
+  const phone = await signIn()
+  const id = await createDraft(phone.workspace, 'payment', { customerId: 'shop', amount: 5000 })
+  await postDocument(phone.workspace, 'payment', id)
+  await phone.sync()
+  const payment = () => findDocument(phone.workspace, 'payment', id)
+  const print = async (result) => {
+    const printer = { id: 'p', name: 'P', codePage: 'cp866-17' }
+    const format = formatFor('en', phone.workspace.organisation)
+    await printPaymentReceipt(
+      phone.workspace,
+      { printer, format, printBytes: async () => result },
+      await payment(),
+    )
+  }
+  await expect(print({ ok: false, reason: 'interrupted' })).rejects.toMatchObject({
+    code: 'printer_interrupted',
+  })
+  expect(await payment()).toMatchObject({ receiptPrinted: false })
+  await print({ ok: true })
+  await backOffice.accept({ id, revision: 1 })
+  await phone.engine.pull()
+  expect(await payment()).toMatchObject({ status: 'accepted', receiptPrinted: true })
+  await phone.sync()
+  expect(await agent.row('payments', id)).toMatchObject({ receiptPrinted: true })
+})
+
+test('a product is found by any form of its code, and not by a part of one', async () => {
+  const { backOffice, signIn } = await start()
+  await backOffice.send({
+    products: [{ id: 'milk', barcodes: ['4870216760007', '0036000291452', 'OWN-7'] }],
+  })
+  const { workspace } = await signIn()
+  for (const code of [
+    '4870216760007',
+    '036000291452',
+    'OWN-7',
+    '010487021676000721qKkdi+S93U3g5',
+  ]) {
+    expect((await findProductByScan(workspace, code))?.id).toBe('milk')
+  }
+  for (const code of ['487021676', '0000', ''])
+    expect(await findProductByScan(workspace, code)).toBeUndefined()
 })

@@ -37,7 +37,12 @@ export async function findPresentPrice(
       .selectAll()
       .where('customerId', '=', customerId)
       .execute(),
-    prices: await db.selectFrom('prices').selectAll().where('productId', '=', product.id).execute(),
+    prices: await db
+      .selectFrom('prices')
+      .innerJoin('products', 'products.ordinal', 'prices.ordinal')
+      .select(['products.id as productId', 'priceTypeId', 'price'])
+      .where('products.id', '=', product.id)
+      .execute(),
     specialPrices: await db
       .selectFrom('specialPrices')
       .selectAll()

@@ -46,11 +46,7 @@ function TemplateFields({ id, stored }: { id: string; stored: TemplateForm | nul
   const [saved, setSaved] = React.useState(() => stored ?? { name: '', questions: [blank()] })
   const [form, setForm] = React.useState(saved)
   const [tried, setTried] = React.useState(false)
-  const [deleted, setDeleted] = React.useState(false)
-  useLeaveGuard(form !== saved && !deleted)
-  React.useEffect(() => {
-    if (deleted) goBack()
-  }, [deleted])
+  const allowLeaving = useLeaveGuard(form !== saved)
 
   const { questions } = form
   const setQuestions = (next: Question[]) => setForm({ ...form, questions: next })
@@ -71,7 +67,8 @@ function TemplateFields({ id, stored }: { id: string; stored: TemplateForm | nul
       return
     await deleteTemplate(engine.connected, id)
     await engine.pull()
-    setDeleted(true)
+    allowLeaving()
+    goBack()
   })
 
   return (

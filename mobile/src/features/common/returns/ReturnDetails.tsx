@@ -29,12 +29,14 @@ export function ReturnDetails({ document }: { document: Row<'returns'> }) {
                 trailing={format.money(lineAmount(line))}
               />
             </View>
-            {typeof line.expectedPrice === 'number' && refundsTooMuch(line) && (
-              <Tag
-                tone="waiting"
-                label={t('return.aboveExpected', { price: format.money(line.expectedPrice) })}
-              />
-            )}
+            {document.flags.length > 0 &&
+              typeof line.expectedPrice === 'number' &&
+              refundsTooMuch(line) && (
+                <Tag
+                  tone="waiting"
+                  label={t('return.aboveExpected', { price: format.money(line.expectedPrice) })}
+                />
+              )}
           </View>
         ))}
         <Divider />

@@ -15,8 +15,6 @@ export type ScanMessage = { text: string; ok: boolean }
 
 type Props = {
   visible: boolean
-  title?: string
-  scanner?: typeof PRODUCT_SCANNER
   /** Called once per scan, one at a time. What it returns or throws is shown under the picture. */
   onScan: (text: string) => ScanMessage | void | Promise<ScanMessage | void>
   onClose: () => void
@@ -27,12 +25,7 @@ export function ScanSheet({ visible, ...props }: Props) {
   return visible ? <OpenScanSheet {...props} /> : null
 }
 
-function OpenScanSheet({
-  title,
-  scanner = PRODUCT_SCANNER,
-  onScan,
-  onClose,
-}: Omit<Props, 'visible'>) {
+function OpenScanSheet({ onScan, onClose }: Omit<Props, 'visible'>) {
   const { t } = useTranslation(['fieldwork', 'common'])
   const [message, setMessage] = React.useState<ScanMessage | null>(null)
   const [typed, setTyped] = React.useState('')
@@ -61,13 +54,13 @@ function OpenScanSheet({
   return (
     <Sheet
       visible
-      title={title ?? t('scan.title')}
+      title={t('scan.title')}
       onClose={onClose}
       footer={<AppButton label={t('common:done')} onPress={onClose} />}
     >
       <Viewfinder
         height={240}
-        barcodeScannerSettings={scanner}
+        barcodeScannerSettings={PRODUCT_SCANNER}
         onBarcodeScanned={(result) => {
           const text = readScannedText(result)
           if (isNewScan(text, Date.now())) take(text)

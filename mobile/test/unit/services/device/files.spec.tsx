@@ -10,7 +10,7 @@ import {
   keepPhoto,
   removePhoto,
 } from '../../../../src/services/device/photoFiles'
-import { pickPhotos, takePhoto } from '../../../../src/services/device/photoPicker'
+import { pickPhotos } from '../../../../src/services/device/photoPicker'
 import { pickFile } from '../../../../src/services/device/pickFile'
 import { shareFile } from '../../../../src/services/device/shareFile'
 
@@ -21,9 +21,6 @@ jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
 }))
 jest.mock('expo-image-picker', () => ({
-  CameraType: { back: 'back' },
-  requestCameraPermissionsAsync: jest.fn(),
-  launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
 }))
 
@@ -91,15 +88,11 @@ describe('photoFiles', () => {
 })
 
 describe('photoPicker', () => {
-  it('opens the camera only with permission', async () => {
-    ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false })
-    expect(await takePhoto()).toEqual({ ok: false, reason: 'denied' })
-    expect(ImagePicker.launchCameraAsync).not.toHaveBeenCalled()
-    ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true })
-    ImagePicker.launchCameraAsync.mockResolvedValueOnce({ canceled: true, assets: null })
-    expect(await takePhoto()).toEqual({ ok: false, reason: 'cancelled' })
-    ImagePicker.launchCameraAsync.mockRejectedValueOnce(new Error('Camera not available'))
-    expect(await takePhoto()).toEqual({ ok: false, reason: 'unavailable' })
+  it('tells a cancelled gallery from a broken one', async () => {
+    ImagePicker.launchImageLibraryAsync.mockResolvedValueOnce({ canceled: true, assets: null })
+    expect(await pickPhotos()).toEqual({ ok: false, reason: 'cancelled' })
+    ImagePicker.launchImageLibraryAsync.mockRejectedValueOnce(new Error('No activity found'))
+    expect(await pickPhotos()).toEqual({ ok: false, reason: 'unavailable' })
   })
 
   it('holds the gallery to its limit', async () => {

@@ -144,3 +144,13 @@ test('init prints an invite that links the admin, and recover lets them in on a 
     stderr: 'error: No user has the login nobody\n',
   })
 })
+
+test('a tab that finds the database still held opens once it is let go', async ({ company, openApp }) => {
+  const first = await openApp(company.agent.login)
+  const second = await first.context().newPage()
+  const hasFailed = second.waitForEvent('console', (message) => message.type() === 'error')
+  await second.goto(company.installation.url)
+  await hasFailed
+  await first.close()
+  await expect(second.getByRole('tab', { name: 'Customers' })).toBeVisible()
+})

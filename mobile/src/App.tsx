@@ -9,6 +9,7 @@ import { AccessFlow } from './features/access/AccessFlow'
 import { WorkspaceShell } from './navigation/WorkspaceShell'
 import { scheduleBackgroundSync } from './services/device/backgroundSync'
 import { isBrowser } from './services/device/deviceIdentity'
+import { noteGoodStart, retryStartByReloading } from './services/device/reopening'
 import { deviceSession } from './services/session/deviceSession'
 import type { Session } from './services/session/session'
 import { restoreLanguage } from './state/language'
@@ -17,6 +18,7 @@ import { EngineContext, SessionContext, useSessionState } from './state/session'
 async function start(): Promise<Session> {
   const session = await deviceSession()
   await restoreLanguage(session)
+  noteGoodStart()
   // The system may refuse background work; the app then syncs only while it is open.
   scheduleBackgroundSync().catch(() => {})
   return session
@@ -36,7 +38,11 @@ function Startup() {
   const { t } = useTranslation()
   const [session, setSession] = React.useState<Session | 'opening' | 'failed'>('opening')
   React.useEffect(() => {
-    if (session === 'opening') start().then(setSession, () => setSession('failed'))
+    function fail(error: unknown) {
+      console.error(error)
+      if (!retryStartByReloading()) setSession('failed')
+    }
+    if (session === 'opening') start().then(setSession, fail)
   }, [session])
 
   if (session === 'opening') return <View className="flex-1 bg-brand" />

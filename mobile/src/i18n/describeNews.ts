@@ -4,7 +4,7 @@ import { NOTIFICATION_KINDS } from '@sales/domain/notifications/kinds'
 import { wordNotification } from '@sales/domain/notifications/wording'
 
 import type { Format } from './format'
-import { i18n } from './i18n'
+import { i18n, translateUnchecked } from './i18n'
 
 /** A kind that only a newer server knows keeps the server's own words. */
 export function describeNotification(notification: Row<'notifications'>, format: Format) {
@@ -12,7 +12,7 @@ export function describeNotification(notification: Row<'notifications'>, format:
   if (!NOTIFICATION_KINDS.includes(kind)) return { title, body }
   return wordNotification(notification, {
     ...format,
-    translate: (key, options) => i18n.t(`inbox:worded.${key}`, { ...options, defaultValue: key }),
+    translate: (key, options) => translateUnchecked(`inbox:worded.${key}`, options),
   })
 }
 

@@ -31,3 +31,6 @@ void i18n.init({
 export function toLanguage(code: string | null | undefined): Language {
   return code === 'ru' ? 'ru' : 'en'
 }
+
+/** For a key that is put together at run time, which the compiler cannot check. */
+export const translateUnchecked = i18n.t as unknown as (key: string, options?: object) => string

@@ -202,5 +202,4 @@ test.each([11, 22, 33, 44])(
     expect(drafts.size).toBeGreaterThan(0)
     expect(stored.length).toBeGreaterThan(0)
   },
-  120_000,
 )

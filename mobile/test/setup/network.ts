@@ -33,6 +33,9 @@ export async function startNetwork(serverUrl: string) {
     }
   })
 
+  // Closing an idle connection just as a request goes out would be a fault that no test asked for.
+  proxy.keepAliveTimeout = 0
+
   proxy.on('upgrade', (request, phoneSide: Socket) => {
     if (offline) return void phoneSide.destroy()
     const serverSide = connect(Number(port), host)

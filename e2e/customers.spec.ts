@@ -118,17 +118,15 @@ test('a customer proposed offline is accepted, and so is its first order', async
   await page.reload()
 
   await goOnline(page)
-  await expect
-    .poll(backOffice.waiting, { timeout: 60_000 })
-    .toMatchObject([
-      {
-        documentType: 'customer',
-        name: 'Sunrise Bakery',
-        taxId: '400500600',
-        visitDays: [2],
-        contacts: [{ phone: '+998 90 000 11 22' }],
-      },
-    ])
+  await expect.poll(backOffice.waiting, { timeout: 60_000 }).toMatchObject([
+    {
+      documentType: 'customer',
+      name: 'Sunrise Bakery',
+      taxId: '400500600',
+      visitDays: [2],
+      contacts: [{ phone: '+998 90 000 11 22' }],
+    },
+  ])
   await backOffice.accept((await backOffice.waiting())[0])
 
   await openSection(page, 'Customers')

@@ -145,7 +145,10 @@ test('init prints an invite that links the admin, and recover lets them in on a 
   })
 })
 
-test('a tab that finds the database still held opens once it is let go', async ({ company, openApp }) => {
+test('a tab that finds the database still held opens once it is let go', async ({
+  company,
+  openApp,
+}) => {
   const first = await openApp(company.agent.login)
   const second = await first.context().newPage()
   const hasFailed = second.waitForEvent('console', (message) => message.type() === 'error')

@@ -71,7 +71,7 @@ export const shell = defineTexts({
       Cash: 'Касса',
       Reports: 'Отчёты по точкам',
       Printer: 'Принтер',
-      Users: 'Пользователи',
+      Users: 'Персонал',
       Organisations: 'Организации',
       SyncHealth: 'Состояние обмена',
       AuditLog: 'Журнал действий',

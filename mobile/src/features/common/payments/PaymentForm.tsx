@@ -34,6 +34,13 @@ const NO_ORDER = 'none'
 /** This many times what is owed is more often an extra digit or a lost comma than an advance. */
 const LIKELY_SLIP = 5
 
+function owedBy(
+  payer: Awaited<ReturnType<typeof findPayer>> | undefined,
+  orderId: string | null,
+): Money {
+  return payer?.orders.find(({ id }) => id === orderId)?.unpaid ?? payer?.customer?.debt ?? 0
+}
+
 type Props = { initial: PaymentFields; stored?: Row<'payments'> }
 
 export function PaymentForm({ initial, stored }: Props) {
@@ -63,18 +70,22 @@ export function PaymentForm({ initial, stored }: Props) {
   const { amount } = fieldsOf(form)
   const debt = payer?.customer?.debt
   const order = payer?.orders.find((each) => each.id === form.orderId)
-  const owed: Money = order?.unpaid ?? debt ?? 0
+  const owed = owedBy(payer, form.orderId)
 
-  const confirmAmount = () =>
-    confirm({
+  async function isAmountMeant() {
+    // Read afresh: a quick hand can press Post before the screen's own query has answered.
+    const due = owedBy(await findPayer(workspace, customerId, form.orderId), form.orderId)
+    if (due <= 0 || amount < due * LIKELY_SLIP) return true
+    return confirm({
       title: t('checkAmount', { amount: format.money(amount) }),
-      text: t('checkAmountText', { owed: format.money(owed) }),
+      text: t('checkAmountText', { owed: format.money(due) }),
       confirmLabel: t('common:confirm'),
     })
+  }
   const post = useAction(async () => {
     setTried(true)
     if (amount === 0) return
-    if (owed > 0 && amount >= owed * LIKELY_SLIP && !(await confirmAmount())) return
+    if (!(await isAmountMeant())) return
     await postPayment(workspace, fieldsOf(form))
     replaceWith('Document', { type: 'payment', id })
   })

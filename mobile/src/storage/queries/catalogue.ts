@@ -1,4 +1,4 @@
-import type { Row } from '@sales/domain/entities/registry'
+import { ENTITIES, type Row } from '@sales/domain/entities/registry'
 import {
   quotePrice,
   specialsByTarget,
@@ -6,6 +6,7 @@ import {
   type PriceTerms,
   type Quote,
 } from '@sales/domain/rules/pricing'
+import { sql } from 'kysely'
 
 import { todayIn, type Workspace } from '../workspace'
 import { listed } from './matching'
@@ -32,14 +33,24 @@ export interface CatalogueFilter {
   limit?: number
 }
 
-function findContract({ db }: Workspace, id: string) {
-  return db
-    .selectFrom('contracts')
-    .leftJoin('priceTypes', 'priceTypes.id', 'contracts.priceTypeId')
-    .selectAll('contracts')
-    .select('priceTypes.name as priceTypeName')
-    .where('contracts.id', '=', id)
-    .executeTakeFirst()
+const SPECIAL_AS_JSON = Object.keys(ENTITIES.specialPrices.fields)
+  .map((column) => `'${column}', s.${column}`)
+  .join()
+
+/** The contract with those of its customer's special prices that can touch these products. */
+async function findTerms({ db }: Workspace, contractId: string, productIds: readonly string[]) {
+  // One statement, as it runs on every keystroke of a search.
+  const { rows } = await sql<OfferTerms['contract'] & { specials: string }>`
+    select c.*,
+      (select name from ${sql.table('priceTypes')} where id = c.priceTypeId) as priceTypeName,
+      (select json_group_array(json_object(${sql.raw(SPECIAL_AS_JSON)}))
+       from ${sql.table('specialPrices')} s where s.customerId = c.customerId
+         and (s.productId is null or s.productId in ${listed(productIds)})) as specials
+    from ${sql.table('contracts')} c where c.id = ${contractId}
+  `.execute(db)
+  if (!rows[0]) return null
+  const { specials, ...contract } = rows[0]
+  return { contract, specialPrices: JSON.parse(specials) as Row<'specialPrices'>[] }
 }
 
 /** Products by name, each with its price under the contract. */
@@ -48,11 +59,11 @@ export async function listOffers(
   { contractId, search = '', groupId, ids, limit }: CatalogueFilter,
 ): Promise<Offer[]> {
   const { db } = workspace
-  const contract = contractId ? await findContract(workspace, contractId) : undefined
-  const priceTypeId = contract?.priceTypeId ?? ''
   const ordinals = search.trim()
     ? await findProductOrdinals(workspace, search, groupId || ids ? undefined : limit)
     : null
+  if (ordinals?.length === 0) return []
+  const priceTypeId = sql<string>`(select priceTypeId from ${sql.table('contracts')} where id = ${contractId ?? null})`
   const products = await db
     .selectFrom('products')
     .selectAll()
@@ -70,18 +81,17 @@ export async function listOffers(
     .orderBy('search')
     .limit(limit ?? -1)
     .execute()
-  if (!contract) return products.map((product) => ({ ...product, terms: null, quote: null }))
+  const found =
+    contractId &&
+    (await findTerms(
+      workspace,
+      contractId,
+      products.map(({ id }) => id),
+    ))
+  if (!found) return products.map((product) => ({ ...product, terms: null, quote: null }))
 
-  const specialsOf = specialsByTarget(
-    await db
-      .selectFrom('specialPrices')
-      .selectAll()
-      .where('customerId', '=', contract.customerId)
-      .where((eb) =>
-        eb('productId', 'is', null).or('productId', 'in', listed(products.map(({ id }) => id))),
-      )
-      .execute(),
-  )
+  const { contract } = found
+  const specialsOf = specialsByTarget(found.specialPrices)
   const day = todayIn(workspace)
   return products.map((product) => {
     const terms = { contract, specialPrices: specialsOf(product), day }

@@ -91,7 +91,11 @@ export const chatEntities = {
     lane: 'chat',
     people: ['senderId', 'recipientId'],
     searched: ['text'],
-    indexes: [['threadId', 'seq'], ['readAt', 'recipientId'], ['announcementId']],
+    indexes: [
+      ['threadId', 'seq'],
+      ['readAt', 'recipientId', 'threadId', 'seq'],
+      ['announcementId'],
+    ],
     fields: {
       id: f.id,
       ...writtenFields,

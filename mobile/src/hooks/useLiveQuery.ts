@@ -3,7 +3,12 @@ import * as React from 'react'
 import { useEngine } from '../state/session'
 import type { Workspace } from '../storage/workspace'
 
-/** True under a screen that another covers. Its queries rest, so as not to queue ahead of that one's. */
+const COVERED_PAUSE_MS = 300
+
+/**
+ * True under a screen that another covers. Its queries let that screen's go first, but still run,
+ * so that whoever comes back never acts on old figures.
+ */
 export const IsCovered = React.createContext(false)
 
 export interface Loaded<Data> {
@@ -28,11 +33,11 @@ export function useLiveQuery<Data, Args extends unknown[]>(
   const isCovered = React.useContext(IsCovered)
 
   React.useEffect(() => {
-    if (isCovered) return
     return shelf.watch(
       (db) => run(db),
       (data) => setLoaded({ data, error: null }),
       (error) => setLoaded(({ data }) => ({ data, error })),
+      isCovered ? COVERED_PAUSE_MS : 0,
     )
   }, [shelf, query, argumentsKey, isCovered])
   return loaded

@@ -59,12 +59,13 @@ export class Shelf {
 
   /**
    * Runs a query now and again whenever a table that it has read changes. Returns how to stop.
-   * Changes that come during a run are folded into one more run.
+   * Changes that come during a run are folded into one more run, and each run waits `pauseMs` first.
    */
   watch<Result>(
     query: (db: LocalDatabase) => Promise<Result>,
     onResult: (result: Result) => void,
     onError: (error: unknown) => void,
+    pauseMs = 0,
   ): () => void {
     const read = new Set<string>()
     const db = this.connect((table) => read.add(table))
@@ -73,6 +74,9 @@ export class Shelf {
 
     async function run() {
       do {
+        state = 'outdated'
+        if (pauseMs > 0) await new Promise((resolve) => setTimeout(resolve, pauseMs))
+        if (is('stopped')) return
         state = 'running'
         await query(db).then(
           (result) => is('stopped') || onResult(result),

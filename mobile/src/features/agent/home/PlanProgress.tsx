@@ -15,7 +15,9 @@ export function PlanProgress({ today }: { today: Day }) {
   const { target = null, actual = 0, pending = 0, percent = null } = plan ?? {}
   const sold = target
     ? t('planOf', { actual: format.amount(actual), target: format.money(target) })
-    : t('noPlan', { actual: format.money(actual) })
+    : plan
+      ? t('noPlan', { actual: format.money(actual) })
+      : ''
   return (
     <ProgressLine
       testID="plan-progress"

@@ -32,7 +32,9 @@ export function VisitControls({ customerId }: { customerId: string }) {
     toast(t('visit.ended'))
   }
   const start = useAction(() => startVisit(workspace, customerId, getCurrentFix))
-  const end = useAction(async () => (visit?.hasOrder ? finish() : setAsking(true)))
+  const end = useAction(async () =>
+    (await visitUnderWay(workspace))?.hasOrder ? finish() : setAsking(true),
+  )
   const discard = useAction(async (id: string) => {
     const question = { title: t('visit.discardQuestion'), confirmLabel: t('visit.discard') }
     if (await confirm({ ...question, destructive: true }))

@@ -9,6 +9,21 @@ import { Sheet } from '../../../components/ui/Sheet'
 import { useAction } from '../../../hooks/useAction'
 import { Viewfinder } from '../scanning/Viewfinder'
 
+const FIRST_FRAME = { tries: 50, pauseMs: 100 }
+
+/** A browser calls its camera ready before the first frame has come. */
+async function takePicture(camera: React.RefObject<CameraView | null>) {
+  for (let tries = 0; tries < FIRST_FRAME.tries; tries++) {
+    try {
+      return await camera.current?.takePictureAsync({ quality: 0.9 })
+    } catch (error) {
+      if (Object(error).code !== 'ERR_CAMERA_NOT_READY') break
+      await new Promise((resolve) => setTimeout(resolve, FIRST_FRAME.pauseMs))
+    }
+  }
+  return null
+}
+
 type Props = { onTaken: (uri: string) => Promise<void>; onClose: () => void }
 
 export function CameraSheet({ onTaken, onClose }: Props) {
@@ -18,7 +33,7 @@ export function CameraSheet({ onTaken, onClose }: Props) {
   const [ready, setReady] = React.useState(false)
 
   const shoot = useAction(async () => {
-    const picture = await camera.current?.takePictureAsync({ quality: 0.9 }).catch(() => null)
+    const picture = await takePicture(camera)
     if (!picture) throw new Refusal('camera_failed', 'The camera gave no picture')
     await onTaken(picture.uri)
     onClose()

@@ -41,7 +41,10 @@ test('an empty installation goes through spreadsheets and an invite to an export
   await openSection(desk, 'Organisations')
   await button(desk, /Dairy Trade/).click()
   await desk.getByRole('radio', { name: /No back office/ }).click()
+  // New settings restart the app's connection, which would cut off an upload begun meanwhile.
+  const restarted = desk.waitForEvent('websocket')
   await button(desk, 'Save').click()
+  await restarted
 
   await openSection(desk, 'Import and export')
   await chooseFile(desk, 'users', `Login,Name,Role,Password\nanna,Anna Lee,agent,${PASSWORD}`)

@@ -15,14 +15,12 @@ import type { Kysely } from 'kysely'
 
 import { chatTables } from './tables/chat'
 import { coreTables } from './tables/core'
-import { customerTables } from './tables/customers'
 import { fieldworkTables } from './tables/fieldwork'
 import { trackingTables } from './tables/tracking'
 import { workdayTables } from './tables/workday'
 
 const ownTables = {
   ...coreTables,
-  ...customerTables,
   ...workdayTables,
   ...trackingTables,
   ...chatTables,

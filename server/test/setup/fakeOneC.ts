@@ -152,6 +152,7 @@ export async function startFakeOneC() {
       .writeHead(status, headers)
       .end(typeof reply === 'string' ? reply : JSON.stringify(reply))
   })
+  http.keepAliveTimeout = 0
   await once(http.listen(0, '127.0.0.1'), 'listening')
   fake.url = `http://127.0.0.1:${http.address().port}/trade`
   return fake

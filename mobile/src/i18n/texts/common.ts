@@ -1,3 +1,5 @@
+import { NOTIFICATION_TEXTS } from '@sales/domain/notifications/texts'
+
 import { defineTexts } from '../defineTexts'
 
 export const common = defineTexts({
@@ -69,16 +71,7 @@ export const common = defineTexts({
       supervisor: 'Supervisor',
       admin: 'Administrator',
     },
-    documentType: {
-      order: 'Order',
-      presale: 'Pre-sale',
-      payment: 'Payment',
-      return: 'Return',
-      'outlet-report': 'Outlet report',
-      delivery: 'Delivery',
-      visit: 'Visit',
-      customer: 'New customer',
-    },
+    documentType: NOTIFICATION_TEXTS.en.documentName,
     status: {
       draft: 'Draft',
       queued: 'Queued',
@@ -163,16 +156,7 @@ export const common = defineTexts({
       supervisor: 'Супервайзер',
       admin: 'Администратор',
     },
-    documentType: {
-      order: 'Заказ',
-      presale: 'Предзаказ',
-      payment: 'Оплата',
-      return: 'Возврат',
-      'outlet-report': 'Отчёт по точке',
-      delivery: 'Доставка',
-      visit: 'Визит',
-      customer: 'Новый клиент',
-    },
+    documentType: NOTIFICATION_TEXTS.ru.documentName,
     status: {
       draft: 'Черновик',
       queued: 'В очереди',

@@ -3,6 +3,7 @@ import { changeOrganisation } from '@sales/server/features/admin/organisations'
 import { ok, startCompany } from '@sales/server/test/company'
 import { expect, test } from 'vitest'
 
+import { anyReply } from '../../src/services/api/serverClient'
 import { draftOrder, queueOrder } from '../setup/orders'
 import { startPhone } from '../setup/phone'
 
@@ -98,6 +99,46 @@ test('an open phone takes on a new role and a new customer by itself', async () 
   await expect
     .poll(() => phone.rows('products'), soon)
     .toMatchObject([{ basePrice: null }, { basePrice: null }])
+})
+
+test('a request under way outlives a change of settings, but not signing out', async () => {
+  const { phone, admin, orgId, state } = await agentsPhone()
+  async function askSlowly() {
+    let arrive, release
+    const arrived = new Promise((resolve) => (arrive = resolve))
+    phone.network.fateOf = ({ path }) =>
+      path === '/health' ? new Promise((resolve) => arrive((release = resolve))) : 'pass'
+    const answer = phone.workspace.api.isReachable()
+    await arrived
+    return () => (release('pass'), answer)
+  }
+
+  const first = await askSlowly()
+  ok(await admin.patch(`/admin/organisations/${orgId}`, { name: 'Renamed' }))
+  await phone.session.refreshProfile()
+  expect(state().engine.connected.organisation.name).toBe('Renamed')
+  expect(await first()).toBe(true)
+
+  const second = await askSlowly()
+  await phone.session.signOut()
+  expect(await second()).toBe(false)
+})
+
+test('a screen and the engine share one renewal, which does not hold up a stop', async () => {
+  const { phone, installation, orgId } = await agentsPhone()
+  installation.advanceClock(DAY_MS)
+  const renewals = []
+  phone.network.fateOf = ({ path }) =>
+    path === '/auth/refresh' ? new Promise((resolve) => renewals.push(resolve)) : 'pass'
+  const asked = phone.workspace.api.get('/auth/me', {}, anyReply)
+  const pulled = phone.engine.pull()
+  await expect.poll(() => renewals.length).toBe(1)
+
+  await phone.session.chooseOrganisation(orgId)
+  await pulled
+  renewals[0]('pass')
+  expect(await asked).toMatchObject({ user: { login: 'agent' } })
+  expect(renewals).toHaveLength(1)
 })
 
 test('what is queued in one organisation goes up while another is on screen', async () => {

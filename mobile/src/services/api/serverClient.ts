@@ -28,6 +28,7 @@ export class ServerClient {
   constructor(
     readonly url: string,
     private readonly tokens?: TokenKeeper,
+    private readonly trunk?: ServerClient,
   ) {
     this.http = axios.create({
       baseURL: url,
@@ -76,6 +77,7 @@ export class ServerClient {
 
   /** However many requests need it, one renewal is in flight. Only a refusal ends the session. */
   renewTokens(): Promise<void> {
+    if (this.trunk) return this.untilClosed(this.trunk.renewTokens())
     const refreshToken = this.tokens?.current()?.refreshToken
     this.renewal ??= this.http
       .post('/auth/refresh', { refreshToken })
@@ -96,9 +98,24 @@ export class ServerClient {
     )
   }
 
+  /** A client of the same session whose requests can be ended without ending this one's. */
+  branch(): ServerClient {
+    return new ServerClient(this.url, this.tokens, this)
+  }
+
   /** Ends the requests under way, and fails any later one. */
   close() {
     this.closing.abort()
+  }
+
+  private untilClosed(work: Promise<void>): Promise<void> {
+    const { signal } = this.closing
+    return new Promise((resolve, reject) => {
+      const abandon = () => reject(new Unreachable())
+      if (signal.aborted) abandon()
+      signal.addEventListener('abort', abandon)
+      void work.then(resolve, reject).finally(() => signal.removeEventListener('abort', abandon))
+    })
   }
 }
 

@@ -4,13 +4,14 @@ import { Refusal } from '@sales/domain/protocol/refusal'
 import { z } from 'zod'
 
 import { storeNotification } from '../../storage/commands/inbox'
+import { dropConfirmed, resendLostMessages } from '../../storage/commands/messageRecovery'
 import {
-  dropConfirmed,
   noteMarkTaken,
   noteReadBy,
   noteRefused,
   storeMessage,
 } from '../../storage/commands/messages'
+import { followsGap } from '../../storage/queries/messages'
 import { anyReply } from '../api/serverClient'
 import { Unreachable } from '../api/unreachable'
 import type { Connected, OutboxHandler, PhoneFeature } from '../sync/phoneFeature'
@@ -54,6 +55,7 @@ const refused: OutboxHandler['refused'] = (workspace, { refId }, refusal) =>
 export const chatFeature: PhoneFeature = {
   outbox: {
     message: {
+      isReportedBySocket: true,
       async send(connected, { payload }) {
         const way = { event: 'message:send', path: '/chat/messages' }
         await storeMessage(connected, (await deliver(connected, way, payload, sendReply)).message)
@@ -62,6 +64,7 @@ export const chatFeature: PhoneFeature = {
     },
 
     readMark: {
+      isReportedBySocket: true,
       async send(connected, { payload }) {
         const way = { event: 'message:read', path: '/chat/read' }
         const { upToSeq } = await deliver(connected, way, payload, readReply)
@@ -76,14 +79,26 @@ export const chatFeature: PhoneFeature = {
     },
   },
 
-  afterPull: dropConfirmed,
+  async afterPull(workspace) {
+    await dropConfirmed(workspace)
+    await resendLostMessages(workspace)
+  },
 
-  start(connected) {
+  // A thread changes along with its messages only when its read marker moves.
+  hearsOf: (entities) =>
+    entities.includes('messages') &&
+    entities.every((name) => ['messages', 'threads'].includes(name)),
+
+  start(connected, pull) {
     const { socket } = connected
-    // What cannot be stored now comes again with the pull that follows, which reports its failures.
-    const attempt = (storing: Promise<void>) => void storing.catch(() => {})
+    // What cannot be stored now comes again with a pull, which reports its failures.
+    const attempt = (storing: Promise<void>) => void storing.catch(pull)
+    async function receive(row: Row<'messages'>) {
+      await storeMessage(connected, row)
+      if (await followsGap(connected, row)) pull()
+    }
     const stops = [
-      socket.on('message:new', message, (row) => attempt(storeMessage(connected, row))),
+      socket.on('message:new', message, (row) => attempt(receive(row))),
       socket.on('message:read', readEvent, (mark) =>
         attempt(noteReadBy(connected, mark.userId, mark)),
       ),

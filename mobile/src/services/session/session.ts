@@ -198,8 +198,6 @@ export class Session {
   }
 
   private async stopEngines() {
-    this.api?.close()
-    this.api = null
     await Promise.all(this.engines.splice(0).map((engine) => engine.stop()))
   }
 
@@ -207,7 +205,11 @@ export class Session {
   private async arrange() {
     const { wanted, device } = this
     const { file, preferences, now, newId } = device
-    if (!wanted) this.state.setState({ profile: null, engine: null })
+    if (!wanted) {
+      this.state.setState({ profile: null, engine: null })
+      this.api?.close()
+      this.api = null
+    }
     await this.stopEngines()
     const me = wanted?.profile.user
     for (const owner of await Shelf.ownersIn(file)) {
@@ -216,11 +218,12 @@ export class Session {
     }
     if (!wanted || !me) return
 
-    const api = new ServerClient(this.serverUrl, {
+    // It outlives the engines, so that a screen's request is not cut off by a changed setting.
+    const api = (this.api ??= new ServerClient(this.serverUrl, {
       current: () => this.tokens,
       replace: async (tokens) => void (this.tokens && (await this.keepTokens(tokens))),
       refused: (refusal) => void this.endOnRefusal(refusal),
-    })
+    }))
     const options = { ...this.options, onAccessChanged: () => void this.refreshProfile() }
     const { profile, orgId } = wanted
     for (const organisation of profile.organisations.filter((org) => org.subscriptionActive)) {
@@ -229,7 +232,6 @@ export class Session {
         new SyncEngine(shelf, { me, organisation, api, preferences, now, newId }, options),
       )
     }
-    this.api = api
     const engine = this.engines.find(({ connected }) => connected.organisation.id === orgId) ?? null
     this.state.setState({ profile, engine })
     if (this.options.manual) return

@@ -53,17 +53,17 @@ export async function drainOutbox(
   connected: Connected,
   handlers: Record<string, OutboxHandler>,
   ignoreWaits: boolean,
-): Promise<{ gone: number; nextRetryAt: Instant | undefined }> {
+): Promise<{ gone: OutboxEntry[]; nextRetryAt: Instant | undefined }> {
   const entries = await connected.db.selectFrom('outbox').selectAll().orderBy('position').execute()
   const stuck = { refIds: new Set<string>(), lanes: new Set<string>() }
   const retries: Instant[] = []
-  let gone = 0
+  const gone: OutboxEntry[] = []
   for (const entry of entries) {
     if (!stuck.lanes.has(entry.lane) && !entry.after.some((refId) => stuck.refIds.has(refId))) {
       const isDue = ignoreWaits || !entry.retryAt || entry.retryAt <= connected.now().toISOString()
       const retryAt = isDue ? await tryEntry(connected, handlers[entry.kind], entry) : entry.retryAt
       if (!retryAt) {
-        gone++
+        gone.push(entry)
         continue
       }
       retries.push(retryAt)

@@ -16,6 +16,8 @@ export interface Connected extends Workspace {
 export interface OutboxHandler {
   /** May run more than once for an entry, so the server must take a repeat harmlessly. */
   send(connected: Connected, entry: OutboxEntry): Promise<void>
+  /** Sending changes nothing on the server but what a connected socket then reports. */
+  isReportedBySocket?: boolean
   /** The server has said no for good. The entry goes, so leave the reason where its author looks. */
   refused?(workspace: Workspace, entry: OutboxEntry, refusal: Refusal): Promise<void>
 }
@@ -26,6 +28,8 @@ export interface PhoneFeature {
   outbox?: Record<string, OutboxHandler>
   /** Runs after each complete pull, in the background too. */
   afterPull?(connected: Connected): Promise<void>
+  /** Whether the feature's own socket events carry all of a change to these entities. */
+  hearsOf?(entities: readonly string[]): boolean
   /** Runs while this is the organisation on screen, and returns how to stop. */
-  start?(connected: Connected): () => void
+  start?(connected: Connected, pull: () => void): () => void
 }

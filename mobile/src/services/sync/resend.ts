@@ -11,6 +11,7 @@ import { clearStream } from './storePage'
 /** As after a reset: each own document stays until the server confirms it or gets it again. */
 export async function doubtOwnDocuments(workspace: Workspace) {
   for (const type of DOCUMENT_TYPES) await clearStream(workspace, DOCUMENTS[type].entity)
+  await clearStream(workspace, 'messages')
 }
 
 export async function hasDoubtedDocuments({ db }: Workspace): Promise<boolean> {

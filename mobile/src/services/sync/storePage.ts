@@ -10,6 +10,7 @@ import { searchTextOf } from '@sales/domain/rules/search'
 import { fromStored } from '@sales/domain/tables/storedValues'
 import { sql } from 'kysely'
 
+import { doubtOwnMessages } from '../../storage/commands/messageRecovery'
 import { listed } from '../../storage/queries/matching'
 import { anyEntity, hasOrigin } from '../../storage/schema'
 import type { Workspace } from '../../storage/workspace'
@@ -33,6 +34,7 @@ export async function clearStream(workspace: Workspace, stream: string) {
   if (priceTypeId) await db.deleteFrom('prices').where('priceTypeId', '=', priceTypeId).execute()
   const entity = ENTITY_NAMES.find((name) => name === stream)
   if (!entity) return
+  if (entity === 'messages') await doubtOwnMessages(workspace)
   if (documentTypeOf(entity)) {
     await anyEntity(db)
       .updateTable(entity)

@@ -4,6 +4,7 @@ import { retryWaitMs, SYNC_INTERVAL_MS } from '@sales/domain/rules/lifecycle'
 import { z } from 'zod'
 import { createStore } from 'zustand/vanilla'
 
+import type { OutboxEntry } from '../../storage/outbox'
 import type { Shelf } from '../../storage/shelf'
 import { Unreachable } from '../api/unreachable'
 import { SocketLink } from '../realtime/socketLink'
@@ -27,12 +28,16 @@ export interface EngineOptions {
   onAccessChanged(): void
 }
 
+const changeEvent = z.object({ entities: z.array(z.string()) }).catch({ entities: [] })
+
 type Timer = ReturnType<typeof setTimeout> | undefined
 
 /** Decides when one workspace uploads and pulls. None of its methods fails: `status` tells. */
 export class SyncEngine {
   readonly status = createStore<SyncStatus>(() => ({ online: true, progress: null, failure: null }))
   readonly connected: Connected
+  /** For the engine's own requests, which end when it stops. */
+  private readonly own: Connected
   private readonly handlers: Record<string, OutboxHandler>
   private readonly uploads = serial(() => this.uploadOnce())
   private readonly pulls = serial(() => this.pullOnce())
@@ -40,6 +45,7 @@ export class SyncEngine {
   private readonly failures = { upload: 0, pull: 0 }
   private stops: (() => void)[] = []
   private ignoreWaits = false
+  private isPulling = false
   private mode: 'idle' | 'uploading' | 'live' | 'stopped' = 'idle'
 
   constructor(
@@ -52,8 +58,13 @@ export class SyncEngine {
       onLost: () => this.noteOffline(),
       onTurnedAway: options.onAccessChanged,
     })
-    socket.on('sync:changed', z.unknown(), () => void this.pull())
+    socket.on('sync:changed', changeEvent, ({ entities }) => {
+      // A pull under way may store an older state over what the socket has brought.
+      const isHeard = !this.isPulling && options.features.some(({ hearsOf }) => hearsOf?.(entities))
+      if (!isHeard) void this.pull()
+    })
     this.connected = { ...base, db: shelf.db, socket }
+    this.own = { ...this.connected, api: base.api.branch() }
     this.handlers = Object.assign({}, ...options.features.map(({ outbox }) => outbox))
   }
 
@@ -70,7 +81,9 @@ export class SyncEngine {
     ]
     if (mode === 'live') {
       this.stops.push(
-        ...this.options.features.flatMap(({ start }) => start?.(this.connected) ?? []),
+        ...this.options.features.flatMap(
+          ({ start }) => start?.(this.connected, () => void this.pull()) ?? [],
+        ),
       )
     }
     this.wake()
@@ -102,9 +115,10 @@ export class SyncEngine {
     this.status.setState({ online: false })
   }
 
-  /** Once this resolves, the engine writes nothing more. Close its client first to hurry it. */
+  /** Once this resolves, the engine writes nothing more. */
   async stop() {
     this.mode = 'stopped'
+    this.own.api.close()
     this.connected.socket.close()
     for (const stop of this.stops) stop()
     await Promise.all([this.uploads.settled(), this.pulls.settled()])
@@ -125,11 +139,13 @@ export class SyncEngine {
     const { ignoreWaits } = this
     this.ignoreWaits = false
     try {
-      const { gone, nextRetryAt } = await drainOutbox(this.connected, this.handlers, ignoreWaits)
+      const { gone, nextRetryAt } = await drainOutbox(this.own, this.handlers, ignoreWaits)
       this.failures.upload = 0
       const now = this.connected.now().getTime()
       this.schedule('upload', nextRetryAt ? Date.parse(nextRetryAt) - now : null)
-      if (gone > 0 && this.mode === 'live') void this.pull()
+      const isReported = ({ kind }: OutboxEntry) =>
+        this.connected.socket.connected && this.handlers[kind]?.isReportedBySocket
+      if (this.mode === 'live' && !gone.every(isReported)) void this.pull()
     } catch (error) {
       this.noteFailure(error)
       this.schedule('upload', retryWaitMs(++this.failures.upload))
@@ -138,12 +154,13 @@ export class SyncEngine {
 
   private async pullOnce() {
     if (this.mode === 'stopped') return
+    this.isPulling = true
     try {
-      const reply = await pullChanges(this.connected, this.connected.api, {
+      const reply = await pullChanges(this.own, this.own.api, {
         pageSize: this.options.pageSize,
         onProgress: (progress) => this.status.setState({ online: true, progress }),
       })
-      for (const { afterPull } of this.options.features) await afterPull?.(this.connected)
+      for (const { afterPull } of this.options.features) await afterPull?.(this.own)
       this.failures.pull = 0
       this.status.setState({ online: true, progress: null, failure: null })
       this.schedule('pull', SYNC_INTERVAL_MS)
@@ -152,6 +169,8 @@ export class SyncEngine {
       this.status.setState({ progress: null })
       this.noteFailure(error)
       this.schedule('pull', retryWaitMs(++this.failures.pull))
+    } finally {
+      this.isPulling = false
     }
   }
 

@@ -18,13 +18,14 @@ export async function keepUnsent({ db, now }: Workspace, message: Written & { id
   const position = db
     .selectFrom('unsentMessages')
     .select((eb) => eb(eb.fn.coalesce(eb.fn.max('position'), eb.lit(0)), '+', 1).as('next'))
+    .where('position', '>', 0)
   await db
     .replaceInto('unsentMessages')
     .values({ ...message, position, createdAt: now().toISOString() })
     .execute()
 }
 
-async function queueBody(workspace: Workspace, body: MessageBody) {
+export async function queueBody(workspace: Workspace, body: MessageBody) {
   const after = body.attachment?.kind === 'photo' ? [body.attachment.id] : []
   await queuePhotos(workspace, after)
   await keepUnsent(workspace, body)
@@ -150,37 +151,5 @@ export async function noteMarkTaken({ db }: Workspace, sent: ReadBody, upToSeq: 
     .set({ upToSeq })
     .where('threadId', '=', sent.threadId)
     .where('upToSeq', '=', sent.upToSeq)
-    .execute()
-}
-
-/** After a pull: drops what this phone kept only until the server's own rows showed it. */
-export async function dropConfirmed({ db, me }: Workspace) {
-  await db
-    .deleteFrom('unsentMessages')
-    .where((eb) =>
-      eb.exists(
-        eb
-          .selectFrom('messages')
-          .select('messages.id')
-          .whereRef('messages.id', '=', 'unsentMessages.id'),
-      ),
-    )
-    .execute()
-  await db
-    .deleteFrom('readMarks')
-    .where('upToSeq', '<=', (outer) =>
-      outer
-        .selectFrom('threads')
-        .select((eb) =>
-          eb
-            .case()
-            .when('userId', '=', me.id)
-            .then(eb.ref('userReadSeq'))
-            .else(eb.ref('managerReadSeq'))
-            .end()
-            .as('marker'),
-        )
-        .whereRef('threads.id', '=', 'readMarks.threadId'),
-    )
     .execute()
 }

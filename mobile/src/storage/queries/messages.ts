@@ -80,6 +80,19 @@ export async function listMessages(
   ]
 }
 
+/** Whether the message numbered just before this one has not reached the phone. */
+export async function followsGap(
+  { db }: Workspace,
+  { threadId, seq }: { threadId: string; seq: number },
+): Promise<boolean> {
+  const previous = db
+    .selectFrom('messages')
+    .select('id')
+    .where('threadId', '=', threadId)
+    .where('seq', '=', seq - 1)
+  return seq > 1 && !(await previous.executeTakeFirst())
+}
+
 export async function findQuoted({ db }: Workspace, threadId: string, id: string) {
   const quoted = db
     .selectFrom('messages')

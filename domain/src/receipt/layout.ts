@@ -9,8 +9,8 @@ export type PaymentReceipt = {
   customer: string
   /** The goods paid for, when the payment is linked to an order. */
   lines?: readonly { name: string; qty: string; price: string; amount: string }[] | undefined
-  /** The order's own total, so that a part payment doesn't read as a wrong sum of the lines. */
-  linesTotal?: { label: string; amount: string } | undefined
+  /** The order's total and what was returned, so that the payment doesn't read as a wrong sum. */
+  subtotals?: readonly { label: string; amount: string }[] | undefined
   total: string
   method: string
   date: string
@@ -33,14 +33,14 @@ const CYRILLIC_SAMPLE = 'Съешь ещё этих булок №1'
 const plain = (texts: string[]): PrintLine[] => texts.map((text) => ({ text, bold: false }))
 const bold = (texts: string[]): PrintLine[] => texts.map((text) => ({ text, bold: true }))
 
-function listGoods({ lines = [], linesTotal }: PaymentReceipt): string[] {
+function listGoods({ lines = [], subtotals = [] }: PaymentReceipt): string[] {
   if (lines.length === 0) return []
   return [
     ...lines.flatMap((line) => [
       ...wrap(line.name),
       ...spread(`${line.qty} x ${line.price}`, line.amount),
     ]),
-    ...(linesTotal ? spread(linesTotal.label, linesTotal.amount) : []),
+    ...subtotals.flatMap(({ label, amount }) => spread(label, amount)),
     DIVIDER,
   ]
 }

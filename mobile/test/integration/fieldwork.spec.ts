@@ -1,17 +1,23 @@
 import { randomUUID } from 'node:crypto'
 
+import { decodeReceipt } from '@sales/domain/receipt/escpos'
 import { ok, startCompany } from '@sales/server/test/company'
 import sharp from 'sharp'
 import { expect, test } from 'vitest'
 
+import { dispatchOrder } from '../../../server/test/setup/workday'
 import { photoUploads } from '../../src/services/features/photoUploads'
 import { formatFor } from '../../src/i18n/format'
 import { printPaymentReceipt } from '../../src/services/printing/receipts'
+import { recordDelivery } from '../../src/storage/commands/deliveries'
+import { postPayment } from '../../src/storage/commands/payments'
 import { findProductByScan } from '../../src/storage/queries/barcodes'
 import { postReport, postReturn, setReturnedQty } from '../../src/storage/commands/fieldDrafts'
 import { notePhotoKept } from '../../src/storage/commands/photos'
 import { markReceiptPrinted } from '../../src/storage/commands/receipts'
 import { createDraft, findDocument, postDocument } from '../../src/storage/documents'
+import { findPayer } from '../../src/storage/queries/payments'
+import { findStop } from '../../src/storage/queries/stops'
 import { startPhone } from '../setup/phone'
 
 const jpeg = await sharp({ create: { width: 64, height: 48, channels: 3, background: 'red' } })
@@ -26,8 +32,8 @@ async function start() {
     getPhotoPart: async (id) => ({ ok: !lost.has(id), part: new File([jpeg], 'a.jpg') }),
     removePhoto: async (id) => void removed.push(id),
   }
-  const signIn = async () =>
-    (await startPhone(company.installation, { features: [photoUploads(files)] })).signIn('agent')
+  const signIn = async (login = 'agent') =>
+    (await startPhone(company.installation, { features: [photoUploads(files)] })).signIn(login)
   return { ...company, removed, lost, signIn }
 }
 
@@ -185,6 +191,54 @@ test('a receipt counts as printed only when whole, and a pull does not undo that
   expect(await payment()).toMatchObject({ status: 'accepted', receiptPrinted: true })
   await phone.sync()
   expect(await agent.row('payments', id)).toMatchObject({ receiptPrinted: true })
+})
+
+test('offline, 8 of 10 delivered and 1 returned: 665.00 is asked for, and the receipt adds up', async () => {
+  const { signIn, ...company } = await start()
+  const { id: orderId } = await dispatchOrder(company)
+  const phone = await signIn('forwarder')
+  const { workspace } = phone
+  phone.network.setOffline(true)
+  const lines = [{ productId: 'milk', qty: 8 }]
+  await recordDelivery(workspace, orderId, { outcome: 'delivered', lines, reason: 'Not loaded' })
+  const subject = { customerId: 'shop', orderId }
+  const draft = {
+    ...subject,
+    id: randomUUID(),
+    reason: 'Sour',
+    lines: [],
+    photoIds: [randomUUID()],
+  }
+  await postReturn(workspace, {
+    ...draft,
+    lines: await setReturnedQty(workspace, draft, 'milk', 1),
+  })
+  expect(await findStop(workspace, orderId)).toMatchObject({ returned: 9500, due: 66500 })
+  expect((await findPayer(workspace, 'shop', orderId)).orders).toMatchObject([{ unpaid: 66500 }])
+
+  const id = randomUUID()
+  await postPayment(workspace, { ...subject, id, method: 'cashRegister', amount: 66500 })
+  let paper = ''
+  const job = {
+    printer: { id: 'p', name: 'P', codePage: 'cp866-17' },
+    format: formatFor('en', workspace.organisation),
+    printBytes: async (_, bytes) => {
+      paper = decodeReceipt(bytes)
+        .map(({ text }) => text)
+        .join('\n')
+      return { ok: true }
+    },
+  }
+  await printPaymentReceipt(workspace, job, await findDocument(workspace, 'payment', id))
+  expect(paper).toMatch(
+    /8 pcs x 95.00 +760.00\nOrder total +760.00\nReturned +-95.00\n-+\nPAID +665.00/,
+  )
+
+  phone.network.setOffline(false)
+  await phone.sync()
+  await company.backOffice.reject({ id: draft.id, revision: 1 })
+  await phone.sync()
+  expect(await findStop(workspace, orderId)).toMatchObject({ returned: 0, due: 9500 })
 })
 
 test('a product is found by any form of its code, and not by a part of one', async () => {

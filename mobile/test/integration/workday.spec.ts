@@ -5,7 +5,7 @@ import { ok, startCompany } from '@sales/server/test/company'
 import { expect, test, vi } from 'vitest'
 
 import { dispatchOrder, handInOf, onHand, writeOffOf } from '../../../server/test/setup/workday'
-import { recordDelivery } from '../../src/storage/commands/deliveries'
+import { recordDelivery, savePartialDelivery } from '../../src/storage/commands/deliveries'
 import { postPayment, savePayment } from '../../src/storage/commands/payments'
 import { startShift } from '../../src/storage/commands/shift'
 import { endVisit, startVisit } from '../../src/storage/commands/visits'
@@ -145,6 +145,30 @@ test('a forwarder delivers 8 of 10 and collects offline, once, and it survives a
   await phone.sync()
   expect(await phone.rows('deliveries')).toMatchObject([
     { id: delivery.id, revision: 2, status: 'sent' },
+  ])
+})
+
+test('a partial delivery is a draft until it is confirmed, and then the same document', async () => {
+  const { phone, ...company } = await startDay('forwarder')
+  const { id: orderId } = await dispatchOrder(company)
+  await phone.sync()
+  await savePartialDelivery(phone.workspace, orderId, milk(9))
+  await savePartialDelivery(phone.workspace, orderId, milk(10))
+  expect(await phone.rows('deliveries')).toEqual([])
+
+  await savePartialDelivery(phone.workspace, orderId, milk(7, 'Dam'))
+  await phone.relaunch()
+  await phone.sync()
+  const { unfinished, ...stop } = await findStop(phone.workspace, orderId)
+  expect(unfinished).toMatchObject({ status: 'draft', reason: 'Dam', lines: [{ qty: 7 }] })
+  expect(stop).toMatchObject({ state: 'waiting', due: 95000 })
+  expect(await company.backOffice.waiting()).toEqual([])
+
+  await recordDelivery(phone.workspace, orderId, milk(10))
+  await savePartialDelivery(phone.workspace, orderId, milk(7))
+  await phone.sync()
+  expect(await phone.rows('deliveries')).toMatchObject([
+    { id: unfinished.id, revision: 1, status: 'sent', reason: null, lines: [{ qty: 10 }] },
   ])
 })
 

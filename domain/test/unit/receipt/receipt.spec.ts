@@ -47,7 +47,7 @@ const receipt = {
       amount: '285,00',
     },
   ],
-  linesTotal: { label: 'Сумма заказа', amount: '285,00' },
+  subtotals: [{ label: 'Сумма заказа', amount: '285,00' }],
   total: '50,00\u00a0₽',
   method: 'Наличные',
   date: '02.03.2026 14:05',

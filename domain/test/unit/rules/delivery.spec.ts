@@ -2,6 +2,8 @@ import { expect, test } from 'vitest'
 import { goodsDue, weighDelivery } from '../../../src/rules/delivery'
 import { standingOfStop } from '../../../src/rules/stops'
 
+const linked = (some = {}) => ({ deliveries: [], payments: [], returns: [], ...some })
+
 const line = (productId, qty, price, fields = {}) => ({
   productId,
   qty,
@@ -40,11 +42,11 @@ const order = {
 
 test('a failed attempt closes the stop for that day, and it is back on the next', () => {
   const failed = [{ status: 'queued', outcome: 'failed', flags: [], postedDay: '2026-03-02' }]
-  expect(standingOfStop(order, failed, [], '2026-03-02')).toMatchObject({
+  expect(standingOfStop(order, linked({ deliveries: failed }), '2026-03-02')).toMatchObject({
     state: 'failed',
     isLate: false,
   })
-  expect(standingOfStop(order, failed, [], '2026-03-03')).toMatchObject({
+  expect(standingOfStop(order, linked({ deliveries: failed }), '2026-03-03')).toMatchObject({
     state: 'waiting',
     day: '2026-03-03',
     isLate: true,
@@ -63,9 +65,29 @@ test('the amount due counts each payment once, and nothing is due on a cancelled
     { id: 'own', status: 'sent', amount: 10000 },
     { id: 'new', status: 'queued', amount: 20000 },
   ]
-  expect(standingOfStop(paid, [], own, '2026-03-02').due).toBe(60000)
-  expect(standingOfStop({ ...order, status: 'rejected' }, [], [], '2026-03-02')).toMatchObject({
+  expect(standingOfStop(paid, linked({ payments: own }), '2026-03-02').due).toBe(60000)
+  expect(standingOfStop({ ...order, status: 'rejected' }, linked(), '2026-03-02')).toMatchObject({
     state: 'cancelled',
     due: 0,
   })
+})
+
+test.each([
+  ['draft', 0],
+  ['queued', 9500],
+  ['sent', 9500],
+  ['accepted', 9500],
+  ['rejected', 0],
+])('a %s return of 95.00 takes %i off what is collected', (status, returned) => {
+  const whole = standingOfStop(order, linked(), '2026-03-02').due
+  const returns = [{ status, total: 9500 }]
+  expect(standingOfStop(order, linked({ returns }), '2026-03-02')).toMatchObject({
+    returned,
+    due: whole - returned,
+  })
+})
+
+test('a return worth more than is unpaid leaves nothing to collect', () => {
+  const returns = [{ status: 'queued', total: 99_000_000 }]
+  expect(standingOfStop(order, linked({ returns }), '2026-03-02').due).toBe(0)
 })

@@ -31,7 +31,7 @@ export async function printPaymentReceipt(
 ) {
   const t = i18n.getFixedT(null, 'printing')
   const { format } = job
-  const { isCopy, lines } = await loadReceiptFacts(workspace, payment)
+  const { isCopy, lines, returned } = await loadReceiptFacts(workspace, payment)
   const receipt = layOutPaymentReceipt({
     organisation: workspace.organisation.name,
     number: receiptNumber(payment),
@@ -42,7 +42,10 @@ export async function printPaymentReceipt(
       price: format.amount(line.price),
       amount: format.amount(lineAmount(line)),
     })),
-    linesTotal: { label: t('receipt.linesTotal'), amount: format.amount(totalOf(lines)) },
+    subtotals: [
+      { label: t('receipt.linesTotal'), amount: format.amount(totalOf(lines)) },
+      ...(returned > 0 ? [{ label: t('receipt.returned'), amount: format.amount(-returned) }] : []),
+    ],
     // A printer's character sets have no currency signs.
     total: `${format.amount(payment.amount)} ${workspace.organisation.currency}`,
     method: i18n.t(`paymentMethod.${payment.method}`),

@@ -1,9 +1,10 @@
 import { orderValue } from '@sales/domain/rules/credit'
 import { ownDelivery } from '@sales/domain/rules/delivery'
-import { paidOn } from '@sales/domain/rules/stops'
+import { balanceOfOrder } from '@sales/domain/rules/stops'
 
 import { findDocument } from '../documents'
 import type { Workspace } from '../workspace'
+import { loadLinkedDocuments } from './linkedDocuments'
 
 const ORDERS_OFFERED = 20
 
@@ -14,7 +15,8 @@ export const findLinkedOrder = async (workspace: Workspace, id: string | null) =
   (id && (await findDocument(workspace, 'order', id))) || null
 
 /** A customer with its latest orders, and always the one that a payment already names. */
-export async function findPayer({ db }: Workspace, customerId: string, orderId: string | null) {
+export async function findPayer(workspace: Workspace, customerId: string, orderId: string | null) {
+  const { db } = workspace
   const customer = await db
     .selectFrom('customers')
     .select(['name', 'debt'])
@@ -29,25 +31,15 @@ export async function findPayer({ db }: Workspace, customerId: string, orderId: 
     .orderBy('postedAt', 'desc')
     .limit(ORDERS_OFFERED)
     .execute()
-  const ids = orders.map(({ id }) => id)
-  const payments = await db.selectFrom('payments').selectAll().where('orderId', 'in', ids).execute()
-  const deliveries = await db
-    .selectFrom('deliveries')
-    .selectAll()
-    .where('orderId', 'in', ids)
-    .execute()
+  const linkedTo = await loadLinkedDocuments(workspace, orders)
   return {
     customer,
     orders: orders
       .sort((a, b) => (b.postedAt ?? '').localeCompare(a.postedAt ?? ''))
       .map((order) => {
-        const onOrder = (document: { orderId: string | null }) => document.orderId === order.id
-        const value = ownDelivery(order, deliveries.filter(onOrder))?.total ?? orderValue(order)
-        return {
-          ...order,
-          value,
-          unpaid: Math.max(0, value - paidOn(order, payments.filter(onOrder))),
-        }
+        const linked = linkedTo(order.id)
+        const value = ownDelivery(order, linked.deliveries)?.total ?? orderValue(order)
+        return { ...order, value, unpaid: balanceOfOrder(order, value, linked).unpaid }
       }),
   }
 }

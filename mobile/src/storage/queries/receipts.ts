@@ -1,18 +1,26 @@
 import type { Row } from '@sales/domain/entities/registry'
+import { ownDelivery, weighDelivery } from '@sales/domain/rules/delivery'
 import { soldQtyOf } from '@sales/domain/rules/ordering'
+import { returnedValue } from '@sales/domain/rules/stops'
 
 import type { Workspace } from '../workspace'
+import { loadLinkedDocuments } from './linkedDocuments'
+import { findLinkedOrder } from './payments'
 
-/** The goods of the linked order, in the quantities that the customer gets. */
-async function listPaidLines({ db }: Workspace, orderId: string) {
-  const order = await db
-    .selectFrom('orders')
-    .select('lines')
-    .where('id', '=', orderId)
-    .executeTakeFirst()
-  return (order?.lines ?? [])
-    .map((line) => ({ ...line, qty: soldQtyOf(line) }))
-    .filter(({ qty }) => qty > 0)
+/** The goods of the linked order as the customer gets them, and what went back before the payment. */
+async function findPaidGoods(workspace: Workspace, { orderId, postedAt }: Row<'payments'>) {
+  const order = await findLinkedOrder(workspace, orderId)
+  if (!order) return { lines: [], returned: 0 }
+  const { deliveries, returns } = (await loadLinkedDocuments(workspace, [order]))(order.id)
+  // The order's own lines learn of a delivery only from the server.
+  const delivery = ownDelivery(order, deliveries)
+  const handedOver = delivery && weighDelivery(order.lines, delivery.lines).perLine
+  return {
+    lines: order.lines
+      .map((line, index) => ({ ...line, qty: handedOver?.[index] ?? soldQtyOf(line) }))
+      .filter(({ qty }) => qty > 0),
+    returned: returnedValue(returns.filter((each) => (each.postedAt ?? '') <= (postedAt ?? ''))),
+  }
 }
 
 /** What a receipt holds beyond the payment's own row. */
@@ -26,5 +34,5 @@ export async function loadReceiptFacts(workspace: Workspace, payment: Row<'payme
   const isCopy =
     printed?.revision === payment.revision ||
     (payment.receiptPrinted && (!printed || payment.status !== 'queued'))
-  return { isCopy, lines: payment.orderId ? await listPaidLines(workspace, payment.orderId) : [] }
+  return { isCopy, ...(await findPaidGoods(workspace, payment)) }
 }

@@ -1,12 +1,12 @@
 import { addDays, type Day } from '@sales/domain/rules/calendar'
-import { groupBy } from '@sales/domain/rules/grouping'
 import { standingOfStop } from '@sales/domain/rules/stops'
 
 import { todayIn, type Workspace } from '../workspace'
+import { loadLinkedDocuments } from './linkedDocuments'
 import { listed } from './matching'
 
 async function stopsOf(workspace: Workspace, orderIds: readonly string[], today: Day) {
-  const { db, me } = workspace
+  const { db } = workspace
   const orders = await db
     .selectFrom('orders')
     .selectAll()
@@ -17,32 +17,16 @@ async function stopsOf(workspace: Workspace, orderIds: readonly string[], today:
     .select(['id', 'name', 'address', 'geo', 'contacts'])
     .where('id', 'in', listed(orders.map(({ customerId }) => customerId)))
     .execute()
-  const deliveries = await db
-    .selectFrom('deliveries')
-    .selectAll()
-    .where('orderId', 'in', listed(orderIds))
-    .where('authorId', '=', me.id)
-    .where('deletedAt', 'is', null)
-    .orderBy('postedAt', 'desc')
-    .execute()
-  const payments = await db
-    .selectFrom('payments')
-    .selectAll()
-    .where('orderId', 'in', listed(orderIds))
-    .execute()
+  const linkedTo = await loadLinkedDocuments(workspace, orders)
+
   const customerById = new Map(customers.map((customer) => [customer.id, customer]))
-  const deliveriesOf = groupBy(deliveries, ({ orderId }) => orderId)
-  const paymentsOf = groupBy(payments, ({ orderId }) => orderId)
   return orders.map((order) => {
-    const own = {
-      deliveries: deliveriesOf.get(order.id) ?? [],
-      payments: paymentsOf.get(order.id) ?? [],
-    }
+    const linked = linkedTo(order.id)
     return {
       order,
       customer: customerById.get(order.customerId),
-      ...own,
-      ...standingOfStop(order, own.deliveries, own.payments, today),
+      ...linked,
+      ...standingOfStop(order, linked, today),
     }
   })
 }

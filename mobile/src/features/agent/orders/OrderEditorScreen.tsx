@@ -1,13 +1,7 @@
 import * as React from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { EmptyView } from '../../../components/ui/EmptyView'
-import { FailureView } from '../../../components/ui/FailureView'
-import { LoadingView } from '../../../components/ui/LoadingView'
-import { Page } from '../../../components/ui/Page'
 import { useLiveQuery } from '../../../hooks/useLiveQuery'
-import { describeError } from '../../../i18n/describeError'
-import { ScreenBar } from '../../../navigation/ScreenBar'
 import type { ScreenProps } from '../../../navigation/types'
 import { useWorkspace } from '../../../state/session'
 import {
@@ -19,6 +13,7 @@ import {
 } from '../../../storage/commands/orderDrafts'
 import { findOrderInEditing } from '../../../storage/queries/orders'
 import type { Workspace } from '../../../storage/workspace'
+import { PendingPage } from '../../common/customers/PendingPage'
 import { DocumentScreen } from '../../common/documents/DocumentScreen'
 import { OrderEditor } from './OrderEditor'
 
@@ -34,27 +29,19 @@ async function openDraft(workspace: Workspace, params: Props): Promise<Opened> {
   return { id, leftOut: params.fill && (await fillOrder(workspace, id, params.fill)) }
 }
 
-function Waiting({ error, isGone = false }: { error: unknown; isGone?: boolean }) {
-  const { t } = useTranslation(['documents', 'common'])
-  return (
-    <Page bar={<ScreenBar title={t('common:documentType.order')} />}>
-      {isGone && <EmptyView icon="cart-outline" title={t('gone.title')} text={t('gone.text')} />}
-      {!isGone && (error ? <FailureView text={describeError(error)} /> : <LoadingView />)}
-    </Page>
-  )
-}
-
 /** Once posted, from here or from anywhere else, the order is shown as a document in its place. */
 function OpenOrder({ id, leftOut }: Opened) {
+  const { t } = useTranslation()
   const { me } = useWorkspace()
   const { data, error } = useLiveQuery(findOrderInEditing, id)
-  if (!data) return <Waiting error={error} isGone={data === null} />
+  if (!data) return <PendingPage title={t('documentType.order')} data={data} error={error} />
   const { status, authorId } = data.order
   if (status === 'draft' && authorId === me.id) return <OrderEditor {...data} leftOut={leftOut} />
   return <DocumentScreen type="order" id={id} />
 }
 
 export function OrderEditorScreen(params: Props) {
+  const { t } = useTranslation()
   const workspace = useWorkspace()
   const [opened, setOpened] = React.useState<Opened>()
   const [error, setError] = React.useState<unknown>()
@@ -67,5 +54,6 @@ export function OrderEditorScreen(params: Props) {
     return () => void opening.then(({ id }) => dropEmptyDrafts(workspace, id)).catch(() => {})
   }, [workspace])
 
-  return opened ? <OpenOrder {...opened} /> : <Waiting error={error} />
+  if (!opened) return <PendingPage title={t('documentType.order')} data={opened} error={error} />
+  return <OpenOrder {...opened} />
 }

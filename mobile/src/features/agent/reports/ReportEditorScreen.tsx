@@ -1,102 +1,52 @@
-import { answerTo, findAnswerProblems, withAnswer } from '@sales/domain/rules/survey'
 import * as React from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { AppButton } from '../../../components/ui/AppButton'
-import { AppText } from '../../../components/ui/AppText'
-import { Card } from '../../../components/ui/Card'
-import { LoadingView } from '../../../components/ui/LoadingView'
 import { Page } from '../../../components/ui/Page'
-import { Tag } from '../../../components/ui/Tag'
-import { toast } from '../../../components/ui/toast'
-import { useAction } from '../../../hooks/useAction'
 import { useLiveQuery } from '../../../hooks/useLiveQuery'
-import { useSavedDraft } from '../../../hooks/useSavedDraft'
-import { replaceWith } from '../../../navigation/navigator'
 import { ScreenBar } from '../../../navigation/ScreenBar'
 import type { ScreenProps } from '../../../navigation/types'
 import { useWorkspace } from '../../../state/session'
-import { postReport, saveReport, type ReportDraft } from '../../../storage/commands/fieldDrafts'
+import { type ReportDraft } from '../../../storage/commands/fieldDrafts'
 import { findDocument } from '../../../storage/documents'
 import type { Workspace } from '../../../storage/workspace'
+import { PendingPage } from '../../common/customers/PendingPage'
 import { TemplateList } from '../../common/reports/TemplateList'
-import { AnswerInput } from './AnswerInput'
+import { ReportForm } from './ReportForm'
 
-const findReport = (workspace: Workspace, id: string) =>
-  findDocument(workspace, 'outlet-report', id)
+const findReport = async (workspace: Workspace, id: string) =>
+  (await findDocument(workspace, 'outlet-report', id)) ?? null
+
+function StoredReportEditor({ id }: { id: string }) {
+  const { t } = useTranslation()
+  const loaded = useLiveQuery(findReport, id)
+  const stored = loaded.data
+  if (!stored) return <PendingPage title={t('documentType.outlet-report')} {...loaded} />
+  return <ReportForm start={() => stored} />
+}
 
 export function ReportEditorScreen(params: ScreenProps<'ReportEditor'>) {
   const { t } = useTranslation('reports')
   const { newId } = useWorkspace()
-  const { data: stored } = useLiveQuery(findReport, 'id' in params ? params.id : '')
   const [begun, setBegun] = React.useState<ReportDraft>()
-  const report = begun ?? stored
-  if (report) return <ReportForm start={() => report} />
+
+  if ('id' in params) return <StoredReportEditor id={params.id} />
+  if (begun) return <ReportForm start={() => begun} />
   return (
     <Page scroll={false} bar={<ScreenBar title={t('chooseTemplate')} />}>
-      {'id' in params ? (
-        <LoadingView />
-      ) : (
-        <TemplateList
-          emptyText={t('noTemplatesText')}
-          onPick={({ id, edition, name, questions }) =>
-            setBegun({
-              id: newId(),
-              customerId: params.customerId,
-              templateId: id,
-              templateEdition: edition,
-              templateName: name,
-              questions,
-              answers: [],
-            })
-          }
-        />
-      )}
-    </Page>
-  )
-}
-
-function ReportForm({ start }: { start: () => ReportDraft }) {
-  const { t } = useTranslation(['reports', 'common'])
-  const workspace = useWorkspace()
-  const { draft, change } = useSavedDraft(start, saveReport)
-  const [tried, setTried] = React.useState(false)
-  const problems = tried ? findAnswerProblems(draft.questions, draft.answers) : []
-  const post = useAction(async () => {
-    setTried(true)
-    await postReport(workspace, draft)
-    toast(t('posted'))
-    replaceWith('Document', { type: 'outlet-report', id: draft.id })
-  })
-
-  return (
-    <Page
-      bar={<ScreenBar title={draft.templateName} />}
-      footer={<AppButton label={t('common:post')} busy={post.busy} onPress={post.run} />}
-    >
-      {draft.questions.map((question) => {
-        const fault = problems.find(({ questionId }) => questionId === question.id)?.fault
-        return (
-          <Card key={question.id} className="gap-3">
-            <AppText variant="subheading">{question.text}</AppText>
-            {question.required && <Tag label={t('required')} tone="waiting" />}
-            <AnswerInput
-              question={question}
-              value={answerTo(draft.answers, question.id)}
-              onChange={(value) =>
-                change(({ answers }) => ({
-                  answers: withAnswer(answers, { questionId: question.id, value }),
-                }))
-              }
-            />
-            {fault && (
-              <AppText role="alert" variant="label" tone="error">
-                {t(fault === 'missing' ? 'fault.missing' : 'fault.wrong')}
-              </AppText>
-            )}
-          </Card>
-        )
-      })}
+      <TemplateList
+        emptyText={t('noTemplatesText')}
+        onPick={({ id, edition, name, questions }) =>
+          setBegun({
+            id: newId(),
+            customerId: params.customerId,
+            templateId: id,
+            templateEdition: edition,
+            templateName: name,
+            questions,
+            answers: [],
+          })
+        }
+      />
     </Page>
   )
 }

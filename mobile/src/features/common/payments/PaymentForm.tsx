@@ -6,9 +6,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { AppButton } from '../../../components/ui/AppButton'
-import { Card } from '../../../components/ui/Card'
 import { confirm } from '../../../components/ui/confirm'
-import { ListRow } from '../../../components/ui/ListRow'
 import { Notice } from '../../../components/ui/Notice'
 import { NumberInput } from '../../../components/ui/NumberInput'
 import { OptionRow } from '../../../components/ui/OptionRow'
@@ -25,6 +23,7 @@ import { ScreenBar } from '../../../navigation/ScreenBar'
 import { useWorkspace } from '../../../state/session'
 import { postPayment, savePayment, type PaymentFields } from '../../../storage/commands/payments'
 import { findPayer } from '../../../storage/queries/payments'
+import { CustomerHeading } from '../customers/CustomerHeading'
 import { useOrderTitle } from '../deliveries/LinkedOrder'
 import { describeRejection } from '../documents/documentLooks'
 import { METHOD_ICONS } from './methodIcons'
@@ -119,13 +118,7 @@ export function PaymentForm({ initial, stored }: Props) {
       {!!stored?.error && (
         <Notice tone="error" title={t('common:status.rejected')} text={describeRejection(stored)} />
       )}
-      <Card>
-        <ListRow
-          icon="storefront-outline"
-          title={payer?.customer?.name ?? stored?.customerName ?? ''}
-          subtitle={debtText}
-        />
-      </Card>
+      <CustomerHeading draft={stored ?? initial} note={debtText} />
       <NumberInput
         label={t('common:amount')}
         suffix={format.currencySign}

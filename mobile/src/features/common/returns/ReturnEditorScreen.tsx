@@ -1,193 +1,31 @@
-import { findReturnGaps, type ReturnGap } from '@sales/domain/rules/returning'
-import { totalOf } from '@sales/domain/rules/money'
-import * as React from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { AppButton } from '../../../components/ui/AppButton'
-import { AppText } from '../../../components/ui/AppText'
-import { Card } from '../../../components/ui/Card'
-import { Input } from '../../../components/ui/Input'
-import { ListRow } from '../../../components/ui/ListRow'
-import { LoadingView } from '../../../components/ui/LoadingView'
-import { Page } from '../../../components/ui/Page'
-import { SectionTitle } from '../../../components/ui/SectionTitle'
-import { SelectField } from '../../../components/ui/SelectField'
-import { Sheet } from '../../../components/ui/Sheet'
-import { TotalBar } from '../../../components/ui/TotalBar'
-import { toast } from '../../../components/ui/toast'
-import { useAction } from '../../../hooks/useAction'
-import { useFormat } from '../../../hooks/useFormat'
 import { useLiveQuery } from '../../../hooks/useLiveQuery'
-import { useSavedDraft } from '../../../hooks/useSavedDraft'
-import { replaceWith } from '../../../navigation/navigator'
-import { ScreenBar } from '../../../navigation/ScreenBar'
 import type { ScreenProps } from '../../../navigation/types'
-import { useCan, useWorkspace } from '../../../state/session'
-import {
-  postReturn,
-  saveReturn,
-  setReturnedQty,
-  type ReturnDraft,
-} from '../../../storage/commands/fieldDrafts'
+import { useWorkspace } from '../../../state/session'
 import { findDocument } from '../../../storage/documents'
-import { listBoughtGoods } from '../../../storage/queries/returns'
 import type { Workspace } from '../../../storage/workspace'
-import { ProductPicker } from '../catalogue/ProductPicker'
-import { PhotoInput } from '../photos/PhotoInput'
-import { QuantityRow } from './QuantityRow'
+import { PendingPage } from '../customers/PendingPage'
+import { ReturnForm } from './ReturnForm'
 
-const findReturn = (workspace: Workspace, id: string) => findDocument(workspace, 'return', id)
+const findReturn = async (workspace: Workspace, id: string) =>
+  (await findDocument(workspace, 'return', id)) ?? null
+
+function StoredReturnEditor({ id }: { id: string }) {
+  const { t } = useTranslation()
+  const loaded = useLiveQuery(findReturn, id)
+  const stored = loaded.data
+  if (!stored) return <PendingPage title={t('documentType.return')} {...loaded} />
+  return <ReturnForm start={() => stored} />
+}
 
 export function ReturnEditorScreen(params: ScreenProps<'ReturnEditor'>) {
   const { newId } = useWorkspace()
-  const { data: stored } = useLiveQuery(findReturn, 'id' in params ? params.id : '')
-  if ('id' in params) {
-    return stored ? (
-      <ReturnForm start={() => stored} />
-    ) : (
-      <Page bar={<ScreenBar title="" />}>
-        <LoadingView />
-      </Page>
-    )
-  }
+  if ('id' in params) return <StoredReturnEditor id={params.id} />
   const { customerId, orderId = null } = params
   return (
     <ReturnForm
       start={() => ({ id: newId(), customerId, orderId, lines: [], reason: null, photoIds: [] })}
     />
-  )
-}
-
-function ReturnForm({ start }: { start: () => ReturnDraft }) {
-  const { t } = useTranslation(['fieldwork', 'common'])
-  const workspace = useWorkspace()
-  const format = useFormat()
-  const seesPrices = useCan('seePrices')
-  const { draft, change, changeLater, settled } = useSavedDraft(start, saveReturn)
-  const { data: bought = [] } = useLiveQuery(listBoughtGoods, draft.customerId, draft.orderId)
-  const [picking, setPicking] = React.useState<'bought' | 'catalogue' | null>(null)
-  const [tried, setTried] = React.useState(false)
-  const { other, ...named } = t('return.reasons', { returnObjects: true })
-  const reasons: string[] = Object.values(named)
-  const isOwnReason = draft.reason !== null && !reasons.includes(draft.reason)
-
-  const gapText = (gap: ReturnGap) =>
-    tried && findReturnGaps(draft).includes(gap) ? t(`return.gap.${gap}`) : undefined
-  const gapNote = (gap: ReturnGap) =>
-    gapText(gap) && (
-      <AppText role="alert" variant="label" tone="error">
-        {gapText(gap)}
-      </AppText>
-    )
-  const setQty = (productId: string, qty: number) =>
-    changeLater(async (now) => ({ lines: await setReturnedQty(workspace, now, productId, qty) }))
-
-  function handlePick(productId: string) {
-    setPicking(null)
-    if (!draft.lines.some((line) => line.productId === productId)) setQty(productId, 1)
-  }
-
-  const post = useAction(async () => {
-    const ready = await settled()
-    setTried(true)
-    const [gap] = findReturnGaps(ready)
-    if (gap) return toast(t(`return.gap.${gap}`), { tone: 'error' })
-    await postReturn(workspace, ready)
-    toast(t('return.posted'))
-    replaceWith('Document', { type: 'return', id: ready.id })
-  })
-
-  return (
-    <Page
-      bar={<ScreenBar title={t('common:documentType.return')} />}
-      footer={
-        <TotalBar
-          label={t('return.refund')}
-          total={format.money(totalOf(draft.lines))}
-          note={t('draftSaved')}
-        >
-          <AppButton label={t('common:post')} busy={post.busy} onPress={post.run} />
-        </TotalBar>
-      }
-    >
-      <Card className="gap-3">
-        <SectionTitle title={t('return.goods')} icon="cube-outline" />
-        {draft.lines.map(({ productId, name, qty, price }) => (
-          <QuantityRow
-            key={productId}
-            name={name}
-            note={format.money(price)}
-            qty={qty}
-            min={0.001}
-            onChange={(next) => setQty(productId, next)}
-            onRemove={() =>
-              changeLater(async ({ lines }) => ({
-                lines: lines.filter((line) => line.productId !== productId),
-              }))
-            }
-          />
-        ))}
-        {gapNote('lines')}
-        <AppButton
-          kind="secondary"
-          icon="add"
-          label={t('addProduct')}
-          onPress={() => setPicking(bought.length === 0 && seesPrices ? 'catalogue' : 'bought')}
-        />
-      </Card>
-      <SelectField
-        label={t('common:reason')}
-        error={isOwnReason ? undefined : gapText('reason')}
-        value={isOwnReason ? other : draft.reason}
-        options={[...reasons, other].map((label) => ({ value: label, label }))}
-        onChange={(reason) => change(() => ({ reason: reason === other ? '' : reason }))}
-      />
-      {isOwnReason && (
-        <Input
-          multiline
-          maxLength={2000}
-          label={t('return.ownReason')}
-          error={gapText('reason')}
-          value={draft.reason ?? ''}
-          onChangeText={(reason) => change(() => ({ reason }))}
-        />
-      )}
-      <Card className="gap-3">
-        <SectionTitle title={t('return.photos')} icon="camera-outline" />
-        <PhotoInput value={draft.photoIds} onChange={(photoIds) => change(() => ({ photoIds }))} />
-        {gapNote('photos')}
-      </Card>
-      <Sheet
-        visible={picking === 'bought'}
-        title={t('return.boughtBefore')}
-        onClose={() => setPicking(null)}
-        footer={
-          seesPrices && (
-            <AppButton
-              kind="secondary"
-              label={t('return.wholeCatalogue')}
-              onPress={() => setPicking('catalogue')}
-            />
-          )
-        }
-      >
-        {bought.length === 0 && (
-          <ListRow title={t('return.nothingBought')} subtitle={t('return.nothingBoughtText')} />
-        )}
-        {bought.map(({ productId, name, price }) => (
-          <ListRow
-            key={productId}
-            title={name}
-            trailing={format.money(price)}
-            onPress={() => handlePick(productId)}
-          />
-        ))}
-      </Sheet>
-      <ProductPicker
-        visible={picking === 'catalogue'}
-        onPick={({ id }) => handlePick(id)}
-        onClose={() => setPicking(null)}
-      />
-    </Page>
   )
 }

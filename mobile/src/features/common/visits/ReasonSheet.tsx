@@ -13,6 +13,9 @@ type Props = {
   usual: readonly string[]
   confirmLabel: string
   disabled?: boolean
+  /** For an owner who keeps the reason in a draft. */
+  initialReason?: string
+  onReasonChange?: (reason: string) => void
   onConfirm: (reason: string) => Promise<unknown>
   onClose: () => void
   children?: React.ReactNode
@@ -23,12 +26,14 @@ export function ReasonSheet({
   usual,
   confirmLabel,
   disabled,
+  initialReason = '',
+  onReasonChange,
   onConfirm,
   children,
   ...sheet
 }: Props) {
   const { t } = useTranslation('day')
-  const [reason, setReason] = React.useState('')
+  const [reason, setReason] = React.useState(initialReason)
   const [isMissing, setMissing] = React.useState(false)
   // Focusing it brings the error into view below a long list.
   const field = React.useRef<TextInput>(null)
@@ -56,7 +61,10 @@ export function ReasonSheet({
         ref={field}
         usual={usual}
         value={reason}
-        onChange={setReason}
+        onChange={(typed) => {
+          setReason(typed)
+          onReasonChange?.(typed)
+        }}
         error={isMissing && !reason.trim() ? t('reasonMissing') : undefined}
       />
     </Sheet>

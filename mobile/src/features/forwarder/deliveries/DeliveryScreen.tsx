@@ -6,23 +6,21 @@ import { Divider } from '../../../components/ui/Divider'
 import { EmptyView } from '../../../components/ui/EmptyView'
 import { FailureView } from '../../../components/ui/FailureView'
 import { LabelValue } from '../../../components/ui/LabelValue'
-import { ListRow } from '../../../components/ui/ListRow'
 import { LoadingView } from '../../../components/ui/LoadingView'
 import { Notice } from '../../../components/ui/Notice'
 import { Page } from '../../../components/ui/Page'
 import { SectionTitle } from '../../../components/ui/SectionTitle'
 import { useFormat } from '../../../hooks/useFormat'
 import { useLiveQuery } from '../../../hooks/useLiveQuery'
-import { goTo } from '../../../navigation/navigator'
 import { ScreenBar } from '../../../navigation/ScreenBar'
 import type { ScreenProps } from '../../../navigation/types'
 import { findStop } from '../../../storage/queries/stops'
 import { FlagNotices } from '../../common/deliveries/FlagNotices'
 import { GoodsList } from '../../common/deliveries/GoodsList'
 import { describeRejection } from '../../common/documents/documentLooks'
-import { METHOD_ICONS } from '../../common/payments/methodIcons'
 import { StopActions } from './StopActions'
 import { StopCard } from './StopCard'
+import { StopDocuments } from './StopDocuments'
 
 export function DeliveryScreen({ orderId }: ScreenProps<'Delivery'>) {
   const { t } = useTranslation(['deliveries', 'common'])
@@ -38,10 +36,8 @@ export function DeliveryScreen({ orderId }: ScreenProps<'Delivery'>) {
     )
   }
 
-  const { order, state, delivery, failedAttempt, isOpen } = stop
-  // A rejected payment is shown too, or its money could be asked for again.
-  const payments = stop.payments.filter(({ deletedAt }) => !deletedAt)
-  const rejected = stop.deliveries.find(({ status }) => status === 'rejected')
+  const { order, state, delivery, failedAttempt, unfinished, isOpen } = stop
+  const rejected = unfinished?.postedAt ? unfinished : null
   return (
     <Page bar={bar} footer={<StopActions stop={stop} />}>
       <StopCard stop={stop} isOpened />
@@ -75,23 +71,20 @@ export function DeliveryScreen({ orderId }: ScreenProps<'Delivery'>) {
           label={t(delivery ? 'deliveredValue' : 'common:total')}
           value={format.money(stop.value)}
         />
+        {stop.returned > 0 && (
+          <LabelValue
+            inline
+            label={t('returned')}
+            value={format.money(stop.returned)}
+            tone="waiting"
+          />
+        )}
         {stop.paid > 0 && (
           <LabelValue inline label={t('paid')} value={format.money(stop.paid)} tone="success" />
         )}
         {!!delivery?.reason && <LabelValue label={t('common:reason')} value={delivery.reason} />}
       </Card>
-      {payments.map(({ id, method, status, amount }) => (
-        <Card key={id}>
-          <ListRow
-            icon={METHOD_ICONS[method]}
-            hue="emerald"
-            title={t(`common:paymentMethod.${method}`)}
-            subtitle={t(`common:status.${status}`)}
-            trailing={format.money(amount)}
-            onPress={() => goTo('Document', { type: 'payment', id })}
-          />
-        </Card>
-      ))}
+      <StopDocuments stop={stop} />
     </Page>
   )
 }

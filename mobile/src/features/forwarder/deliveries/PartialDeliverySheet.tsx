@@ -1,6 +1,4 @@
-import type { OrderLine } from '@sales/domain/entities/orders'
 import { goodsDue, weighDelivery } from '@sales/domain/rules/delivery'
-import * as React from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
@@ -10,38 +8,57 @@ import { LabelValue } from '../../../components/ui/LabelValue'
 import { QuantityStepper } from '../../../components/ui/QuantityStepper'
 import { RowText } from '../../../components/ui/RowText'
 import { useFormat } from '../../../hooks/useFormat'
-import type { Outcome } from '../../../storage/commands/deliveries'
+import { useSavedDraft } from '../../../hooks/useSavedDraft'
+import { useWorkspace } from '../../../state/session'
+import { recordDelivery, savePartialDelivery } from '../../../storage/commands/deliveries'
+import type { Stop } from '../../../storage/queries/stops'
 import { ReasonSheet } from '../../common/visits/ReasonSheet'
 
 const SHORTFALL_REASONS = ['damaged', 'notLoaded', 'refused', 'expiry'] as const
 
-type Props = {
-  visible: boolean
-  orderLines: readonly OrderLine[]
-  onConfirm: (outcome: Outcome) => Promise<unknown>
-  onClose: () => void
-}
+type Props = { stop: Stop; onClose: () => void }
 
-export function PartialDeliverySheet({ orderLines, onConfirm, ...sheet }: Props) {
+/** Opens with whatever was typed before, even if the app has been closed since. */
+export function PartialDeliverySheet({ stop: { order, unfinished }, onClose }: Props) {
   const { t } = useTranslation('deliveries')
   const format = useFormat()
-  const [lowered, setLowered] = React.useState<ReadonlyMap<string, number>>(new Map())
-  const lines = goodsDue(orderLines).map((line) => ({
-    ...line,
-    qty: Math.min(line.dueQty, lowered.get(line.productId) ?? line.dueQty),
-  }))
-  const { total, isShort } = weighDelivery(orderLines, lines)
+  const workspace = useWorkspace()
+  const begun = unfinished?.outcome === 'delivered' ? unfinished : null
+  const { draft, change } = useSavedDraft(
+    () => ({
+      lowered: new Map(
+        begun?.lines
+          .filter(({ qty, dueQty }) => qty < dueQty)
+          .map(({ productId, qty }) => [productId, qty]),
+      ),
+      reason: begun?.reason ?? '',
+    }),
+    (inner, { lowered, reason }) =>
+      savePartialDelivery(inner, order.id, { lines: linesWith(lowered), reason }),
+  )
+  const linesWith = (lowered: ReadonlyMap<string, number>) =>
+    goodsDue(order.lines).map((line) => ({
+      ...line,
+      qty: Math.min(line.dueQty, lowered.get(line.productId) ?? line.dueQty),
+    }))
+  const lines = linesWith(draft.lowered)
+  const { total, isShort } = weighDelivery(order.lines, lines)
   const isMarked = (productId: string) =>
-    orderLines.some((line) => line.productId === productId && line.markCodes?.length)
+    order.lines.some((line) => line.productId === productId && line.markCodes?.length)
 
   return (
     <ReasonSheet
-      {...sheet}
+      visible
+      onClose={onClose}
       title={t('deliverInPart')}
       usual={SHORTFALL_REASONS.map((key) => t(`shortfall.${key}`))}
       confirmLabel={t('confirmPartial')}
       disabled={!isShort}
-      onConfirm={(reason) => onConfirm({ outcome: 'delivered', lines, reason })}
+      initialReason={draft.reason}
+      onReasonChange={(reason) => change(() => ({ reason }))}
+      onConfirm={(reason) =>
+        recordDelivery(workspace, order.id, { outcome: 'delivered', lines, reason })
+      }
     >
       <AppText tone="muted">{t('lowerQuantities')}</AppText>
       {lines.map(({ productId, name, unit, qty, dueQty }) => (
@@ -52,7 +69,9 @@ export function PartialDeliverySheet({ orderLines, onConfirm, ...sheet }: Props)
             value={qty}
             max={dueQty}
             whole={isMarked(productId)}
-            onChange={(value) => setLowered((earlier) => new Map(earlier).set(productId, value))}
+            onChange={(value) =>
+              change(({ lowered }) => ({ lowered: new Map(lowered).set(productId, value) }))
+            }
           />
         </View>
       ))}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { AppButton } from '../../../components/ui/AppButton'
+import { Notice } from '../../../components/ui/Notice'
 import { useAction } from '../../../hooks/useAction'
 import { goTo } from '../../../navigation/navigator'
 import { useWorkspace } from '../../../state/session'
@@ -15,7 +16,8 @@ import { PartialDeliverySheet } from './PartialDeliverySheet'
 const FAILURE_REASONS = ['closed', 'refused', 'noMoney', 'noTime'] as const
 
 /** The next step at a stop: hand the goods over, and then take the money or goods back. */
-export function StopActions({ stop: { order, isOpen, due } }: { stop: Stop }) {
+export function StopActions({ stop }: { stop: Stop }) {
+  const { order, isOpen, due, unfinished } = stop
   const { t } = useTranslation('deliveries')
   const workspace = useWorkspace()
   const [sheet, setSheet] = React.useState<'partial' | 'failed'>()
@@ -46,6 +48,14 @@ export function StopActions({ stop: { order, isOpen, due } }: { stop: Stop }) {
   }
   return (
     <>
+      {unfinished?.status === 'draft' && (
+        <Notice
+          tone="waiting"
+          icon="create-outline"
+          title={t('unfinished')}
+          onPress={() => setSheet('partial')}
+        />
+      )}
       <AppButton
         icon="checkmark-circle-outline"
         label={t('deliverInFull')}
@@ -68,12 +78,7 @@ export function StopActions({ stop: { order, isOpen, due } }: { stop: Stop }) {
           className="flex-1"
         />
       </View>
-      <PartialDeliverySheet
-        visible={sheet === 'partial'}
-        orderLines={order.lines}
-        onConfirm={record}
-        onClose={close}
-      />
+      {sheet === 'partial' && <PartialDeliverySheet stop={stop} onClose={close} />}
       <ReasonSheet
         visible={sheet === 'failed'}
         title={t('whyFailed')}

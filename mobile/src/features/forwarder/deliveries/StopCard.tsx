@@ -14,7 +14,7 @@ import { useOrderTitle } from '../../common/deliveries/LinkedOrder'
 import { ReachButtons } from '../../common/visits/ReachButtons'
 import { STOP_TONES, StopPill } from './StopPill'
 
-/** `isOpened` is for the stop's own screen, where there is nothing more to open. */
+/** `isOpened` is for the stop's own screen, where a tap opens the customer. */
 export function StopCard({ stop, isOpened = false }: { stop: Stop; isOpened?: boolean }) {
   const { t } = useTranslation('deliveries')
   const format = useFormat()
@@ -24,7 +24,11 @@ export function StopCard({ stop, isOpened = false }: { stop: Stop; isOpened?: bo
   return (
     <Card stripe={STOP_TONES[state]} className="gap-3" testID="stop">
       <Touchable
-        onPress={isOpened ? undefined : () => goTo('Delivery', { orderId: order.id })}
+        onPress={() =>
+          isOpened
+            ? goTo('Customer', { id: order.customerId })
+            : goTo('Delivery', { orderId: order.id })
+        }
         className="gap-1"
       >
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">

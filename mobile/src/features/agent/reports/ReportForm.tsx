@@ -1,0 +1,64 @@
+import { answerTo, findAnswerProblems, withAnswer } from '@sales/domain/rules/survey'
+import * as React from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { AppButton } from '../../../components/ui/AppButton'
+import { AppText } from '../../../components/ui/AppText'
+import { Card } from '../../../components/ui/Card'
+import { Page } from '../../../components/ui/Page'
+import { Tag } from '../../../components/ui/Tag'
+import { toast } from '../../../components/ui/toast'
+import { useAction } from '../../../hooks/useAction'
+import { useSavedDraft } from '../../../hooks/useSavedDraft'
+import { replaceWith } from '../../../navigation/navigator'
+import { ScreenBar } from '../../../navigation/ScreenBar'
+import { useWorkspace } from '../../../state/session'
+import { postReport, saveReport, type ReportDraft } from '../../../storage/commands/fieldDrafts'
+import { CustomerHeading } from '../../common/customers/CustomerHeading'
+import { AnswerInput } from './AnswerInput'
+
+export function ReportForm({ start }: { start: () => ReportDraft }) {
+  const { t } = useTranslation(['reports', 'common'])
+  const workspace = useWorkspace()
+  const { draft, change } = useSavedDraft(start, saveReport)
+  const [tried, setTried] = React.useState(false)
+  const problems = tried ? findAnswerProblems(draft.questions, draft.answers) : []
+  const post = useAction(async () => {
+    setTried(true)
+    await postReport(workspace, draft)
+    toast(t('posted'))
+    replaceWith('Document', { type: 'outlet-report', id: draft.id })
+  })
+
+  return (
+    <Page
+      bar={<ScreenBar title={draft.templateName} />}
+      footer={<AppButton label={t('common:post')} busy={post.busy} onPress={post.run} />}
+    >
+      <CustomerHeading draft={draft} />
+      {draft.questions.map((question) => {
+        const fault = problems.find(({ questionId }) => questionId === question.id)?.fault
+        return (
+          <Card key={question.id} className="gap-3">
+            <AppText variant="subheading">{question.text}</AppText>
+            {question.required && <Tag label={t('required')} tone="waiting" />}
+            <AnswerInput
+              question={question}
+              value={answerTo(draft.answers, question.id)}
+              onChange={(value) =>
+                change(({ answers }) => ({
+                  answers: withAnswer(answers, { questionId: question.id, value }),
+                }))
+              }
+            />
+            {fault && (
+              <AppText role="alert" variant="label" tone="error">
+                {t(fault === 'missing' ? 'fault.missing' : 'fault.wrong')}
+              </AppText>
+            )}
+          </Card>
+        )
+      })}
+    </Page>
+  )
+}

@@ -21,6 +21,9 @@ export function retryWaitMs(failures: number): number {
   return [MINUTE_MS / 2, 2 * MINUTE_MS][failures - 1] ?? 10 * MINUTE_MS
 }
 
+/** After a restore, how long a document waits for its customer or order to be given back. */
+export const RESTORE_WAIT_MS = 7 * DAY_MS
+
 export const SYNC_INTERVAL_MS = 15 * MINUTE_MS
 const BELIEVABLE_DELAY_MS = 30 * DAY_MS
 

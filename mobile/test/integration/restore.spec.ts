@@ -4,18 +4,24 @@ import { cpSync, rmSync } from 'node:fs'
 import { DAY_MS, dayIn } from '@sales/domain/rules/calendar'
 import { voidAllCursors } from '@sales/server/storage/feed/counters'
 import { ok, startCompany } from '@sales/server/test/company'
+import { runCommand } from '@sales/server/test/processes'
+import sharp from 'sharp'
 import { describe, expect, onTestFinished, test, vi } from 'vitest'
 
 import { onHand } from '../../../server/test/setup/workday'
+import { photoUploads } from '../../src/services/features/photoUploads'
+import { recordDelivery } from '../../src/storage/commands/deliveries'
+import { postReturn, setReturnedQty } from '../../src/storage/commands/fieldDrafts'
 import { postPayment } from '../../src/storage/commands/payments'
+import { notePhotoKept } from '../../src/storage/commands/photos'
 import { postDocument } from '../../src/storage/documents'
 import { queueOrder } from '../setup/orders'
 import { startPhone } from '../setup/phone'
 
-async function start() {
+async function start(options = {}) {
   const company = await startCompany()
   const { installation } = company
-  const phone = await (await startPhone(installation)).signIn('agent')
+  const phone = await (await startPhone(installation, options)).signIn('agent')
   const data = installation.env.DATA_DIR
   const copy = `${data}-copy`
   onTestFinished(() => rmSync(copy, { recursive: true, force: true }))
@@ -108,4 +114,125 @@ describe.skipIf(process.env.TEST_DATABASE_URL)('after the server is restored', (
     expect(await onHand(agent)).toBe('50.00')
     expect(await backOffice.waiting()).toEqual([])
   })
+
+  test.each(['before', 'after'])(
+    'a delivery and its cash, first sent %s it, wait until their order is back',
+    async (when) => {
+      const { installation, phone, admin, backOffice, backUp, restore } = await start()
+      const van = await (await startPhone(installation)).signIn('forwarder')
+      await backUp()
+      const order = { id: await queueOrder(phone), revision: 1 }
+      await phone.sync()
+      await backOffice.accept(order, { forwarderLogin: 'forwarder' })
+      await Promise.all([phone.sync(), van.sync()])
+      const lines = [{ productId: 'milk', qty: 3 }]
+      await recordDelivery(van.workspace, order.id, { outcome: 'delivered', lines })
+      const cash = { customerId: 'shop', orderId: order.id, method: 'cashRegister' } as const
+      await postPayment(van.workspace, { ...cash, id: randomUUID(), amount: 28500 })
+      if (when === 'before') await van.sync()
+      async function statusesAfterSync() {
+        await van.sync()
+        await van.sync()
+        const rows = [...(await van.rows('deliveries')), ...(await van.rows('payments'))]
+        return rows.map(({ status }) => status)
+      }
+
+      phone.network.setOffline(true)
+      await restore()
+      expect(await statusesAfterSync()).toEqual(['queued', 'queued'])
+      phone.network.setOffline(false)
+      await phone.engine.pull()
+      await phone.sync()
+      expect(await statusesAfterSync()).toEqual(['queued', 'queued'])
+      await backOffice.accept(order, { forwarderLogin: 'forwarder' })
+      expect(await statusesAfterSync()).toEqual(['sent', 'sent'])
+      expect(await backOffice.waiting()).toMatchObject([
+        { documentType: 'delivery', flags: [] },
+        { documentType: 'payment', flags: [] },
+      ])
+      expect(await admin.row('orders', order.id)).toMatchObject({ status: 'delivered' })
+    },
+  )
+
+  test('a delivery whose order never comes back is rejected after a week', async () => {
+    const { installation, phone, backOffice, backUp, restore } = await start()
+    const van = await (await startPhone(installation)).signIn('forwarder')
+    await backUp()
+    const order = { id: await queueOrder(phone), revision: 1 }
+    await phone.sync()
+    await backOffice.accept(order, { forwarderLogin: 'forwarder' })
+    await van.sync()
+    await recordDelivery(van.workspace, order.id, { outcome: 'failed', reason: 'Closed' })
+
+    phone.network.setOffline(true)
+    await restore()
+    installation.advanceClock(6 * DAY_MS)
+    await van.sync()
+    expect(await van.rows('deliveries')).toMatchObject([{ status: 'queued' }])
+    installation.advanceClock(2 * DAY_MS)
+    await van.sync()
+    expect(await van.rows('deliveries')).toMatchObject([
+      { status: 'rejected', errorCode: 'forbidden' },
+    ])
+  })
+
+  test('a return goes up again with its photo', async () => {
+    const jpeg = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'red' } })
+      .jpeg()
+      .toBuffer()
+    const getPhotoPart = async () => ({ ok: true, part: new File([jpeg], 'a.jpg') })
+    const { phone, supervisor, backOffice, backUp, restore } = await start({
+      features: [photoUploads({ getPhotoPart })],
+    })
+    await backUp()
+    const [id, photoId] = [randomUUID(), randomUUID()]
+    await notePhotoKept(phone.workspace, photoId)
+    const draft = {
+      id,
+      customerId: 'shop',
+      orderId: null,
+      reason: 'Sour',
+      lines: [],
+      photoIds: [photoId],
+    }
+    await postReturn(phone.workspace, {
+      ...draft,
+      lines: await setReturnedQty(phone.workspace, draft, 'milk', 1),
+    })
+    await phone.sync()
+
+    phone.network.setOffline(true)
+    await restore()
+    expect((await supervisor.get(`/photos/${photoId}`)).status).toBe(404)
+    phone.network.setOffline(false)
+    await phone.engine.pull()
+    await phone.sync()
+    expect(await backOffice.waiting()).toMatchObject([{ id, photoIds: [photoId] }])
+    expect((await supervisor.get(`/photos/${photoId}`)).body).toEqual(jpeg)
+  })
 })
+
+test('after the resync command a phone pulls afresh and resends only what is missing', async () => {
+  const { installation, backOffice } = await startCompany()
+  const phone = await (await startPhone(installation)).signIn('agent')
+  const [kept, lost] = [await queueOrder(phone, { qty: 1 }), await queueOrder(phone, { qty: 1 })]
+  await phone.sync()
+  // As a database restored by its own tools would be: without the order, and with no word of it.
+  for (const table of ['orders', 'revisions', 'feed']) {
+    await installation.context.db.deleteFrom(table).where('id', '=', lost).execute()
+  }
+  const uploads = []
+  phone.network.fateOf = ({ path, body }) => {
+    if (path === '/documents/order') uploads.push(JSON.parse(body).id)
+    return 'pass'
+  }
+  await phone.engine.pull()
+  await phone.sync()
+  expect(uploads).toEqual([])
+
+  expect(await runCommand(['resync'], installation.env)).toMatchObject({ status: 0 })
+  await phone.engine.pull()
+  await phone.sync()
+  expect(uploads).toEqual([lost])
+  expect((await backOffice.waiting()).map(({ id }) => id)).toEqual([kept, lost])
+}, 90_000)

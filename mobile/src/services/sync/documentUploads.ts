@@ -1,6 +1,13 @@
 import type { DocumentRow } from '@sales/domain/entities/entity'
-import { DOCUMENTS, EARLIER_REVISION_WAITS, uploadReply } from '@sales/domain/protocol/documents'
+import {
+  DOCUMENTS,
+  EARLIER_REVISION_WAITS,
+  NEVER_HELD,
+  uploadReply,
+} from '@sales/domain/protocol/documents'
 import { Refusal } from '@sales/domain/protocol/refusal'
+import { addMs } from '@sales/domain/rules/calendar'
+import { RESTORE_WAIT_MS } from '@sales/domain/rules/lifecycle'
 
 import type { QueuedDocument } from '../../storage/documents'
 import type { OutboxEntry, QueuedRequest } from '../../storage/outbox'
@@ -25,15 +32,17 @@ async function settle(
     .execute()
 }
 
-/**
- * A restored server may hold the revision before this one, unanswered. Showing this one as rejected
- * would have its author post, once more, what the back office may have accepted already.
- */
-function waitIfAhead(error: unknown): never {
-  const isAhead = error instanceof Refusal && error.details?.reason === EARLIER_REVISION_WAITS
-  throw isAhead
-    ? new Error('The earlier version of this document still waits for its answer')
-    : error
+/** What a restored server lacks, and may soon have again. Null if the refusal is final. */
+function reasonToWait({ now }: Workspace, { createdAt }: OutboxEntry, error: unknown) {
+  const reason = error instanceof Refusal ? error.details?.reason : undefined
+  // Shown as rejected, it would be posted once more, though the back office may have accepted it.
+  if (reason === EARLIER_REVISION_WAITS) {
+    return 'The earlier version of this document still waits for its answer'
+  }
+  if (reason === NEVER_HELD && createdAt > addMs(now(), -RESTORE_WAIT_MS)) {
+    return 'It waits for its customer or order to be assigned to you again'
+  }
+  return null
 }
 
 export const documentUploads: PhoneFeature = {
@@ -43,7 +52,10 @@ export const documentUploads: PhoneFeature = {
         const { type, body } = entry.payload as QueuedDocument
         const { status, error } = await connected.api
           .post(`/documents/${type}`, body, uploadReply)
-          .catch(waitIfAhead)
+          .catch((refusal: unknown) => {
+            const reason = reasonToWait(connected, entry, refusal)
+            throw reason ? new Error(reason) : refusal
+          })
         // An acceptance is left to the pull, which brings the customer's new debt along with it.
         const outcome = status === 'rejected' ? { status, error } : ({ status: 'sent' } as const)
         await settle(connected, entry, { ...outcome, origin: 'server' })

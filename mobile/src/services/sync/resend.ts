@@ -30,6 +30,8 @@ export async function hasDoubtedDocuments({ db }: Workspace): Promise<boolean> {
  * server has lost, as in a restore. It goes up again; a rejected one stays to be edited.
  */
 export async function resendLostDocuments(workspace: Workspace) {
+  const lastSync = await workspace.db.selectFrom('lastSync').select('head').executeTakeFirst()
+  if (lastSync?.head) return
   const db = anyDocument(workspace.db)
   const lost = []
   for (const type of DOCUMENT_TYPES) {

@@ -36,6 +36,8 @@ export async function clearStream(workspace: Workspace, stream: string) {
   if (!entity) return
   if (entity === 'messages') await doubtOwnMessages(workspace)
   if (documentTypeOf(entity)) {
+    // With no head, the end of the pull looks for the documents that did not come back.
+    await db.updateTable('lastSync').set({ head: null }).execute()
     await anyEntity(db)
       .updateTable(entity)
       .set({ origin: 'unconfirmed' })

@@ -1,5 +1,10 @@
 import type { Row } from '@sales/domain/entities/registry'
-import type { DocumentBody, DocumentEntity, DocumentType } from '@sales/domain/protocol/documents'
+import {
+  NEVER_HELD,
+  type DocumentBody,
+  type DocumentEntity,
+  type DocumentType,
+} from '@sales/domain/protocol/documents'
 import type { DocumentResult } from '@sales/domain/protocol/exchange'
 import { invalidAt, Refusal } from '@sales/domain/protocol/refusal'
 import type { Day, Instant } from '@sales/domain/rules/calendar'
@@ -62,7 +67,9 @@ export async function requireEverHeld(
 ) {
   if (!(await hasEverHeld(org.db, author, entity, id))) {
     const subject = entity === 'customers' ? 'customer' : 'order'
-    throw new Refusal('forbidden', `That ${subject} was never assigned to you`)
+    throw new Refusal('forbidden', `That ${subject} was never assigned to you`, {
+      reason: NEVER_HELD,
+    })
   }
 }
 

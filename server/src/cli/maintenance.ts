@@ -20,7 +20,7 @@ export function addMaintenanceCommands(program: Command) {
     .argument('<FILE>')
     .action((file: string) => {
       const count = writeBackup(embeddedDataDir('pg_dump'), file)
-      console.log(`Saved the database, the keys and ${count} photo and picture files to ${file}.`)
+      console.log(`Saved the database and ${count} photo, picture and key files to ${file}.`)
     })
 
   program

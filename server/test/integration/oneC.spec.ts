@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto'
+import { rmSync } from 'node:fs'
+import { join } from 'node:path'
 import sharp from 'sharp'
 import { describe, expect, onTestFinished, test } from 'vitest'
+import { restoreBackup, writeBackup } from '../../src/features/maintenance/backup'
 import { runRound } from '../../src/features/oneC/rounds'
 import { ok, startCompany } from '../setup/company'
 import { ONE_C_USER } from '../setup/fakeOneC'
@@ -100,9 +103,65 @@ describe('setting up', () => {
     base.interfere = () => [200, '<html>Welcome</html>']
     expect((await attempt({})).body.error.code).toBe('one_c_unexpected')
   })
+
+  test('the database alone does not open the password, which can then be entered again', async () => {
+    const { admin, installation, path, setup, exchange, problem } = await start()
+    rmSync(join(installation.env.DATA_DIR, 'keys'), { recursive: true })
+    await exchange()
+    expect(await problem()).toMatch(/Enter the password again/)
+    const withStored = await admin.post(path, { ...setup, password: null })
+    expect(withStored.body.error.details.field).toBe('password')
+    ok(await admin.post(path, setup))
+    await exchange()
+    expect(await problem()).toBeNull()
+  })
+
+  test.skipIf(process.env.TEST_DATABASE_URL)('a backup carries the key', async () => {
+    const { installation, exchange, problem } = await start()
+    const { DATA_DIR } = installation.env
+    const file = `${DATA_DIR}.backup`
+    onTestFinished(() => rmSync(file))
+    writeBackup(DATA_DIR, file)
+    await installation.restart(async () => {
+      rmSync(DATA_DIR, { recursive: true })
+      await restoreBackup(file, DATA_DIR)
+    })
+    await exchange()
+    expect(await problem()).toBeNull()
+  })
+
+  test('the audit log names the defaults as 1C does', async () => {
+    const { admin, orgId } = await start()
+    const { items } = ok(await admin.get(`/admin/audit?orgId=${orgId}`))
+    expect(items.find(({ action }) => action === 'one_c_saved').after).toMatchObject({
+      warehouse: 'Главный склад',
+      cashDesk: 'Основная касса',
+      bankAccount: null,
+    })
+  })
 })
 
 describe('data from 1C', () => {
+  test('a pull that changes prices and terms tells the agent once', async () => {
+    const { agent, base, exchange } = await start()
+    const told = async () =>
+      (await agent.rows('notifications')).filter(({ kind }) => kind === 'prices_changed').length
+    const before = await told()
+    base.rows(PRICES)[0].Цена = 101.15
+    base.change('Catalog_СоглашенияСКлиентами', base.keys.terms, { ПроцентРучнойСкидки: 7 })
+    await exchange()
+    expect(await told()).toBe(before + 1)
+  })
+
+  test('a reply past the limit is a named fault, and changes nothing', async () => {
+    const { agent, base, exchange, problem } = await start()
+    const products = await agent.rows('products')
+    base.interfere = () => [200, '{"value":[]}'.padEnd(64 * 2 ** 20 + 1)]
+    await exchange()
+    expect(await problem()).toBe("1C's reply is over 64 MB")
+    expect(await agent.rows('products')).toEqual(products)
+  })
+
   test('reaches the agent across pages, and afterwards only what changed is fetched', async () => {
     const { admin, agent, base, exchange, orgId } = await start()
     const { milk, curd, shop, wholesale, net, dairy } = base.keys

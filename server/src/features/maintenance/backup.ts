@@ -15,7 +15,7 @@ import { voidAllCursors } from '../../storage/feed/counters'
 import { migrate } from '../../storage/migrate'
 
 // A backup is one SQLite file: a snapshot of the database, with the files in one more table.
-const FILE_FOLDERS = ['photos', 'pictures']
+const FILE_FOLDERS = ['photos', 'pictures', 'keys']
 
 function storedFiles(dataDir: string): string[] {
   return FILE_FOLDERS.map((folder) => join(dataDir, folder))
@@ -97,7 +97,7 @@ function unpack(backup: Sqlite.Database, folder: string) {
   for (const { path, bytes } of files.iterate()) {
     const target = resolve(folder, path)
     if (!FILE_FOLDERS.some((name) => target.startsWith(resolve(folder, name) + sep))) {
-      throw new Error(`The backup holds a file that is no photo or picture: ${path}`)
+      throw new Error(`The backup holds a file that is no photo, picture or key: ${path}`)
     }
     mkdirSync(dirname(target), { recursive: true })
     writeFileSync(target, bytes, { mode: 0o600, flush: true })

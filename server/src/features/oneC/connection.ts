@@ -4,44 +4,39 @@ import {
   serviceUrlOf,
   type OneCAccess,
   type OneCReport,
+  type OneCSettings,
   type OneCSetup,
   type OneCState,
 } from '@sales/domain/protocol/oneC'
 import { invalidAt, Refusal } from '@sales/domain/protocol/refusal'
-import { CompactEncrypt, compactDecrypt } from 'jose'
 import type { ServerContext } from '../../context'
 import type { Database } from '../../storage/schema'
-import { loadSecret } from '../../storage/secrets'
 import type { Member } from '../access/callers'
 import { audit } from '../admin/audit'
 import { rerouteWaitingDocuments } from '../exchange/standalone/reroute'
 import { checkMetadata, requireComplete } from './metadata'
 import { guid, OData, type Source } from './odata'
+import { seal, unseal } from './password'
 import { CATALOGUES, CHOICES, NO_KEY } from './sets'
 
 export const findConnection = (db: Database, orgId: string) =>
   db.selectFrom('oneCConnections').selectAll().where('orgId', '=', orgId).executeTakeFirst()
 
-async function seal(db: Database, password: string) {
-  return new CompactEncrypt(Buffer.from(password))
-    .setProtectedHeader({ alg: 'dir', enc: 'A256GCM' })
-    .encrypt(await loadSecret(db, 'oneC'))
-}
-
-export async function unseal(db: Database, sealed: string) {
-  const { plaintext } = await compactDecrypt(sealed, await loadSecret(db, 'oneC'))
-  return Buffer.from(plaintext).toString()
-}
-
 /** The stored password goes only where it went before, or changing the address would reveal it. */
-async function passwordFor(db: Database, orgId: string, { address, user, password }: OneCAccess) {
+async function passwordFor(
+  { db, settings }: ServerContext,
+  orgId: string,
+  { address, user, password }: OneCAccess,
+) {
   if (password) return password
   const stored = await findConnection(db, orgId)
   const was = stored?.oneCSettings
   if (!was || serviceUrlOf(was.address) !== serviceUrlOf(address) || was.user !== user) {
     throw invalidAt(['password'], 'A new address or user needs its password')
   }
-  return unseal(db, stored.sealedPassword)
+  const kept = await unseal(settings, stored.sealedPassword)
+  if (kept === null) throw invalidAt(['password'], 'The stored password can no longer be read')
+  return kept
 }
 
 export async function readState(db: Database, orgId: string): Promise<OneCState> {
@@ -61,11 +56,11 @@ interface Choosable {
 }
 
 export async function testConnection(
-  db: Database,
+  server: ServerContext,
   orgId: string,
   access: OneCAccess,
 ): Promise<OneCReport> {
-  const base = new OData(access, await passwordFor(db, orgId, access))
+  const base = new OData(access, await passwordFor(server, orgId, access))
   const checked = await checkMetadata(await base.metadata(), access)
   async function optionsIn(source: Source<Choosable>, filter?: string) {
     const rows = checked.passed.includes(source.name) ? await base.read(source, { filter }) : []
@@ -86,19 +81,28 @@ export async function testConnection(
   return { ...checked, choices }
 }
 
+/** For the audit log, whose reader knows a warehouse by its name and not by its key. */
+function withNames(settings: OneCSettings, { choices }: OneCReport) {
+  const names = ONE_C_DEFAULTS.map((field) => [
+    field,
+    choices[field].find(({ value }) => value === settings[field])?.label ?? settings[field],
+  ])
+  return { ...settings, ...Object.fromEntries(names) }
+}
+
 export async function connect(server: ServerContext, admin: Member, setup: OneCSetup) {
-  const { db, store } = server
+  const { settings, store } = server
   const { orgId } = admin
   const oneCSettings = settingsOnly.parse(setup)
-  const password = await passwordFor(db, orgId, setup)
-  const report = await testConnection(db, orgId, { ...setup, password })
+  const password = await passwordFor(server, orgId, setup)
+  const report = await testConnection(server, orgId, { ...setup, password })
   requireComplete(report)
   for (const field of ONE_C_DEFAULTS) {
     if (setup[field] && !report.choices[field].some(({ value }) => value === setup[field])) {
       throw invalidAt([field], '1C has no such item')
     }
   }
-  const sealedPassword = await seal(db, password)
+  const sealedPassword = await seal(settings, password)
 
   const isNew = await store.write(
     orgId,
@@ -114,7 +118,12 @@ export async function connect(server: ServerContext, admin: Member, setup: OneCS
         .values({ ...row, orgId })
         .onConflict((conflict) => conflict.column('orgId').doUpdateSet(row))
         .execute()
-      await audit(org, { action: 'one_c_saved', subjectId: orgId, before, after: oneCSettings })
+      await audit(org, {
+        action: 'one_c_saved',
+        subjectId: orgId,
+        before: before && withNames(before, report),
+        after: withNames(oneCSettings, report),
+      })
       return !before
     },
     admin.id,
@@ -130,7 +139,12 @@ export async function disconnect(server: ServerContext, { id, orgId }: Member) {
       const before = (await findConnection(org.db, orgId))?.oneCSettings
       if (!before) return
       await org.db.deleteFrom('oneCConnections').where('orgId', '=', orgId).execute()
-      await audit(org, { action: 'one_c_disconnected', subjectId: orgId, before })
+      const { address, user } = before
+      await audit(org, {
+        action: 'one_c_disconnected',
+        subjectId: orgId,
+        before: { address, user },
+      })
     },
     id,
   )

@@ -35,7 +35,7 @@ export const oneCFeature: Feature = {
       },
       async (request) => {
         const { orgId } = await request.memberOf(request.params.id)
-        return testConnection(server.db, orgId, request.body)
+        return testConnection(server, orgId, request.body)
       },
     )
 

@@ -10,6 +10,8 @@ export interface Link {
   orgId: string
   settings: OneCSettings
   base: OData
+  /** Shared by all the transactions of a pull, so that each agent gets one summary of it. */
+  changeId: string
 }
 
 /**

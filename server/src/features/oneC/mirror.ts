@@ -3,6 +3,7 @@ import type { ExchangeList, ExchangeRow } from '@sales/domain/protocol/exchange'
 import { applyChanges } from '../exchange/applyChanges'
 import { inTurns } from '../imports/pacing'
 import { SLICE_ROWS } from '../imports/slices'
+import { partOfBulkChange } from '../notifications/notify'
 import { dropCopies, keepCopies, readCopies } from './copies'
 import type { Link } from './link'
 
@@ -31,7 +32,7 @@ export async function mirror<List extends ExchangeList>(
   rows: readonly ExchangeRow<List>[],
   counts: Counts,
 ) {
-  const { server, orgId } = link
+  const { server, orgId, changeId } = link
   const shelf = { orgId, shelf: list }
   const last = await readCopies<Record<string, unknown>>(link, list)
   const present = new Map<string, AnyRow>(rows.map((row) => [idOf(row), row]))
@@ -43,6 +44,7 @@ export async function mirror<List extends ExchangeList>(
       list === 'customers' ? changedFields(row, last.get(id)) : row,
     )
     const { created, updated } = await server.store.write(orgId, async (org) => {
+      partOfBulkChange(org, changeId)
       await keepCopies(org.db, shelf, changed)
       return applyChanges(org, { [list]: given })
     })
@@ -52,6 +54,7 @@ export async function mirror<List extends ExchangeList>(
   const gone = [...last.keys()].filter((id) => !present.has(id))
   for await (const ids of inTurns(gone, SLICE_ROWS)) {
     const { deleted } = await server.store.write(orgId, async (org) => {
+      partOfBulkChange(org, changeId)
       await dropCopies(org.db, shelf, ids)
       return applyChanges(org, { deleted: { [list]: ids } })
     })

@@ -4,6 +4,8 @@ import { z } from 'zod'
 
 const TIMEOUT_MS = 120_000
 const PAGE_ROWS = 2000
+const MAX_REPLY_MB = 64
+const MAX_SET_ROWS = 1_000_000
 // IIS refuses a query of over 2,048 characters, and a Cyrillic letter takes six.
 const MAX_FILTER_LENGTH = 900
 
@@ -27,9 +29,24 @@ const NO_RIGHTS = '20'
 const KEY_EXISTS = '15'
 const LOCK_CONFLICT = /конфликт блокировок|взаимоблокировк|lock conflict|deadlock/i
 
+/** Counts bytes as they come, since a reply need not declare its length and may be compressed. */
+async function textOf({ body }: Response): Promise<string> {
+  const chunks: Uint8Array[] = []
+  let size = 0
+  for await (const chunk of body ?? []) {
+    size += chunk.length
+    if (size > MAX_REPLY_MB * 2 ** 20) {
+      throw new OneCFault('unexpected', `1C's reply is over ${MAX_REPLY_MB} MB`)
+    }
+    chunks.push(chunk)
+  }
+  return new TextDecoder().decode(Buffer.concat(chunks))
+}
+
 async function faultOf(response: Response): Promise<OneCFault> {
   const { status } = response
-  const error = errorReply.safeParse(await response.json().catch(() => null)).data?.['odata.error']
+  const reply = parseJson(await textOf(response).catch(() => ''))
+  const error = errorReply.safeParse(reply).data?.['odata.error']
   const text = error?.message.value.replaceAll('\0', '').slice(0, 2000)
   if (status < 400) return new OneCFault('redirected', `1C's address redirects (HTTP ${status})`)
   if (status === 401 || status === 403 || error?.code === NO_RIGHTS) {
@@ -42,6 +59,7 @@ async function faultOf(response: Response): Promise<OneCFault> {
 }
 
 function unreachable(error: unknown): never {
+  if (error instanceof OneCFault) throw error
   const { name, cause } = error as Error & { cause?: { code?: string } }
   const reason = name === 'AbortError' ? 'timed out' : (cause?.code ?? name)
   throw new OneCFault('unreachable', `1C did not answer (${reason})`)
@@ -96,7 +114,7 @@ export class OData {
         body: body && JSON.stringify(body),
       }).catch(unreachable)
       if (!response.ok) throw await faultOf(response)
-      return await response.text().catch(unreachable)
+      return await textOf(response).catch(unreachable)
     } finally {
       clearTimeout(timer)
       this.stopping?.removeEventListener('abort', abort)
@@ -131,6 +149,9 @@ export class OData {
       }
       if (page.length === 0) return rows
       for (const each of page) rows.push(each)
+      if (rows.length > MAX_SET_ROWS) {
+        throw new OneCFault('unexpected', `${name} has over ${MAX_SET_ROWS} rows`)
+      }
       previous = text
     }
   }

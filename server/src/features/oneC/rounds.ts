@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto'
 import { Refusal } from '@sales/domain/protocol/refusal'
 import { addMs, DAY_MS, MINUTE_MS } from '@sales/domain/rules/calendar'
 import type { Updateable } from 'kysely'
@@ -5,9 +6,10 @@ import type { SchemaOf } from '@sales/domain/tables/table'
 import type { ServerContext } from '../../context'
 import { pause } from '../access/lease'
 import { logSync } from '../admin/syncLog'
-import { unseal } from './connection'
+import type { Link } from './link'
 import { checkMetadata, requireComplete } from './metadata'
-import { OData } from './odata'
+import { OData, OneCFault } from './odata'
+import { unseal } from './password'
 import { pull } from './pull'
 import { sendWaiting } from './send'
 import type { oneCTables } from './tables'
@@ -38,21 +40,31 @@ async function playRound(server: ServerContext, orgId: string, stopping?: AbortS
     .executeTakeFirst()
   if (!stored) return
   const settings = stored.oneCSettings
-  const base = new OData(settings, await unseal(server.db, stored.sealedPassword), stopping)
-  const link = { server, orgId, settings, base }
+  const { sealedPassword } = stored
   const inMs = (ms: number) => addMs(server.now(), ms)
   let isChecked = stored.checkedAt > inMs(-DAY_MS)
 
   /** Returns what went wrong, if anything did. */
-  async function attempt(action: string, work: () => Promise<Record<string, number> | null>) {
+  async function attempt(
+    action: string,
+    work: (link: Link) => Promise<Record<string, number> | null>,
+  ) {
     try {
+      const password = await unseal(server.settings, sealedPassword)
+      if (password === null) {
+        throw new OneCFault(
+          'denied',
+          'The key to the stored password is gone. Enter the password again',
+        )
+      }
+      const base = new OData(settings, password, stopping)
       // An update of 1C may rename a field, and would then drop it from our documents in silence.
       if (!isChecked) {
         requireComplete(await checkMetadata(await base.metadata(), settings))
         await noteOnConnection(server, orgId, { checkedAt: inMs(0) })
         isChecked = true
       }
-      const counts = await work()
+      const counts = await work({ server, orgId, settings, base, changeId: randomUUID() })
       if (counts) await logSync(server, orgId, { source: 'oneC', action, counts })
       return null
     } catch (error) {
@@ -67,7 +79,7 @@ async function playRound(server: ServerContext, orgId: string, stopping?: AbortS
 
   // Documents are made from the catalogues, so they wait for the first pull.
   if (stored.pulledAt && stored.sendDueAt <= inMs(0)) {
-    const sendProblem = await attempt('documents', () => sendWaiting(link))
+    const sendProblem = await attempt('documents', sendWaiting)
     if (sendProblem || stored.sendProblem) {
       await noteOnConnection(server, orgId, {
         sendProblem,
@@ -78,7 +90,7 @@ async function playRound(server: ServerContext, orgId: string, stopping?: AbortS
   if (stored.pullDueAt <= inMs(0)) {
     // Set first, so that a request to exchange that comes meanwhile is not overwritten.
     await noteOnConnection(server, orgId, { pullDueAt: inMs(settings.pullMinutes * MINUTE_MS) })
-    const pullProblem = await attempt('changes', () => pull(link))
+    const pullProblem = await attempt('changes', pull)
     const isDone = !pullProblem && !stopping?.aborted
     const next = isDone ? { pulledAt: inMs(0) } : { pullDueAt: inMs(RETRY_MS) }
     await noteOnConnection(server, orgId, { ...next, pullProblem })

@@ -48,6 +48,8 @@ export const IMPORT_NOTES = {
   nested_too_deep: 'The XML is nested more than {{limit}} levels deep',
   unknown_encoding: '{{encoding}} is not a known encoding',
   wrong_encoding: 'The file is not {{encoding}} text. Choose the encoding that it was saved in',
+  wrong_name_encoding:
+    'The names in this archive are not {{encoding}}. For one made in Russian Windows, choose ibm866',
   not_a_sheet: 'This is not a CSV or XLSX file. In Excel, save it as .xlsx with no password',
   broken_zip: 'This is not a ZIP archive that can be read: {{detail}}',
   broken_xml: 'The XML is broken: {{detail}}',

@@ -10,7 +10,6 @@ import { orderTables } from './orders/tables'
 import { syncTables } from './sync/tables'
 import { teamTables } from './team/tables'
 import { oneCTables } from './oneC/tables'
-import { workdayTables } from './workday/tables'
 
 export const featureTables = {
   ...accessTables,
@@ -25,5 +24,4 @@ export const featureTables = {
   ...syncTables,
   ...teamTables,
   ...oneCTables,
-  ...workdayTables,
 }

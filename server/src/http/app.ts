@@ -23,6 +23,12 @@ import { encryptionCheck, proxiesOf, readCertificate } from './encryption'
 import { toRefusal } from './refusals'
 import { REQUESTS_PER_MINUTE, sharedRequestCounts } from './requestLimit'
 
+const FILE_FORM = {
+  type: 'object',
+  required: ['file'],
+  properties: { file: { type: 'string', format: 'binary' } },
+}
+
 function refuse(reply: FastifyReply, error: unknown) {
   const refusal = toRefusal(error, reply.log)
   // An access token runs out every quarter of an hour, and a flood must not fill the disk.
@@ -103,6 +109,8 @@ export async function buildApp(server: ServerContext): Promise<Api> {
     },
     transform(route) {
       const described = jsonSchemaTransform(route)
+      // A form is read as a stream, so its route has no body schema to describe it by.
+      if (route.schema?.consumes?.includes('multipart/form-data')) described.schema.body = FILE_FORM
       if (route.route.config?.access !== 'public') return described
       return { ...described, schema: { ...described.schema, security: [] } }
     },

@@ -13,6 +13,8 @@ export const russianImportNotes: Record<NoteCode, string> = {
   nested_too_deep: 'Вложенность XML больше {{limit}} уровней',
   unknown_encoding: 'Неизвестная кодировка {{encoding}}',
   wrong_encoding: 'Файл не в кодировке {{encoding}}. Выберите ту, в которой он сохранён',
+  wrong_name_encoding:
+    'Имена файлов в архиве не в кодировке {{encoding}}. Для архива из русской Windows выберите ibm866',
   not_a_sheet: 'Это не CSV и не XLSX. Сохраните файл в Excel как .xlsx без пароля',
   broken_zip: 'Не удалось прочитать ZIP-архив: {{detail}}',
   broken_xml: 'XML повреждён: {{detail}}',

@@ -1,4 +1,5 @@
 import { photoReply } from '@sales/domain/protocol/fieldworkBodies'
+import { MEGABYTE } from '@sales/domain/protocol/imports'
 import { invalidAt, parseOrRefuse, Refusal } from '@sales/domain/protocol/refusal'
 import { clientIdValue, idValue } from '@sales/domain/protocol/values'
 import type { FastifyReply, FastifyRequest } from 'fastify'
@@ -13,7 +14,11 @@ const photoFields = z.object({ id: clientIdValue, orgId: idValue })
 const params = z.object({ id: idValue })
 const querystring = z.object({ size: z.enum(['full', 'thumb']).default('full') })
 
+const photoTooBig = () =>
+  new Refusal('too_large', `A photo is at most ${MAX_PHOTO_BYTES / MEGABYTE} MB`)
+
 async function readUpload(request: FastifyRequest) {
+  if (Number(request.headers['content-length']) > MAX_PHOTO_BYTES + MEGABYTE) throw photoTooBig()
   const limits = { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 10, fieldSize: 1000 }
   const fields = new Map<string, unknown>()
   let bytes: Buffer | undefined
@@ -23,9 +28,7 @@ async function readUpload(request: FastifyRequest) {
       else fields.set(part.fieldname, part.value)
     }
   } catch (error) {
-    if (Object(error).code === 'FST_REQ_FILE_TOO_LARGE') {
-      throw new Refusal('too_large', `A photo is at most ${MAX_PHOTO_BYTES / 2 ** 20} MB`)
-    }
+    if (Object(error).code === 'FST_REQ_FILE_TOO_LARGE') throw photoTooBig()
     throw new Refusal('invalid', 'Expected a multipart form with id, orgId and one file')
   }
   if (!bytes) throw invalidAt(['file'], 'Attach the picture')

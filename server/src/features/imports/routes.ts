@@ -22,12 +22,11 @@ const RUNS_LISTED = 20
 
 async function receiveFile(request: FastifyRequest) {
   if (Number(request.headers['content-length']) > IMPORT_LIMITS.bytes + MEGABYTE) throw fileTooBig()
-  try {
-    const part = await request.file({ limits: { fileSize: IMPORT_LIMITS.bytes } })
-    if (part) return { name: part.filename ?? '', bytes: await part.toBuffer() }
-  } catch (error) {
-    if ((error as { statusCode?: number }).statusCode === 413) throw fileTooBig()
-  }
+  const part = await request.file({ limits: { fileSize: IMPORT_LIMITS.bytes } }).catch(() => null)
+  const bytes = await part?.toBuffer().catch(() => null)
+  // `toBuffer` itself misses a cut that falls between two chunks.
+  if (part?.file.truncated) throw fileTooBig()
+  if (part && bytes) return { name: part.filename ?? '', bytes }
   throw invalidAt(['file'], 'Send the file as the multipart field "file"')
 }
 

@@ -8,11 +8,11 @@ import { startImporting } from '../../setup/imports'
 import { ok } from '../../setup/people'
 
 /** An archive of uncompressed files. */
-function zipOf(files) {
+function zipOf(files, nameEncoding = 'utf8') {
   const words = (...values) => Buffer.from(Uint32Array.from(values).buffer)
   const [bodies, directory] = [[], []]
   for (const [path, content] of Object.entries(files)) {
-    const [name, bytes] = [Buffer.from(path), Buffer.from(content)]
+    const [name, bytes] = [iconv.encode(path, nameEncoding), Buffer.from(content)]
     const facts = words(crc32(bytes), bytes.length, bytes.length, name.length)
     const offset = Buffer.concat(bodies).length
     directory.push(words(0x02014b50, 0, 0, 0), facts, Buffer.alloc(10), words(offset), name)
@@ -56,6 +56,30 @@ test('pictures are matched by CommerceML path or SKU, and served with thumbnails
   expect((await send('pictures', zipOf({ 'T-1.png': 'text' }))).body.errors).toMatchObject([
     { code: 'not_a_picture' },
   ])
+})
+
+test('an archive from macOS or Windows gives the same pictures', async () => {
+  const { send, admin, backOffice } = await startImporting()
+  await backOffice.send({ products: [{ id: 'tea', name: 'Tea', sku: 'ЧАЙ-1' }] })
+  const red = await picture('red')
+  const decomposed = 'Чай-1.PNG'.normalize('NFD')
+  const fromMac = zipOf({
+    'Фото/': '',
+    'Фото/.DS_Store': 'index',
+    [`Фото/${decomposed}`]: red,
+    [`__MACOSX/Фото/._${decomposed}`]: 'attributes',
+  })
+  expect(ok(await send('pictures', fromMac))).toMatchObject({ updated: 1, warnings: [] })
+  expect((await admin.row('products', 'tea')).photoUrls).toHaveLength(1)
+
+  const fromWindows = zipOf({ 'Фото\\Чай-1.png': red, 'Фото\\Thumbs.db': 'index' }, 'cp866')
+  expect((await send('pictures', fromWindows)).body.error.message).toContain('ibm866')
+  expect(ok(await send('pictures', fromWindows, '&encoding=ibm866'))).toMatchObject({
+    unchanged: 1,
+    warnings: [],
+  })
+  const latinNames = zipOf({ 'Фото\\M-1.Png': red }, 'cp866')
+  expect(ok(await send('pictures', latinNames))).toMatchObject({ updated: 1, warnings: [] })
 })
 
 test('text is read in the chosen or declared encoding, and no other', async () => {

@@ -13,13 +13,21 @@ const PICTURE = /^(?!\._).+\.(jpe?g|png|webp|gif|tiff?|avif)$/i
 /** `M-1_2.jpg` and `M-1 (2).jpg` are further pictures of `M-1`. */
 const COUNTER = /(_\d{1,2}|\s*\(\d{1,2}\))$/
 
-const fileNameOf = (path: string) => posix.basename(path.replaceAll('\\', '/')).toLowerCase()
+const fileNameOf = (path: string) =>
+  posix.basename(path.replaceAll('\\', '/')).normalize().toLowerCase()
 
 export async function planPictures(plan: ImportPlan, file: ImportFile, settings: Settings) {
   const { orgId } = plan.org
   plan.counted = ['products']
-  const entries = (await openZip(file.bytes)).filter(({ path }) => PICTURE.test(fileNameOf(path)))
+  const { bytes: archive, encoding = 'UTF-8' } = file
+  const entries = (await openZip(archive, encoding)).filter(({ path }) =>
+    PICTURE.test(fileNameOf(path)),
+  )
   if (entries.length === 0) throw new Fault('no_rows')
+  // A folder's name plays no part, so it may be in any encoding.
+  if (entries.some(({ path }) => fileNameOf(path).includes('\ufffd'))) {
+    throw new Fault('wrong_name_encoding', { encoding })
+  }
   const products = await loadDirectory(plan.org, 'products', ['sku'])
   const byFileName = new Map<string, { id: string; order: number }[]>()
   for (const { id, picturePaths } of (await loadMarks(plan.org)).values()) {

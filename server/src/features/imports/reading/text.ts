@@ -10,14 +10,21 @@ export async function* inChunks(bytes: Buffer) {
   }
 }
 
-export async function* decodeText(chunks: AsyncIterable<Uint8Array>, encoding = 'UTF-8') {
+export function decoderOf(encoding = 'UTF-8', options?: { fatal: boolean }) {
   try {
-    const decoder = new TextDecoder(encoding, { fatal: true })
+    return new TextDecoder(encoding, options)
+  } catch {
+    throw new Fault('unknown_encoding', { encoding })
+  }
+}
+
+export async function* decodeText(chunks: AsyncIterable<Uint8Array>, encoding = 'UTF-8') {
+  const decoder = decoderOf(encoding, { fatal: true })
+  try {
     for await (const chunk of chunks) yield decoder.decode(chunk, { stream: true })
     yield decoder.decode()
   } catch (error) {
     const { code } = error as NodeJS.ErrnoException
-    if (code === 'ERR_ENCODING_NOT_SUPPORTED') throw new Fault('unknown_encoding', { encoding })
     if (code === 'ERR_ENCODING_INVALID_ENCODED_DATA')
       throw new Fault('wrong_encoding', { encoding })
     throw error

@@ -1,5 +1,5 @@
 import { DAY_MS } from '@sales/domain/rules/calendar'
-import { ok, startCompany } from '@sales/server/test/company'
+import { ok, PASSWORD, startCompany } from '@sales/server/test/company'
 import { startServeProcess } from '@sales/server/test/processes'
 import { sql } from 'kysely'
 import pg from 'pg'
@@ -122,24 +122,53 @@ test("while the phone's disk is full, saving and syncing fail aloud and spoil no
   expect(await phone.ids('products')).toHaveLength(manyProducts.length + 2)
 })
 
-test.runIf(onPostgres)('PostgreSQL cutting its connections mid-write loses nothing', async () => {
-  const { installation, phone, queue, expectEachOnce } = await startWork()
-  const ids = await queue(5)
-  installation.context.log.level = 'silent'
-  const operator = new pg.Client(installation.env.DATABASE_URL)
-  await operator.connect()
-  onTestFinished(() => operator.end())
-  // The lock stops an upload in the middle of its transaction.
-  await operator.query('begin; lock table orders in share mode')
-  const syncing = phone.sync()
-  const waiting = "select 1 from pg_locks where not granted and relation = 'orders'::regclass"
-  await expect
-    .poll(async () => (await operator.query(waiting)).rowCount, { timeout: 10_000 })
-    .toBeGreaterThan(0)
-  await operator.query(`select pg_terminate_backend(pid, 5000) from pg_stat_activity
+test.runIf(onPostgres)(
+  'PostgreSQL going down mid-write and coming back loses nothing',
+  async () => {
+    const { installation, phone, queue, expectEachOnce } = await startWork()
+    const ids = await queue(5)
+    installation.context.log.level = 'silent'
+    const operator = new pg.Client(installation.env.DATABASE_URL)
+    await operator.connect()
+    onTestFinished(() => operator.end())
+    // The lock stops an upload in the middle of its transaction.
+    await operator.query('begin; lock table orders in share mode')
+    const syncing = phone.sync()
+    const waiting = "select 1 from pg_locks where not granted and relation = 'orders'::regclass"
+    await expect
+      .poll(async () => (await operator.query(waiting)).rowCount, { timeout: 10_000 })
+      .toBeGreaterThan(0)
+    const cluster = new pg.Client(process.env.TEST_DATABASE_URL)
+    await cluster.connect()
+    onTestFinished(() => cluster.end())
+    const allowConnections = (allowed) =>
+      cluster.query(`alter database ${operator.database} allow_connections ${allowed}`)
+    await allowConnections(false)
+    await operator.query(`select pg_terminate_backend(pid, 5000) from pg_stat_activity
     where datname = current_database() and pid <> pg_backend_pid(); commit`)
-  await syncing
+    await syncing
+    await phone.sync()
+    expect((await phone.rows('orders')).map(({ status }) => status)).toEqual(
+      ids.map(() => 'queued'),
+    )
+    await allowConnections(true)
+    await expectEachOnce(ids)
+  },
+)
+
+test('with Telegram down, orders, answers and their notifications go on', async () => {
+  const { installation, admin, agent, phone, queue, expectEachOnce } = await startWork()
+  installation.messenger.stop()
+  installation.context.log.level = 'silent'
+  const login = { login: admin.login, password: PASSWORD }
+  expect((await installation.request('POST', '/auth/login', login)).code).toBe(
+    'messenger_unavailable',
+  )
+  installation.advanceClock(DAY_MS)
+  const ids = await queue(3)
   await expectEachOnce(ids)
+  expect(await phone.ids('notifications')).toEqual(await agent.ids('notifications'))
+  expect((await phone.rows('notifications')).map(({ kind }) => kind)).toContain('document_accepted')
 })
 
 test.each([-DAY_MS, DAY_MS])('a phone whose clock is out by %i ms works on', async (errorMs) => {

@@ -3,6 +3,7 @@ import {
   AndroidConfig,
   withAndroidManifest,
   withAppDelegate,
+  withEntitlementsPlist,
   type ConfigPlugin,
 } from 'expo/config-plugins'
 
@@ -19,9 +20,8 @@ const config: ExpoConfig = {
   scheme: 'salesagent',
   version: '0.1.0',
   orientation: 'portrait',
-  userInterfaceStyle: 'light',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: applicationId },
+  ios: { bundleIdentifier: applicationId, userInterfaceStyle: 'light' },
   android: {
     package: applicationId,
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: brandRed },
@@ -113,4 +113,11 @@ const withoutICloudBackup: ConfigPlugin = (app) =>
     return ios
   })
 
-export default withoutUsageReports(withoutCleartext(withoutICloudBackup(config)))
+// expo-notifications asks for push, though all our notifications are made on the phone.
+const withoutPush: ConfigPlugin = (app) =>
+  withEntitlementsPlist(app, (ios) => {
+    delete ios.modResults['aps-environment']
+    return ios
+  })
+
+export default withoutUsageReports(withoutCleartext(withoutICloudBackup(withoutPush(config))))

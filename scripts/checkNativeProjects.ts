@@ -72,6 +72,8 @@ function checkIos() {
     plist,
     /<key>UIBackgroundModes<\/key>\s*<array>(\s*<string>\w+<\/string>)*\s*<string>location</,
   )
+  assert.match(plist, /<key>UIUserInterfaceStyle<\/key>\s*<string>Light</)
+  assert.doesNotMatch(read('ios/SalesAgent/SalesAgent.entitlements'), /<key>/)
   assert.match(read('ios/SalesAgent/AppDelegate.swift'), /isExcludedFromBackup = true/)
 }
 

@@ -3,6 +3,8 @@
 const SHELL_PREFIX = 'shell-'
 const SHELL = SHELL_PREFIX + build.id
 const PICTURES = 'pictures'
+const MAX_PICTURES = 2000
+const PICTURES_PER_TRIM = 50
 const NEVER_CACHED = /^\/(demo|socket\.io)(\/|$)/
 const PATIENCE_MS = 3000
 
@@ -47,10 +49,16 @@ async function shellFile(request, path) {
   return (await saved(SHELL, path)) ?? fetch(request)
 }
 
+let picturesKept = 0
+
+/** Keeping one again moves it to the end of the keys, so those longest unseen go first. */
 async function keepPicture(request, response) {
   if (response.status !== 200 || response.headers.get('cache-control')?.includes('no-store')) return
   const cache = await caches.open(PICTURES)
   await cache.put(request, response)
+  if (picturesKept++ % PICTURES_PER_TRIM !== 0) return
+  const surplus = (await cache.keys()).slice(0, -MAX_PICTURES)
+  await Promise.all(surplus.map((key) => cache.delete(key)))
 }
 
 /** Shows the kept copy at once, and renews it for next time. */

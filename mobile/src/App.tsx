@@ -9,6 +9,7 @@ import { AccessFlow } from './features/access/AccessFlow'
 import { WorkspaceShell } from './navigation/WorkspaceShell'
 import { scheduleBackgroundSync } from './services/device/backgroundSync'
 import { isBrowser } from './services/device/deviceIdentity'
+import { clearPictureCache } from './services/device/pictureCache'
 import { noteGoodStart, retryStartByReloading } from './services/device/reopening'
 import { deviceSession } from './services/session/deviceSession'
 import type { Session } from './services/session/session'
@@ -26,6 +27,10 @@ async function start(): Promise<Session> {
 
 function SignedInOrNot() {
   const engine = useSessionState((state) => state.engine)
+  const isSignedOut = useSessionState((state) => !state.profile)
+  React.useEffect(() => {
+    if (isSignedOut) clearPictureCache().catch(console.warn)
+  }, [isSignedOut])
   if (!engine) return <AccessFlow />
   return (
     <EngineContext value={engine}>

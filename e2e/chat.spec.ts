@@ -1,3 +1,6 @@
+import { randomUUID } from 'node:crypto'
+
+import { threadOf } from '../server/test/setup/sockets'
 import { button, draftOrder, openCard, shown } from './fixtures/ordering'
 import { expect, goOffline, goOnline, ok, openSection, test } from './fixtures/test'
 
@@ -53,6 +56,22 @@ test('live chat with read ticks, typing, an offline queue and a card', async ({
     .getByRole('button', { name: /Corner Shop/ })
     .click()
   await expect(manager.getByTestId('customer-card')).toContainText('Corner Shop')
+})
+
+test('a thread opens where its unread messages begin', async ({ company, openApp }) => {
+  const { agent, orgId } = company
+  const threadId = await threadOf(agent)
+  const write = (text) =>
+    agent.post('/chat/messages', { id: randomUUID(), orgId, threadId, text }).then(ok)
+  for (let number = 1; number <= 130; number++) await write(`Message ${number}.`)
+  ok(await company.supervisor.post('/chat/read', { orgId, threadId, upToSeq: 10 }))
+
+  const manager = await openApp('supervisor')
+  await openAgentThread(manager)
+  await expect(shown(manager, 'Unread messages')).toBeInViewport()
+  await expect(bubble(manager, 'Message 11.')).toBeInViewport()
+  await say(manager, 'All read')
+  await expect(bubble(manager, 'All read')).toBeInViewport()
 })
 
 test('an announcement shows who has read it', async ({ company: _, openApp }) => {

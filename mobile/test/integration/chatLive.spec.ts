@@ -102,6 +102,16 @@ test('past the rate limit messages wait in order, and go once the minute is over
   expect(await shownOn(phone)).toEqual(['First sent', 'Second sent'])
 })
 
+test('a phone that has gone silent does not hold up the server’s stop', async () => {
+  const { installation, phone } = await startPair()
+  phone.network.deafSocket = true
+  // The WebSocket library gives up on a silent peer by a timer, which must not be what ends the wait.
+  vi.useFakeTimers({ toFake: ['setTimeout'] })
+  onTestFinished(() => void vi.useRealTimers())
+  await installation.restart(async () => void vi.useRealTimers())
+  expect((await installation.request('GET', '/health')).status).toBe(200)
+})
+
 test('a new role pulls the conversation afresh and sends none of it again', async () => {
   const { admin, agent, phone, say, shownOn } = await startPair({ live: false })
   await say(phone, 'Once')

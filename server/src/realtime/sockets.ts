@@ -1,4 +1,5 @@
 import type { Server as HttpServer } from 'node:http'
+import type { Duplex } from 'node:stream'
 import { parseOrRefuse, Refusal } from '@sales/domain/protocol/refusal'
 import { idValue } from '@sales/domain/protocol/values'
 import type { Socket } from 'socket.io'
@@ -57,6 +58,11 @@ export function serveSockets(server: ServerContext, http: HttpServer): () => voi
     ...(DEV_ORIGIN ? { cors: { origin: DEV_ORIGIN } } : {}),
   })
 
+  const tunnels = new Set<Duplex>()
+  http.on('upgrade', (_, tunnel) => {
+    tunnels.add(tunnel.once('close', () => tunnels.delete(tunnel)))
+  })
+
   io.use((socket, next) => {
     admit(server, socket).then(
       (member) => {
@@ -103,5 +109,7 @@ export function serveSockets(server: ServerContext, http: HttpServer): () => voi
     clearInterval(timer)
     // Closing the transport, unlike a disconnect, makes clients keep trying until we are back.
     io.engine.close()
+    // A phone that has lost its signal never answers, and would hold up the stop for 30 seconds.
+    for (const tunnel of tunnels) tunnel.destroy()
   }
 }

@@ -22,6 +22,7 @@ import { MessageRow } from './MessageRow'
 import { MessageSearch } from './MessageSearch'
 import { useOnlineUsers, usePartnerTyping, useReading } from './useLiveSigns'
 import { useMessageDraft } from './useMessageDraft'
+import { useOpeningAt } from './useOpeningAt'
 
 const PAGE = 50
 /** How many later messages show under one that was searched for. */
@@ -49,8 +50,18 @@ function Conversation({ thread, about, atSeq }: Props) {
   const [visit, setVisit] = React.useState({ isFocused, dividerSeq: thread.firstUnreadSeq })
   if (visit.isFocused !== isFocused) setVisit({ isFocused, dividerSeq: thread.firstUnreadSeq })
 
+  const { dividerSeq } = visit
+  const unloaded = (messages?.at(-1)?.seq ?? 0) - (dividerSeq ?? Infinity)
+  if (soughtSeq === null && unloaded > 0 && messages && messages.length >= limit) {
+    setLimit(limit + unloaded + PAGE)
+  }
+
   const list = React.useRef<FlatList<ChatMessage>>(null)
+  const isDivided = ({ seq }: ChatMessage) => seq !== null && seq === dividerSeq
+  const dividerIndex = soughtSeq === null ? (messages?.findIndex(isDivided) ?? -1) : -1
+  const { stop, ...opening } = useOpeningAt(list, dividerSeq, dividerIndex)
   function seek(seq: number | null) {
+    stop()
     setSoughtSeq(seq)
     setLimit(PAGE)
     list.current?.scrollToOffset({ offset: 0, animated: false })
@@ -103,6 +114,7 @@ function Conversation({ thread, about, atSeq }: Props) {
       {messages?.length ? (
         // Upside down, so that it opens at the end and earlier pages are added out of sight.
         <FlatList
+          {...opening}
           ref={list}
           inverted
           data={messages}
@@ -115,7 +127,7 @@ function Conversation({ thread, about, atSeq }: Props) {
               threadId={threadId}
               message={item}
               earlierAt={messages[index + 1]?.at}
-              startsUnread={item.seq !== null && item.seq === visit.dividerSeq}
+              startsUnread={isDivided(item)}
               isSought={item.seq !== null && item.seq === soughtSeq}
               onChoose={setChosen}
               onSeek={seek}

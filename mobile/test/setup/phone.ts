@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { mkdtempSync, rmSync } from 'node:fs'
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 
@@ -21,11 +21,18 @@ import { startNetwork } from './network'
  */
 export async function startPhone(
   installation: Installation,
-  { live = false, pageSize = undefined, features = [], deviceId = randomUUID() } = {},
+  {
+    live = false,
+    pageSize = undefined,
+    features = [],
+    deviceId = randomUUID(),
+    databaseBytes = '',
+    secrets = new Map<string, string>(),
+  } = {},
 ) {
   const folder = mkdtempSync(join(tmpdir(), 'sales-phone-'))
   const network = await startNetwork(installation.url)
-  const secrets = new Map<string, string>()
+  writeFileSync(join(folder, 'sales.db'), databaseBytes)
   let sqlite: Sqlite.Database
   let session: Session
 

@@ -35,7 +35,12 @@ export async function createStorage() {
  * The real server on a loopback port, with a stand-in messenger and a clock that tests can move.
  * It stops with the test; pass `shared` to stop it yourself, as from `afterAll`.
  */
-export async function startInstallation({ shared = false, environment = {} } = {}) {
+export async function startInstallation({
+  shared = false,
+  environment = {},
+  startsAt = undefined,
+  prepare = async (_env) => {},
+} = {}) {
   const storage = await createStorage()
   const messenger = new StandInMessenger()
   const env = {
@@ -45,7 +50,8 @@ export async function startInstallation({ shared = false, environment = {} } = {
     LOG_LEVEL: 'error',
     ...environment,
   }
-  let clockOffset = 0
+  await prepare(env)
+  let clockOffset = startsAt ? Date.parse(startsAt) - Date.now() : 0
   const now = () => new Date(Date.now() + clockOffset)
   let server = await startServer(readSettings(env), { now })
   const { url } = server

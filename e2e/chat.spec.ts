@@ -70,8 +70,8 @@ test('a thread opens where its unread messages begin', async ({ company, openApp
   await openAgentThread(manager)
   await expect(shown(manager, 'Unread messages')).toBeInViewport()
   await expect(bubble(manager, 'Message 11.')).toBeInViewport()
-  await say(manager, 'All read')
-  await expect(bubble(manager, 'All read')).toBeInViewport()
+  await button(manager, 'To the latest messages').click()
+  await expect(bubble(manager, 'Message 130.')).toBeInViewport()
 })
 
 test('an announcement shows who has read it', async ({ company: _, openApp }) => {

@@ -15,7 +15,13 @@ function Rows({ navigation, state }: DrawerContentComponentProps) {
   const hasOthers = useSessionState(({ profile }) => (profile?.organisations.length ?? 0) > 1)
   const atDesk = useDeskLayout(me.role)
   const { tabs, drawer } = MENUS[me.role]
-  const groups = atDesk ? [tabs, ...drawer] : drawer
+  // A desk has no bell, so the inbox and its count stay in sight at the top.
+  const groups = atDesk
+    ? [
+        [...tabs, 'Inbox' as const],
+        ...drawer.map((names) => names.filter((name) => name !== 'Inbox')),
+      ]
+    : drawer
   const items = useMenuItems(groups.flat(), (name) => {
     if (atDesk) return startAt(name)
     navigation.closeDrawer()

@@ -37,7 +37,7 @@ export function SyncBanner() {
 
   const offlineText = syncedAt
     ? t('offline', { time: format.dateTime(syncedAt) })
-    : t('offlineNeverSynced')
+    : t(syncedAt === null ? 'offlineNeverSynced' : 'offlineBrief')
   const text = online ? t('syncFailed', { reason: describeError(failure) }) : offlineText
   return (
     <Touchable

@@ -16,13 +16,16 @@ type Props = {
   testID?: string
 }
 
-// Inter's bold digits are about two thirds as wide as they are high.
-const DIGIT_WIDTH = 0.64
+// Inter's bold digits are about two thirds as wide as they are high, and its separators a third.
+const [DIGIT_WIDTH, SEPARATOR_WIDTH] = [0.68, 0.3]
 const LARGEST_FIGURE = 24
+
+const widthInEms = (text: string) =>
+  [...text].reduce((sum, sign) => sum + (/[\s.,]/.test(sign) ? SEPARATOR_WIDTH : DIGIT_WIDTH), 0)
 
 export function FigureTile({ label, value, icon, hue, onPress, testID }: Props) {
   const [width, setWidth] = React.useState(120)
-  const fontSize = Math.min(LARGEST_FIGURE, Math.floor(width / (value.length * DIGIT_WIDTH)))
+  const fontSize = Math.min(LARGEST_FIGURE, Math.floor(width / widthInEms(value)))
   return (
     <Card
       padded={false}

@@ -1,5 +1,6 @@
 import { Pressable, ScrollView, View } from 'react-native'
 
+import { useWideLayout } from '../../hooks/useWideLayout'
 import { AppText } from './AppText'
 import type { Choice } from './Choice'
 import { GUTTER } from './pageLayout'
@@ -11,18 +12,24 @@ type Props<Value extends string> = {
   onChange: (pressed: Value) => void
 }
 
-/** Scrolls from edge to edge, through its parent's gutter. */
+/** Scrolls from edge to edge, through its parent's gutter. At a desk it wraps: a mouse cannot swipe. */
 export function FilterChips<Value extends string>({ options, value, onChange }: Props<Value>) {
   const chosen: readonly string[] = typeof value === 'string' ? [value] : (value ?? [])
   const several = Array.isArray(value)
+  const wraps = useWideLayout()
   return (
     <ScrollView
-      horizontal
+      horizontal={!wraps}
       role={several ? 'group' : 'radiogroup'}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={{ flexGrow: 0, flexShrink: 0, marginHorizontal: -GUTTER }}
-      contentContainerStyle={{ gap: 8, paddingHorizontal: GUTTER }}
+      contentContainerStyle={{
+        flexDirection: 'row',
+        flexWrap: wraps ? 'wrap' : 'nowrap',
+        columnGap: 8,
+        paddingHorizontal: GUTTER,
+      }}
     >
       {options.map((option) => {
         const active = chosen.includes(option.value)

@@ -26,7 +26,7 @@ export function OverlayHost({ inSheet = false }: Props) {
   return (
     <>
       <QuestionDialog />
-      <ToastBanner />
+      <ToastBanner overSheet={inSheet} />
     </>
   )
 }

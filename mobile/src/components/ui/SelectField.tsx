@@ -19,6 +19,7 @@ type Props<Value extends string> = FieldProps & {
 }
 
 const NOTHING_CHOSEN = '\u2205'
+const ELLIPSIS = Platform.select<object>({ web: { textOverflow: 'ellipsis' } })
 
 export function SelectField<Value extends string>({
   value,
@@ -48,7 +49,11 @@ export function SelectField<Value extends string>({
       style={
         inSheet
           ? undefined
-          : [fieldText, { flex: 1, minWidth: 0, minHeight: 50, backgroundColor: palette.white }]
+          : [
+              fieldText,
+              ELLIPSIS,
+              { flex: 1, minWidth: 0, minHeight: 50, backgroundColor: palette.white },
+            ]
       }
     >
       {!chosen && <Picker.Item value={NOTHING_CHOSEN} label={prompt} />}

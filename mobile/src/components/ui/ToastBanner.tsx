@@ -1,6 +1,5 @@
 import * as React from 'react'
-import { AccessibilityInfo } from 'react-native'
-import { Animated, Platform, View } from 'react-native'
+import { AccessibilityInfo, Animated, Platform, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { tones } from '../../theme/palette'
@@ -14,7 +13,7 @@ import { Touchable } from './Touchable'
 const BRIEF_MS = 3000
 const LONG_MS = 6000
 
-export function ToastBanner() {
+export function ToastBanner({ overSheet }: { overSheet: boolean }) {
   const shown = useToast((state) => state.shown)
   const insets = useSafeAreaInsets()
   const [entrance] = React.useState(() => new Animated.Value(0))
@@ -42,14 +41,14 @@ export function ToastBanner() {
     onPress?.()
   }
 
-  // It drops in below the top bar, so that Back stays within reach.
+  // It drops in below the top bar or above a sheet, so that Back and Close stay within reach.
   return (
     <Animated.View
       role="status"
       pointerEvents={onPress ? 'auto' : 'none'}
       style={{
         position: 'absolute',
-        top: insets.top + 72,
+        top: insets.top + (overSheet ? 4 : 72),
         alignSelf: 'center',
         width: '92%',
         maxWidth: 480,

@@ -20,7 +20,9 @@ export const plan = defineTexts({
     empty: {
       title: 'No targets or sales this month',
       text: 'An administrator sets the targets. Orders count once they are accepted.',
+      forAdmin: 'Set an agent’s targets here, or upload everyone’s from a file.',
     },
+    upload: 'Upload plans',
     set: 'Set target',
     add: 'Add a target',
     remove: 'Remove target',
@@ -46,7 +48,9 @@ export const plan = defineTexts({
     empty: {
       title: 'В этом месяце нет ни планов, ни продаж',
       text: 'Планы задаёт администратор. Заказы засчитываются, когда они приняты.',
+      forAdmin: 'Задайте план агента здесь или загрузите планы всех из файла.',
     },
+    upload: 'Загрузить планы',
     set: 'Задать план',
     add: 'Добавить план',
     remove: 'Удалить план',

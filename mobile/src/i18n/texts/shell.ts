@@ -3,6 +3,7 @@ import { defineTexts } from '../defineTexts'
 export const shell = defineTexts({
   en: {
     offline: 'Offline · last sync {{time}}',
+    offlineBrief: 'Offline',
     offlineNeverSynced: 'Offline · not synced yet',
     firstSync: 'Loading your data…',
     syncFailed: 'Sync failed: {{reason}}',
@@ -43,6 +44,7 @@ export const shell = defineTexts({
   },
   ru: {
     offline: 'Нет связи · обмен был {{time}}',
+    offlineBrief: 'Нет связи',
     offlineNeverSynced: 'Нет связи · обмена ещё не было',
     firstSync: 'Загружаем ваши данные…',
     syncFailed: 'Обмен не удался: {{reason}}',

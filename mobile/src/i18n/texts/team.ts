@@ -9,6 +9,7 @@ export const team = defineTexts({
     empty: {
       title: 'Nobody in your team yet',
       text: 'An administrator adds agents and forwarders, and names you as their manager.',
+      forAdmin: 'Agents and forwarders appear here once you add them.',
     },
     filter: { all: 'All', attention: 'Need attention', agent: 'Agents', forwarder: 'Forwarders' },
     nobodyHere: 'Nobody in this group',
@@ -139,6 +140,7 @@ export const team = defineTexts({
     empty: {
       title: 'В команде пока никого нет',
       text: 'Администратор добавляет агентов и экспедиторов и назначает вас их руководителем.',
+      forAdmin: 'Добавьте агентов и экспедиторов, и они появятся здесь.',
     },
     filter: {
       all: 'Все',

@@ -40,7 +40,16 @@ export async function readAuditLog(
         .where('id', 'in', slice)
         .execute(),
     )
+  const contracts = await inSlices(ids, (slice) =>
+    db
+      .selectFrom('contracts')
+      .select(['id', 'number as name'])
+      .where('orgId', '=', admin.orgId)
+      .where('id', 'in', slice)
+      .execute(),
+  )
   const named = [
+    ...contracts,
     ...(await Promise.all(NAMED_TABLES.map(namesFrom))).flat(),
     ...(await organisationsOf(db, admin.id)),
   ]

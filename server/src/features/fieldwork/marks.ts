@@ -18,8 +18,13 @@ export async function markReviewed(org: OrgWriter, reviewer: Member, id: string)
   if (report.reviewedAt) return { reviewedAt: report.reviewedAt }
   const after = { reviewedAt: org.now }
   await org.patch('outletReports', [{ id, ...after, reviewerName: reviewer.name }])
-  const before = { reviewedAt: null }
-  await audit(org, { action: 'report_reviewed', subjectId: id, before, after })
+  const name = report.customerName
+  await audit(org, {
+    action: 'report_reviewed',
+    subjectId: id,
+    before: { name, reviewedAt: null },
+    after: { name, ...after },
+  })
   return after
 }
 

@@ -6,6 +6,7 @@ import { Divider } from '../../../components/ui/Divider'
 import { LabelValue } from '../../../components/ui/LabelValue'
 import { ListRow } from '../../../components/ui/ListRow'
 import { useFormat } from '../../../hooks/useFormat'
+import { goTo } from '../../../navigation/navigator'
 import { useWorkspace } from '../../../state/session'
 
 const STATE_HUES = {
@@ -28,10 +29,14 @@ type Props = { backOffice: Health['backOffice']; onPress: () => void }
 export function BackOfficeCard({ backOffice, onPress }: Props) {
   const { t } = useTranslation('admin')
   const format = useFormat()
-  const state = stateOf(backOffice, useWorkspace().organisation.backOffice === 'external')
+  const { organisation } = useWorkspace()
+  const state = stateOf(backOffice, organisation.backOffice === 'external')
+  // The exchange key that it still needs is made in the organisation's settings.
+  const open =
+    state === 'unheard' ? () => goTo('OrganisationEditor', { id: organisation.id }) : onPress
   const { lastContactAt, waiting, oldestWaitingAt, errors } = backOffice
   return (
-    <Card className="gap-2" stripe={STATE_HUES[state]} onPress={onPress} testID="back-office">
+    <Card className="gap-2" stripe={STATE_HUES[state]} onPress={open} testID="back-office">
       <ListRow
         icon="server-outline"
         hue={STATE_HUES[state]}

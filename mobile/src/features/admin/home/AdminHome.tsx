@@ -9,6 +9,7 @@ import { useRefresh } from '../../../hooks/useRefresh'
 import { describeError } from '../../../i18n/describeError'
 import { goTo } from '../../../navigation/navigator'
 import { GreetingBar } from '../../../navigation/ScreenBar'
+import { DayCard } from '../../common/home/DayCard'
 import { ShortcutGrid } from '../../common/home/ShortcutGrid'
 import { TeamOverview } from '../../common/team/TeamOverview'
 import { BackOfficeCard } from '../health/BackOfficeCard'
@@ -34,6 +35,7 @@ export function AdminHome() {
   return (
     <Page bar={<GreetingBar />} refreshing={refreshing} onRefresh={refresh}>
       <SetupCard />
+      <DayCard />
       <TileGrid columns={3}>
         <FigureTile
           icon="people-outline"

@@ -1,9 +1,3 @@
-import {
-  columnLabel,
-  columnsOf,
-  PRICE_TYPE_COLUMN,
-  SKIPPED_COLUMN,
-} from '@sales/domain/protocol/importColumns'
 import { isSheetKind, type ImportKind, type ImportReport } from '@sales/domain/protocol/imports'
 import * as React from 'react'
 import { useTranslation } from 'react-i18next'
@@ -12,8 +6,6 @@ import { AppButton } from '../../../components/ui/AppButton'
 import { AppText } from '../../../components/ui/AppText'
 import { Card } from '../../../components/ui/Card'
 import { Page } from '../../../components/ui/Page'
-import { ProgressBar } from '../../../components/ui/ProgressBar'
-import { SectionTitle } from '../../../components/ui/SectionTitle'
 import { SelectField } from '../../../components/ui/SelectField'
 import { useAction } from '../../../hooks/useAction'
 import { ScreenBar } from '../../../navigation/ScreenBar'
@@ -25,6 +17,7 @@ import {
 } from '../../../services/api/imports'
 import { pickFile } from '../../../services/device/pickFile'
 import { useWorkspace } from '../../../state/session'
+import { ColumnMeanings } from './ColumnMeanings'
 import { ImportCounts } from './ImportCounts'
 import { ImportNotes } from './ImportNotes'
 
@@ -35,18 +28,16 @@ const POLL_MS = 700
 export function FileImportScreen({ kind }: { kind: ImportKind }) {
   const { t, i18n } = useTranslation('imports')
   const workspace = useWorkspace()
-  const language = i18n.language === 'ru' ? 'ru' : 'en'
   const [shown, setShown] = React.useState<{
     upload: Upload
     report: ImportReport
     isStored: boolean
   }>()
   const [progress, setProgress] = React.useState(0)
-  const { upload, report, isStored } =
-    shown?.upload.kind === kind ? shown : ({} as Partial<NonNullable<typeof shown>>)
+  const { upload, report, isStored = false } = shown ?? {}
 
   const template = useAction(() =>
-    saveWorkbook(workspace, `/admin/imports/${kind}/template`, { language }, kind),
+    saveWorkbook(workspace, `/admin/imports/${kind}/template`, { language: i18n.language }, kind),
   )
   const check = useAction(async (changes?: Partial<Upload>) => {
     const file = changes ? upload?.file : await pickFile()
@@ -66,24 +57,7 @@ export function FileImportScreen({ kind }: { kind: ImportKind }) {
     setShown({ upload: checked, report: stored, isStored: stored.errorCount === 0 })
   })
 
-  const fields = isSheetKind(kind)
-    ? Object.keys(columnsOf(kind)).map((value) => ({
-        value,
-        label: columnLabel(kind, value, language),
-      }))
-    : []
-  const meanings = [
-    { value: SKIPPED_COLUMN, label: t('skip') },
-    ...(kind === 'prices' ? [{ value: PRICE_TYPE_COLUMN, label: t('priceTypeColumn') }] : []),
-    ...fields,
-  ]
-  const isDoubtful = (header: string) =>
-    report?.errors.some(({ code, column }) => code === 'repeated_column' && column === header)
-  const unclear = (report?.columns ?? []).filter(
-    ({ header, field }) =>
-      header &&
-      (!field || field === PRICE_TYPE_COLUMN || upload?.mapping[header] || isDoubtful(header)),
-  )
+  const isOpen = !isStored && !store.busy
   const footer = upload && report?.errorCount === 0 && !isStored && (
     <AppButton
       label={t('confirm')}
@@ -112,7 +86,7 @@ export function FileImportScreen({ kind }: { kind: ImportKind }) {
             onPress={template.run}
           />
         )}
-        {upload && !isStored && kind !== 'pictures' && (
+        {upload && isOpen && (
           <SelectField
             label={t('encoding')}
             value={upload.encoding || USUAL}
@@ -124,25 +98,20 @@ export function FileImportScreen({ kind }: { kind: ImportKind }) {
           />
         )}
       </Card>
-      {store.busy && <ProgressBar label={t('progress')} value={progress} />}
       {upload && report?.errorCount === 0 && (
-        <ImportCounts report={report} fileName={upload.file.name} isStored={Boolean(isStored)} />
+        <ImportCounts
+          report={report}
+          fileName={upload.file.name}
+          isStored={isStored}
+          progress={store.busy ? progress : null}
+        />
       )}
-      {!isStored && unclear.length > 0 && (
-        <Card className="gap-3">
-          <SectionTitle title={t('columns')} />
-          {unclear.map(({ header, field }, index) => (
-            <SelectField
-              key={index}
-              label={header}
-              value={field ?? SKIPPED_COLUMN}
-              options={meanings}
-              onChange={(meaning) =>
-                check.run({ mapping: { ...upload?.mapping, [header]: meaning } })
-              }
-            />
-          ))}
-        </Card>
+      {upload && report && isOpen && (
+        <ColumnMeanings
+          upload={upload}
+          report={report}
+          onChange={(mapping) => check.run({ mapping })}
+        />
       )}
       {report && (
         <ImportNotes

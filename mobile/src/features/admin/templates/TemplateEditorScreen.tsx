@@ -12,6 +12,7 @@ import { View } from 'react-native'
 import { AppButton } from '../../../components/ui/AppButton'
 import { Card } from '../../../components/ui/Card'
 import { confirm } from '../../../components/ui/confirm'
+import { FailureView } from '../../../components/ui/FailureView'
 import { IconButton } from '../../../components/ui/IconButton'
 import { Input } from '../../../components/ui/Input'
 import { LoadingView } from '../../../components/ui/LoadingView'
@@ -30,8 +31,14 @@ import { findTemplate } from '../../../storage/queries/reports'
 import { useLeaveGuard } from '../../common/customers/useLeaveGuard'
 
 export function TemplateEditorScreen({ id }: ScreenProps<'TemplateEditor'>) {
-  const { data } = useLiveQuery(findTemplate, id)
-  return data === undefined ? <LoadingView /> : <TemplateFields id={id} stored={data} />
+  const { t } = useTranslation('shell')
+  const { data, error } = useLiveQuery(findTemplate, id)
+  if (data !== undefined) return <TemplateFields id={id} stored={data} />
+  return (
+    <Page bar={<ScreenBar title={t('screen.Templates')} />}>
+      {error ? <FailureView /> : <LoadingView />}
+    </Page>
+  )
 }
 
 function TemplateFields({ id, stored }: { id: string; stored: TemplateForm | null }) {

@@ -3,11 +3,10 @@ import * as React from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList, View } from 'react-native'
 
-import { AppButton } from '../../../components/ui/AppButton'
 import { AppText } from '../../../components/ui/AppText'
 import { EmptyView } from '../../../components/ui/EmptyView'
 import { FailureView } from '../../../components/ui/FailureView'
-import type { IconAction } from '../../../components/ui/IconButton'
+import { IconButton, type IconAction } from '../../../components/ui/IconButton'
 import { LoadingView } from '../../../components/ui/LoadingView'
 import { Page } from '../../../components/ui/Page'
 import { useLiveQuery } from '../../../hooks/useLiveQuery'
@@ -22,7 +21,7 @@ import { MessageRow } from './MessageRow'
 import { MessageSearch } from './MessageSearch'
 import { useOnlineUsers, usePartnerTyping, useReading } from './useLiveSigns'
 import { useMessageDraft } from './useMessageDraft'
-import { useOpeningAt } from './useOpeningAt'
+import { useThreadScroll } from './useThreadScroll'
 
 const PAGE = 50
 /** How many later messages show under one that was searched for. */
@@ -56,15 +55,14 @@ function Conversation({ thread, about, atSeq }: Props) {
     setLimit(limit + unloaded + PAGE)
   }
 
-  const list = React.useRef<FlatList<ChatMessage>>(null)
-  const isDivided = ({ seq }: ChatMessage) => seq !== null && seq === dividerSeq
-  const dividerIndex = soughtSeq === null ? (messages?.findIndex(isDivided) ?? -1) : -1
-  const { stop, ...opening } = useOpeningAt(list, dividerSeq, dividerIndex)
+  const { list, listProps, isFar, toEnd } = useThreadScroll(
+    messages,
+    atSeq === undefined ? dividerSeq : null,
+  )
   function seek(seq: number | null) {
-    stop()
     setSoughtSeq(seq)
     setLimit(PAGE)
-    list.current?.scrollToOffset({ offset: 0, animated: false })
+    toEnd()
   }
 
   const search: IconAction = {
@@ -91,30 +89,19 @@ function Conversation({ thread, about, atSeq }: Props) {
         )
       }
       footer={
-        <>
-          {soughtSeq !== null && (
-            <AppButton
-              small
-              kind="secondary"
-              icon="arrow-down"
-              label={t('toLatest')}
-              onPress={() => seek(null)}
-            />
-          )}
-          {closed ? (
-            <AppText tone="muted" className="text-center">
-              {t('closedText')}
-            </AppText>
-          ) : (
-            <Composer {...draft} onSent={() => seek(null)} />
-          )}
-        </>
+        closed ? (
+          <AppText tone="muted" className="text-center">
+            {t('closedText')}
+          </AppText>
+        ) : (
+          <Composer {...draft} onSent={() => seek(null)} />
+        )
       }
     >
       {messages?.length ? (
         // Upside down, so that it opens at the end and earlier pages are added out of sight.
         <FlatList
-          {...opening}
+          {...listProps}
           ref={list}
           inverted
           data={messages}
@@ -127,7 +114,7 @@ function Conversation({ thread, about, atSeq }: Props) {
               threadId={threadId}
               message={item}
               earlierAt={messages[index + 1]?.at}
-              startsUnread={isDivided(item)}
+              startsUnread={item.seq !== null && item.seq === dividerSeq}
               isSought={item.seq !== null && item.seq === soughtSeq}
               onChoose={setChosen}
               onSeek={seek}
@@ -140,6 +127,16 @@ function Conversation({ thread, about, atSeq }: Props) {
         <EmptyView icon="chatbubbles-outline" title={t('noMessages')} text={t('firstMessage')} />
       ) : (
         <LoadingView />
+      )}
+      {(isFar || soughtSeq !== null) && (
+        <View className="absolute bottom-3 right-3">
+          <IconButton
+            kind="outlined"
+            icon="arrow-down"
+            label={t('toLatest')}
+            onPress={() => seek(null)}
+          />
+        </View>
       )}
       {chosen && (
         <MessageMenu

@@ -18,6 +18,7 @@ import { TintedIcon } from '../../../components/ui/TintedIcon'
 import { useAction } from '../../../hooks/useAction'
 import { useFormat } from '../../../hooks/useFormat'
 import { useLiveQuery } from '../../../hooks/useLiveQuery'
+import { usePagedLimit } from '../../../hooks/usePagedLimit'
 import { useRefresh } from '../../../hooks/useRefresh'
 import { describeNotification } from '../../../i18n/describeNews'
 import { goTo } from '../../../navigation/navigator'
@@ -29,8 +30,6 @@ import { countUnreadNotifications } from '../../../storage/queries/unread'
 import { DayHeading } from '../chat/DayHeading'
 import { BannerNotice } from './BannerNotice'
 import { openLink } from './openLink'
-
-const PAGE = 50
 
 type Look = Pick<React.ComponentProps<typeof TintedIcon>, 'name' | 'hue'>
 
@@ -104,7 +103,7 @@ export function InboxScreen() {
   const workspace = useWorkspace()
   const refresh = useRefresh()
   const [filter, setFilter] = React.useState<'all' | 'unread'>('all')
-  const [limit, setLimit] = React.useState(PAGE)
+  const { limit, pageKey, showMore } = usePagedLimit({ filter })
   const { data: items, error } = useLiveQuery(listNotifications, {
     unreadOnly: filter === 'unread',
     limit,
@@ -146,6 +145,7 @@ export function InboxScreen() {
       }
     >
       <RecordList
+        key={pageKey}
         items={items}
         error={error}
         gap={8}
@@ -162,7 +162,7 @@ export function InboxScreen() {
           title: t(`empty.${filter}`),
           text: t('empty.text', { days: NOTIFICATION_RETENTION_DAYS }),
         }}
-        onEndReached={() => items?.length === limit && setLimit(limit + PAGE)}
+        onEndReached={() => showMore(items)}
         {...refresh}
       />
     </Page>

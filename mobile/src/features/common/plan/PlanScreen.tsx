@@ -10,6 +10,7 @@ import { SegmentedTabs } from '../../../components/ui/SegmentedTabs'
 import { SelectField } from '../../../components/ui/SelectField'
 import { useLiveQuery } from '../../../hooks/useLiveQuery'
 import { useRefresh } from '../../../hooks/useRefresh'
+import { goTo } from '../../../navigation/navigator'
 import { ScreenBar } from '../../../navigation/ScreenBar'
 import type { ScreenProps } from '../../../navigation/types'
 import { useCan, useWorkspace } from '../../../state/session'
@@ -38,6 +39,12 @@ export function PlanScreen({ agentId: firstAgentId }: ScreenProps<'Plan'>) {
     if (page?.kind === 'total') return () => setAgentId(id)
     return edits ? () => setEditing({ kind, refId: id }) : undefined
   }
+
+  const upload = {
+    icon: 'cloud-upload-outline',
+    label: t('upload'),
+    onPress: () => goTo('FileImport', { kind: 'plans' }),
+  } as const
 
   const header = (
     <>
@@ -75,7 +82,7 @@ export function PlanScreen({ agentId: firstAgentId }: ScreenProps<'Plan'>) {
   return (
     <Page
       scroll={false}
-      bar={<ScreenBar title={t('shell:screen.Plan')} />}
+      bar={<ScreenBar title={t('shell:screen.Plan')} actions={administers ? [upload] : []} />}
       floating={edits && <AddButton label={t('add')} onPress={() => setEditing({ kind })} />}
     >
       <RecordList
@@ -92,7 +99,11 @@ export function PlanScreen({ agentId: firstAgentId }: ScreenProps<'Plan'>) {
             onPress={actionOf(line.id)}
           />
         )}
-        empty={{ icon: 'trending-up-outline', title: t('empty.title'), text: t('empty.text') }}
+        empty={{
+          icon: 'trending-up-outline',
+          title: t('empty.title'),
+          text: t(administers ? 'empty.forAdmin' : 'empty.text'),
+        }}
       />
       {editing && agentId && (
         <TargetEditor

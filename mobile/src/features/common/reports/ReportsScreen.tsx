@@ -2,7 +2,6 @@ import * as React from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Band } from '../../../components/ui/Band'
-import { Card } from '../../../components/ui/Card'
 import { ListRow } from '../../../components/ui/ListRow'
 import { Page } from '../../../components/ui/Page'
 import { RecordList } from '../../../components/ui/RecordList'
@@ -10,19 +9,19 @@ import { SegmentedTabs } from '../../../components/ui/SegmentedTabs'
 import { Tag } from '../../../components/ui/Tag'
 import { useFormat } from '../../../hooks/useFormat'
 import { useLiveQuery } from '../../../hooks/useLiveQuery'
+import { usePagedLimit } from '../../../hooks/usePagedLimit'
 import { useRefresh } from '../../../hooks/useRefresh'
 import { goTo } from '../../../navigation/navigator'
 import { ScreenBar } from '../../../navigation/ScreenBar'
 import { listReports, type ReportFilter } from '../../../storage/queries/reports'
-
-const PAGE = 50
+import { ListedCard } from '../ListedCard'
 
 export function ReportsScreen() {
   const { t } = useTranslation(['reports', 'common', 'shell'])
   const format = useFormat()
   const refresh = useRefresh()
   const [filter, setFilter] = React.useState<ReportFilter>('toReview')
-  const [limit, setLimit] = React.useState(PAGE)
+  const { limit, pageKey, showMore } = usePagedLimit({ filter })
   const { data, error } = useLiveQuery(listReports, filter, limit)
   const options = [
     { value: 'toReview', label: t('toReview') },
@@ -39,11 +38,12 @@ export function ReportsScreen() {
       }
     >
       <RecordList
+        key={pageKey}
         {...refresh}
         items={data}
         error={error}
         keyOf={({ id }) => id}
-        onEndReached={() => data?.length === limit && setLimit(limit + PAGE)}
+        onEndReached={() => showMore(data)}
         empty={{ icon: 'clipboard-outline', title: t(`empty.${filter}`), text: t('emptyText') }}
         renderItem={({
           id,
@@ -54,16 +54,14 @@ export function ReportsScreen() {
           photoIds,
           reviewedAt,
         }) => (
-          <Card onPress={() => goTo('Document', { type: 'outlet-report', id })}>
+          <ListedCard id={id} onPress={() => goTo('Document', { type: 'outlet-report', id })}>
             <ListRow
               icon={photoIds.length > 0 ? 'images-outline' : 'clipboard-outline'}
               title={customerName}
-              subtitle={[templateName, authorName, postedAt && format.dateTime(postedAt)].join(
-                ' · ',
-              )}
+              subtitle={`${templateName} · ${authorName}\n${postedAt ? format.dateTime(postedAt) : ''}`}
               trailing={reviewedAt ? <Tag tone="success" label={t('reviewed')} /> : undefined}
             />
-          </Card>
+          </ListedCard>
         )}
       />
     </Page>

@@ -1,11 +1,11 @@
 import type { Row } from '@sales/domain/entities/registry'
 import { useTranslation } from 'react-i18next'
 
-import { Card } from '../../../components/ui/Card'
 import { ListRow } from '../../../components/ui/ListRow'
 import { RecordList } from '../../../components/ui/RecordList'
 import { useLiveQuery } from '../../../hooks/useLiveQuery'
 import { listTemplates } from '../../../storage/queries/reports'
+import { ListedCard } from '../ListedCard'
 
 type Props = { emptyText: string; onPick: (template: Row<'surveyTemplates'>) => void }
 
@@ -19,14 +19,14 @@ export function TemplateList({ emptyText, onPick }: Props) {
       keyOf={({ id }) => id}
       empty={{ icon: 'clipboard-outline', title: t('noTemplates'), text: emptyText }}
       renderItem={(template) => (
-        <Card onPress={() => onPick(template)}>
+        <ListedCard id={template.id} onPress={() => onPick(template)}>
           <ListRow
             chevron
             icon="clipboard-outline"
             title={template.name}
             subtitle={t('questions', { count: template.questions.length })}
           />
-        </Card>
+        </ListedCard>
       )}
     />
   )

@@ -20,6 +20,7 @@ import { teamDay, teamSalesByDay, type TeamDay } from '../../../storage/queries/
 import { DecisionSummary } from '../decisions/DecisionSummary'
 import { MemberCard } from './MemberCard'
 import { isOnShift } from './memberWording'
+import { useEmptyTeam } from './useEmptyTeam'
 import { useFreshContacts } from './useFreshContacts'
 
 const MEMBERS_AT_FIRST = 8
@@ -35,13 +36,10 @@ function SyncedOverview() {
   const wide = useWideLayout()
   const { data: day, error } = useLiveQuery(teamDay)
   const [showsAll, setShowsAll] = React.useState(false)
+  const empty = useEmptyTeam()
   useFreshContacts()
   if (!day) return error ? <FailureView /> : <LoadingView />
-  if (day.members.length === 0) {
-    return (
-      <EmptyView icon="people-circle-outline" title={t('empty.title')} text={t('empty.text')} />
-    )
-  }
+  if (day.members.length === 0) return <EmptyView {...empty} />
 
   const shown = showsAll ? day.members : day.members.slice(0, MEMBERS_AT_FIRST)
   const hidden = day.members.length - shown.length

@@ -11,6 +11,7 @@ import { goTo } from '../../../navigation/navigator'
 import { ScreenBar } from '../../../navigation/ScreenBar'
 import { teamDay, type MemberDay } from '../../../storage/queries/teamDay'
 import { MemberCard } from './MemberCard'
+import { useEmptyTeam } from './useEmptyTeam'
 import { useFreshContacts } from './useFreshContacts'
 
 const FILTERS = ['all', 'attention', 'agent', 'forwarder'] as const
@@ -24,6 +25,7 @@ export function TeamScreen() {
   const [search, setSearch] = React.useState('')
   const [filter, setFilter] = React.useState<Filter>('all')
   const { data, error } = useLiveQuery(teamDay, React.useDeferredValue(search))
+  const empty = useEmptyTeam()
   useFreshContacts()
   const reassign = {
     icon: 'swap-horizontal',
@@ -61,11 +63,7 @@ export function TeamScreen() {
         keyOf={({ id }) => id}
         renderItem={(member) => <MemberCard member={member} />}
         searching={search !== ''}
-        empty={{
-          icon: 'people-circle-outline',
-          title: t(filter === 'all' ? 'empty.title' : 'nobodyHere'),
-          text: filter === 'all' ? t('empty.text') : undefined,
-        }}
+        empty={filter === 'all' ? empty : { icon: empty.icon, title: t('nobodyHere') }}
       />
     </Page>
   )

@@ -1,0 +1,58 @@
+import {
+  columnLabel,
+  columnsOf,
+  PRICE_TYPE_COLUMN,
+  SKIPPED_COLUMN,
+} from '@sales/domain/protocol/importColumns'
+import { isSheetKind, type ImportReport } from '@sales/domain/protocol/imports'
+import { useTranslation } from 'react-i18next'
+
+import { Card } from '../../../components/ui/Card'
+import { SectionTitle } from '../../../components/ui/SectionTitle'
+import { SelectField } from '../../../components/ui/SelectField'
+import { toLanguage } from '../../../i18n/i18n'
+import type { Upload } from '../../../services/api/imports'
+
+type Props = {
+  upload: Upload
+  report: ImportReport
+  onChange: (mapping: Upload['mapping']) => void
+}
+
+/** Asks what each column holds whose header the server could not place. */
+export function ColumnMeanings({ upload: { kind, mapping }, report, onChange }: Props) {
+  const { t, i18n } = useTranslation('imports')
+  const language = toLanguage(i18n.language)
+  const fields = isSheetKind(kind)
+    ? Object.keys(columnsOf(kind)).map((value) => ({
+        value,
+        label: columnLabel(kind, value, language),
+      }))
+    : []
+  const meanings = [
+    { value: SKIPPED_COLUMN, label: t('skip') },
+    ...(kind === 'prices' ? [{ value: PRICE_TYPE_COLUMN, label: t('priceTypeColumn') }] : []),
+    ...fields,
+  ]
+  const isDoubtful = (header: string) =>
+    report.errors.some(({ code, column }) => code === 'repeated_column' && column === header)
+  const unclear = (report.columns ?? []).filter(
+    ({ header, field }) =>
+      header && (!field || field === PRICE_TYPE_COLUMN || mapping[header] || isDoubtful(header)),
+  )
+  if (unclear.length === 0) return null
+  return (
+    <Card className="gap-3">
+      <SectionTitle title={t('columns')} />
+      {unclear.map(({ header, field }, index) => (
+        <SelectField
+          key={index}
+          label={header}
+          value={field ?? SKIPPED_COLUMN}
+          options={meanings}
+          onChange={(meaning) => onChange({ ...mapping, [header]: meaning })}
+        />
+      ))}
+    </Card>
+  )
+}

@@ -10,7 +10,7 @@ export function clockTimeIn(timeZone: string, moment: Date): string {
   return moment.toLocaleTimeString('en-GB', { timeZone, ...digits })
 }
 
-export function isQuietAt({ quietFrom, quietTo }: AlertSettings, clockTime: string): boolean {
+function isQuietAt({ quietFrom, quietTo }: AlertSettings, clockTime: string): boolean {
   if (!quietFrom || !quietTo) return false
   const [hasBegun, hasEnded] = [clockTime >= quietFrom, clockTime >= quietTo]
   return quietFrom <= quietTo ? hasBegun && !hasEnded : hasBegun || !hasEnded

@@ -12,7 +12,7 @@ export const MAX_EXCHANGE_ROWS = 20_000
 const partialRow = <F extends Fields>(fields: F) => z.object(inputShape(fields)).partial()
 const identified = { id: idValue }
 
-export const EXCHANGE_ROWS = {
+const EXCHANGE_ROWS = {
   productGroups: partialRow(ENTITIES.productGroups.fields).extend(identified),
   priceTypes: partialRow(ENTITIES.priceTypes.fields).extend(identified),
   products: partialRow(ENTITIES.products.fields).extend(identified),
@@ -46,7 +46,7 @@ export const exchangeChanges = z.strictObject({
 })
 export type ExchangeChanges = z.output<typeof exchangeChanges>
 
-export const documentResult = z.object({
+const documentResult = z.object({
   id: idValue,
   revision: z.int().min(1),
   status: z.enum(['accepted', 'rejected']),

@@ -33,7 +33,7 @@ const NAME = ['Name', 'Наименование', 'название'] as const
 
 /** Each kind's columns, by field name. A header may be the field name or any of its labels. */
 // prettier-ignore
-export const SHEET_COLUMNS = {
+const SHEET_COLUMNS = {
   users: {
     login: ['Login', 'Логин', 'username'],
     name: ['Name', 'Имя', 'full name', 'фио', 'сотрудник', 'наименование'],

@@ -109,7 +109,7 @@ export const IMPORT_NOTES = {
 } as const
 export type NoteCode = keyof typeof IMPORT_NOTES
 
-export const importNote = z.object({
+const importNote = z.object({
   /** The file's own row or line, from 1. Null for the file as a whole. */
   row: z.number().nullable(),
   /** The header as the file has it, an XML element or a file within an archive. */
@@ -154,4 +154,3 @@ export const importRun = z.object({
   slicesApplied: z.number(),
   ...counts,
 })
-export type ImportRun = z.output<typeof importRun>

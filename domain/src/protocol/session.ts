@@ -3,7 +3,7 @@ import { ROLES } from '../rules/access'
 import { isTimeZone } from '../rules/calendar'
 import { idValue, nameValue, textValue } from './values'
 
-export const loginValue = z
+const loginValue = z
   .string()
   .trim()
   .toLowerCase()

@@ -12,7 +12,7 @@ export function orderValue(order: ValuedOrder): Money {
 }
 
 /** Whether an order counts against the limit while it is not part of the customer's debt. */
-export function isOutsideDebt(order: Pick<ExposedOrder, 'status' | 'invoiced'>): boolean {
+function isOutsideDebt(order: Pick<ExposedOrder, 'status' | 'invoiced'>): boolean {
   return isPending(order.status) || (isAccepted(order.status) && !order.invoiced)
 }
 

@@ -119,5 +119,3 @@ export async function startPhone(
   })
   return phone
 }
-
-export type TestPhone = Awaited<ReturnType<typeof startPhone>>

@@ -85,8 +85,6 @@ export async function signIn(installation: Installation, login: string, orgId: s
   return user
 }
 
-export type TestUser = Awaited<ReturnType<typeof signIn>>
-
 /** An organisation with its admin signed in and a back office that has its key. */
 export async function foundCompany(
   installation: Installation,
@@ -188,5 +186,3 @@ export async function foundSampleCompany(installation: Installation, settings = 
   await company.backOffice.send(SAMPLE_DATA)
   return { ...company, supervisor, agent, forwarder }
 }
-
-export type TestCompany = Awaited<ReturnType<typeof foundSampleCompany>>

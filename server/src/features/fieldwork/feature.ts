@@ -4,15 +4,13 @@ import { idValue } from '@sales/domain/protocol/values'
 import { DAY_MS } from '@sales/domain/rules/calendar'
 import { z } from 'zod'
 import type { Feature } from '../feature'
+import { idParams, inOrganisation } from '../requests'
 import { markPrinted, markReviewed } from './marks'
 import { addPhotoRoutes } from './photoRoutes'
 import { removeUnclaimedPhotos } from './photos'
 import { reportKind } from './reportKind'
 import { returnKind } from './returnKind'
 import { deleteTemplate, saveTemplate } from './templates'
-
-const params = z.object({ id: idValue })
-const inOrganisation = z.object({ orgId: idValue })
 
 export const fieldworkFeature: Feature = {
   documents: { return: returnKind, 'outlet-report': reportKind },
@@ -42,7 +40,11 @@ export const fieldworkFeature: Feature = {
       '/admin/survey-templates/:id/delete',
       {
         config: { access: 'administer' },
-        schema: { summary: 'Withdraw a template; its reports stay', params, body: inOrganisation },
+        schema: {
+          summary: 'Withdraw a template; its reports stay',
+          params: idParams,
+          body: inOrganisation,
+        },
       },
       async (request) => {
         const admin = await request.memberOf(request.body.orgId)
@@ -55,7 +57,11 @@ export const fieldworkFeature: Feature = {
       '/outlet-reports/:id/review',
       {
         config: { access: 'manageTeam' },
-        schema: { summary: 'Mark an outlet report as reviewed', params, body: inOrganisation },
+        schema: {
+          summary: 'Mark an outlet report as reviewed',
+          params: idParams,
+          body: inOrganisation,
+        },
       },
       async (request) => {
         const reviewer = await request.memberOf(request.body.orgId)
@@ -70,7 +76,7 @@ export const fieldworkFeature: Feature = {
         config: { access: 'takePayments' },
         schema: {
           summary: "Record that a payment's receipt was printed",
-          params,
+          params: idParams,
           body: inOrganisation.extend({ revision: z.int().optional() }),
         },
       },

@@ -19,7 +19,7 @@ import { guid, OData, type Source } from './odata'
 import { seal, unseal } from './password'
 import { CATALOGUES, CHOICES, NO_KEY } from './sets'
 
-export const findConnection = (db: Database, orgId: string) =>
+const findConnection = (db: Database, orgId: string) =>
   db.selectFrom('oneCConnections').selectAll().where('orgId', '=', orgId).executeTakeFirst()
 
 /** The stored password goes only where it went before, or changing the address would reveal it. */

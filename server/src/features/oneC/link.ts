@@ -28,13 +28,3 @@ export function keyFor({ orgId }: Pick<Link, 'orgId'>, ...names: (string | numbe
 /** 1C's times carry no zone: they are what the base's clock shows. */
 export const baseTime = ({ settings: { timeZone } }: Link, moment: Date | Instant) =>
   new Date(moment).toLocaleString('sv-SE', { timeZone }).replace(' ', 'T')
-
-export function groupBy<Item, Key>(items: Iterable<Item>, keyOf: (item: Item) => Key) {
-  const groups = new Map<Key, Item[]>()
-  for (const item of items) {
-    const group = groups.get(keyOf(item))
-    if (group) group.push(item)
-    else groups.set(keyOf(item), [item])
-  }
-  return groups
-}

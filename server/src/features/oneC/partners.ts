@@ -1,9 +1,10 @@
 import { MAX_CONTACTS } from '@sales/domain/entities/customers'
 import type { ExchangeRow } from '@sales/domain/protocol/exchange'
+import { groupBy } from '@sales/domain/rules/grouping'
 import { findDefaultTerms } from '../customers/defaultTerms'
 import { living, type Catalogues, type Item } from './catalogues'
 import { nameOf } from './goods'
-import { groupBy, type Link } from './link'
+import type { Link } from './link'
 
 const IN_FORCE = 'Действует'
 

@@ -1,11 +1,12 @@
 import type { Row } from '@sales/domain/entities/registry'
 import type { DocumentResult } from '@sales/domain/protocol/exchange'
 import { dueQtyOf } from '@sales/domain/rules/delivery'
+import { groupBy } from '@sales/domain/rules/grouping'
 import { ACCEPTED_STATUSES } from '@sales/domain/rules/lifecycle'
 import { sumQuantities } from '@sales/domain/rules/money'
 import type { z } from 'zod'
 import { answerDocument } from '../documents/answer'
-import { groupBy, keyFor, type Link } from './link'
+import { keyFor, type Link } from './link'
 import { guid } from './odata'
 import { DOCUMENT_SETS } from './sets'
 

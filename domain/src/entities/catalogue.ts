@@ -1,11 +1,16 @@
 import { z } from 'zod'
 import { textValue } from '../protocol/values'
-import { MAX_QUANTITY } from '../rules/money'
+import { MAX_QUANTITY, type Money } from '../rules/money'
 import * as f from '../tables/fields'
 import { defineEntity } from './entity'
 
 export const priceId = (price: { productId: string; priceTypeId: string }) =>
   `${price.productId}:${price.priceTypeId}`
+
+export function priceRow(given: { productId: string; priceTypeId: string; price: Money }) {
+  const { productId, priceTypeId, price } = given
+  return { id: priceId(given), productId, priceTypeId, price }
+}
 
 export const catalogueEntities = {
   productGroups: defineEntity({

@@ -7,9 +7,13 @@ export const MINUTE_MS = 60_000
 export const DAY_MS = 86_400_000
 
 const dayFormats = new Map<string, Intl.DateTimeFormat>()
+let lastAsked = { timeZone: '', minute: NaN, day: '' }
 
 /** The day that a moment falls on in the organisation's zone, whatever the device's own. */
 export function dayIn(timeZone: string, moment: Date | Instant): Day {
+  // Formatting is slow, and callers mostly ask about the present.
+  const minute = Math.floor(new Date(moment).getTime() / MINUTE_MS)
+  if (minute === lastAsked.minute && timeZone === lastAsked.timeZone) return lastAsked.day
   let format = dayFormats.get(timeZone)
   if (!format) {
     format = new Intl.DateTimeFormat('en-US', {
@@ -21,7 +25,8 @@ export function dayIn(timeZone: string, moment: Date | Instant): Day {
     dayFormats.set(timeZone, format)
   }
   const [month, day, year] = format.format(new Date(moment)).split('/')
-  return `${year}-${month}-${day}`
+  lastAsked = { timeZone, minute, day: `${year}-${month}-${day}` }
+  return lastAsked.day
 }
 
 export function isTimeZone(name: string): boolean {

@@ -57,10 +57,11 @@ export function findOrderProblem(order: PostedOrder, facts: OrderFacts): OrderPr
     return { code: 'contract_not_valid' }
   }
 
+  const terms = { ...facts, contract }
   const lines = []
   for (const [line, { productId, qty, markCodes }] of order.lines.entries()) {
     const product = facts.products.get(productId)
-    if (!product || !quotePrice(product, qty, { ...facts, contract })) {
+    if (!product || !quotePrice(product, qty, terms)) {
       return { code: 'no_price', line }
     }
     lines.push({ product, qty, markCodes: markCodes ?? undefined })

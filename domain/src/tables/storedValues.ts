@@ -8,6 +8,11 @@ export function toStored(value: unknown): unknown {
   return typeof value === 'object' && value !== null ? JSON.stringify(value) : value
 }
 
+type Values = Record<string, unknown>
+
+export const isSameRow = (columns: readonly string[], a: Values, b: Values) =>
+  columns.every((key) => a[key] === b[key] || toStored(a[key]) === toStored(b[key]))
+
 export function fromStored(kind: ColumnKind, value: unknown): unknown {
   if (kind === 'boolean') return value === null ? null : Boolean(value)
   return kind === 'json' && typeof value === 'string' ? JSON.parse(value) : value

@@ -1,10 +1,14 @@
 import { setImmediate as nextTurn } from 'node:timers/promises'
-import { sql } from 'kysely'
+import { CompiledQuery } from 'kysely'
 import type { Database } from './schema'
 
 const MAX_BATCH = 50
 /** After this long a batch commits, so that slow writes don't keep quick ones waiting for it. */
 const MAX_BATCH_MS = 50
+
+const SAVE = CompiledQuery.raw('savepoint write')
+const UNDO = CompiledQuery.raw('rollback to savepoint write')
+const RELEASE = CompiledQuery.raw('release savepoint write')
 
 interface Waiting {
   /** Does the work, and returns how to report its success. */
@@ -53,14 +57,14 @@ async function runBatch(db: Database, taken: Waiting[], queue: Waiting[]) {
   const reports: (() => void)[] = []
   for (const { run, reject } of taken) {
     if (taken.length === 1 && queue.length === 0) return [await run(db)]
-    await sql`savepoint write`.execute(db)
+    await db.executeQuery(SAVE)
     try {
       reports.push(await run(db))
     } catch (error) {
-      await sql`rollback to savepoint write`.execute(db)
+      await db.executeQuery(UNDO)
       reports.push(() => reject(error))
     }
-    await sql`release savepoint write`.execute(db)
+    await db.executeQuery(RELEASE)
     if (taken.length < MAX_BATCH && performance.now() < deadline) taken.push(...queue.splice(0, 1))
   }
   return reports

@@ -10,6 +10,7 @@ import {
   SqliteDialect,
   SqliteQueryCompiler,
   type Dialect,
+  type SqliteStatement,
 } from 'kysely'
 import pg from 'pg'
 import type { Settings } from '../config/settings'
@@ -20,7 +21,28 @@ export const embeddedDatabaseFile = (dataDir: string) => join(dataDir, 'sales.db
 export const isPostgres = (db: Database) => db.getExecutor().adapter instanceof PostgresAdapter
 
 const PAGE_CACHE_KIB = 128 * 1024
+const CHECKPOINT_PAGES = 8000
 const PREPARED_STATEMENTS_KEPT = 500
+
+/** Rows that are built here from arrays are quicker to make and to read than the driver's own. */
+function withQuickRows(statement: Sqlite.Statement): SqliteStatement {
+  const { reader } = statement
+  const names = reader ? statement.columns().map(({ name }) => name) : []
+  if (reader) statement.raw()
+  function toRow(values: unknown) {
+    const row: Record<string, unknown> = {}
+    names.forEach((name, index) => (row[name] = (values as unknown[])[index]))
+    return row
+  }
+  return {
+    reader,
+    run: (parameters) => statement.run(parameters),
+    all: (parameters) => statement.all(parameters).map(toRow),
+    *iterate(parameters) {
+      for (const values of statement.iterate(parameters)) yield toRow(values)
+    },
+  }
+}
 
 function embeddedDialect(dataDir: string): Dialect {
   const file = embeddedDatabaseFile(dataDir)
@@ -31,11 +53,16 @@ function embeddedDialect(dataDir: string): Dialect {
   sqlite.pragma('journal_mode = WAL')
   sqlite.pragma('synchronous = FULL')
   sqlite.pragma(`cache_size = -${PAGE_CACHE_KIB}`)
+  sqlite.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGES}`)
+  // Savepoints would otherwise keep their undo pages in a temporary file.
+  sqlite.pragma('temp_store = MEMORY')
 
-  const prepared = new Map<string, Sqlite.Statement>()
+  const prepared = new Map<string, SqliteStatement>()
   function prepare(query: string) {
+    const kept = prepared.get(query)
+    if (kept) return kept
     if (prepared.size > PREPARED_STATEMENTS_KEPT) prepared.clear()
-    const statement = prepared.get(query) ?? sqlite.prepare(query)
+    const statement = withQuickRows(sqlite.prepare(query))
     prepared.set(query, statement)
     return statement
   }

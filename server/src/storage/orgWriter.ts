@@ -9,11 +9,11 @@ import {
 import type { Organisation } from '@sales/domain/protocol/session'
 import type { Instant } from '@sales/domain/rules/calendar'
 import { completeRow } from '@sales/domain/tables/fields'
-import { toStored } from '@sales/domain/tables/storedValues'
+import { isSameRow } from '@sales/domain/tables/storedValues'
+import { statementsOf } from './entityStatements'
 import type { Counters } from './feed/counters'
 import { anyEntity, type Database } from './schema'
 import { inSlices } from './slices'
-import { selectWhereIn, upsertRows } from './statements'
 
 /** `before` is null for a new row, and `after` for a deleted one. */
 export interface Change<R = AnyRow> {
@@ -23,12 +23,25 @@ export interface Change<R = AnyRow> {
 }
 export type Changes = Map<EntityName, Map<string, Change>>
 
-export function recordChange(changes: Changes, entity: EntityName, change: Change) {
-  const ofEntity = changes.get(entity) ?? new Map<string, Change>()
-  const earlier = ofEntity.get(change.id)
-  ofEntity.set(change.id, earlier ? { ...change, before: earlier.before } : change)
-  changes.set(entity, ofEntity)
+/** Takes `added` over, so the caller must not use it again. */
+export function recordChanges(changes: Changes, entity: EntityName, added: Map<string, Change>) {
+  const ofEntity = changes.get(entity)
+  if (!ofEntity) {
+    if (added.size > 0) changes.set(entity, added)
+    return
+  }
+  for (const [id, change] of added) {
+    const earlier = ofEntity.get(id)
+    ofEntity.set(id, earlier ? { id, before: earlier.before, after: change.after } : change)
+  }
 }
+
+const deletionsOf = (rows: readonly AnyRow[]) =>
+  new Map<string, Change>(rows.map((before) => [before.id, { id: before.id, before, after: null }]))
+
+const distinct = (values: Iterable<string>) => [
+  ...(values instanceof Set ? (values as Set<string>) : new Set(values)),
+]
 
 /**
  * One organisation inside one transaction. Every write of a synced row goes through here, so that
@@ -62,15 +75,24 @@ export class OrgWriter {
     return new Map<string, Row<Name>>(rows.map((row) => [row.id, row]))
   }
 
-  async findBy<Name extends EntityName>(
+  findBy<Name extends EntityName>(
     entity: Name,
     column: (keyof Row<Name> & string) | 'id',
     values: Iterable<string>,
-  ): Promise<(Row<Name> & { id: string })[]> {
-    const columns = Object.keys(entityOf(entity).fields)
-    const query = { table: entity, columns, orgId: this.orgId, column }
-    const rows = await selectWhereIn(this.db, query, new Set(values))
-    return rows as (Row<Name> & { id: string })[]
+  ) {
+    const rows = statementsOf(entity).finderBy(column)(this.db, this.orgId, distinct(values))
+    return rows as Promise<(Row<Name> & { id: string })[]>
+  }
+
+  /** As `findBy`, reading only some columns. */
+  pickBy<Name extends EntityName, Column extends keyof Row<Name> & string>(
+    entity: Name,
+    column: (keyof Row<Name> & string) | 'id',
+    values: Iterable<string>,
+    selected: readonly Column[],
+  ) {
+    const find = statementsOf(entity).finderBy(column, selected)
+    return find(this.db, this.orgId, distinct(values)) as Promise<Pick<Row<Name>, Column>[]>
   }
 
   /** Adds or updates rows. A field left out keeps its value, and an unchanged row is no change. */
@@ -84,40 +106,38 @@ export class OrgWriter {
     patches: readonly RowPatch<Name>[],
     known?: ReadonlyMap<string, Row<Name>>,
   ): Promise<Change<Row<Name>>[]> {
+    if (patches.length === 0) return []
     const name: EntityName = entity
     const { fields, lane } = entityOf(name)
-    const columns = Object.keys(fields)
+    const { columns, upsert } = statementsOf(name)
     const counter = await this.counters.lock(lane)
-    const ids = patches.map(({ id }) => id)
-    const existing = (known ?? (await this.findMany(entity, ids))) as ReadonlyMap<string, AnyRow>
+    const existing = (known ??
+      (await this.findMany(
+        entity,
+        patches.map(({ id }) => id),
+      ))) as ReadonlyMap<string, AnyRow>
 
-    const merged = new Map<string, AnyRow>()
+    const merged = new Map<string, Change & { after: AnyRow }>()
     for (const patch of patches) {
-      const base = merged.get(patch.id) ?? existing.get(patch.id)
-      merged.set(patch.id, completeRow(fields, patch, base) as AnyRow)
+      const { id } = patch
+      const before = existing.get(id)
+      const after = completeRow(fields, patch, merged.get(id)?.after ?? before) as AnyRow
+      merged.set(id, { id, before: before ?? null, after })
+    }
+    for (const { id, before, after } of merged.values()) {
+      if (before && isSameRow(columns, before, after)) merged.delete(id)
     }
     const changes = [...merged.values()]
-      .map((after) => ({ id: after.id, before: existing.get(after.id) ?? null, after }))
-      .filter(
-        ({ before, after }) =>
-          !before || columns.some((column) => toStored(before[column]) !== toStored(after[column])),
-      )
-
-    const updated = [...columns, 'version', 'retired']
-    await upsertRows(
+    await upsert(
       this.db,
-      {
-        table: name,
-        columns: [...updated, 'ordinal', 'orgId'],
-        key: ['orgId', 'id'],
-        updated: updated.filter((column) => column !== 'id'),
-      },
       changes.map(({ after }) => {
         const version = counter.next()
-        return [...columns.map((column) => after[column]), version, false, version, this.orgId]
+        const values = columns.map((column) => after[column])
+        values.push(version, false, version, this.orgId)
+        return values
       }),
     )
-    for (const change of changes) recordChange(this.changes, name, change)
+    recordChanges(this.changes, name, merged)
     return changes as Change<Row<Name>>[]
   }
 
@@ -133,10 +153,9 @@ export class OrgWriter {
         .where('id', 'in', slice)
         .execute(),
     )
-    for (const [id, before] of existing) {
-      recordChange(this.changes, name, { id, before: before as AnyRow, after: null })
-    }
-    return [...existing.values()]
+    const removed = [...existing.values()]
+    recordChanges(this.changes, name, deletionsOf(removed as AnyRow[]))
+    return removed
   }
 
   /** Takes rows off the phones and keeps them here. */
@@ -154,9 +173,7 @@ export class OrgWriter {
         )
         .execute(),
     )
-    for (const before of rows) {
-      recordChange(this.retirements, entity, { id: before.id, before, after: null })
-    }
+    recordChanges(this.retirements, entity, deletionsOf(rows))
   }
 
   /** For what must not happen if the transaction fails, such as telling a phone. */

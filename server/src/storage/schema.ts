@@ -41,8 +41,7 @@ function entityTable(name: EntityName): Table {
   const readWhole = ROLES.some((role) => reaches(role, visibility, 'all'))
   const indexes = [
     ...indexesOf(name),
-    ...(readWhole ? [['version']] : []),
-    ...(priceType && priceType !== 'id' ? [[priceType, 'version']] : []),
+    ...(readWhole ? [priceType && priceType !== 'id' ? [priceType, 'version'] : ['version']] : []),
   ]
   return {
     fields: { ...entityColumns, ...fields },

@@ -1,56 +1,91 @@
 import { toStored } from '@sales/domain/tables/storedValues'
-import { CompiledQuery } from 'kysely'
+import { CompiledQuery, sql, type Compilable } from 'kysely'
 import { isPostgres } from './database'
 import type { Database } from './schema'
 import { inSlices } from './slices'
 
-// The two statements behind nearly every write, as plain text: for a wide table or many rows, the
-// query builder costs more than the database does. Names come only from the tables' declarations.
+// On the busiest paths, building a query costs more than running it, so these are built once.
 
+type Argument = string | number | boolean | readonly string[]
+const MARKER = '\0argument'
+
+/** A query whose text is the same for any arguments. `build` may only pass them on as values. */
+export function precompiled<Arguments extends Argument[], Row>(
+  build: (db: Database, ...values: Arguments) => Compilable<Row>,
+) {
+  const markers = Array.from({ length: build.length - 1 }, (_, index) => `${MARKER}${index}`)
+  const byDialect = new Map<boolean, { query: CompiledQuery<Row>; places: number[] }>()
+
+  function compile(db: Database) {
+    const query = build(db, ...(markers as Arguments)).compile()
+    const compiled = { query, places: query.parameters.map((p) => markers.indexOf(p as string)) }
+    byDialect.set(isPostgres(db), compiled)
+    return compiled
+  }
+
+  return async (db: Database, ...values: Arguments): Promise<Row[]> => {
+    const { query, places } = byDialect.get(isPostgres(db)) ?? compile(db)
+    const parameters = places.map((place, index) =>
+      place < 0 ? query.parameters[index] : toStored(values[place]),
+    )
+    const compiled = { sql: query.sql, query: query.query, queryId: query.queryId, parameters }
+    return (await db.executeQuery<Row>(compiled)).rows
+  }
+}
+
+/** As `in`, with the list as one parameter, so that the text is the same for any length. */
+export function isAmong(db: Database, column: string, values: readonly string[]) {
+  const elements = sql.raw(isPostgres(db) ? 'json_array_elements_text' : 'json_each')
+  return sql<boolean>`${sql.ref(column)} in (select value from ${elements}(${values}))`
+}
+
+// Names come only from the tables' declarations.
 const quoted = (names: readonly string[]) => names.map((name) => `"${name}"`).join(', ')
 
-async function run(db: Database, text: string, parameters: unknown[]) {
-  let count = 0
-  const query = isPostgres(db) ? text.replace(/\?/g, () => `$${++count}`) : text
-  return (await db.executeQuery(CompiledQuery.raw(query, parameters))).rows
+const run = async (db: Database, text: string, parameters: unknown[]) =>
+  (await db.executeQuery(CompiledQuery.raw(text, parameters))).rows
+
+/** Finds an organisation's rows by any number of distinct values of one column. */
+export function finderOf(table: string, columns: readonly string[], column: string) {
+  const select = `select ${columns.map((name) => `"row"."${name}"`).join(', ')} from`
+  const postgres = `${select} "${table}" "row" where "orgId" = $1 and "${column}" = any($2)`
+  const sqliteOne = `${select} "${table}" "row" where "orgId" = ? and "${column}" = ?`
+  const sqliteMany = `${select} json_each(?) given cross join "${table}" "row"
+    where "row"."orgId" = ? and "row"."${column}" = given.value`
+
+  return async (db: Database, orgId: string, values: readonly string[]): Promise<unknown[]> => {
+    if (values.length === 0) return []
+    if (isPostgres(db)) return run(db, postgres, [orgId, values])
+    if (values.length === 1) return run(db, sqliteOne, [orgId, values[0]])
+    return run(db, sqliteMany, [JSON.stringify(values), orgId])
+  }
 }
 
-const placeholders = (count: number) => `(?${', ?'.repeat(count - 1)})`
-
-export function selectWhereIn(
-  db: Database,
-  query: { table: string; columns: readonly string[]; orgId: string; column: string },
-  values: Iterable<string>,
-): Promise<unknown[]> {
-  const { table, columns, orgId, column } = query
-  const start = `select ${quoted(columns)} from "${table}" where "orgId" = ? and "${column}" in`
-  return inSlices(values, (slice) =>
-    run(db, `${start} ${placeholders(slice.length)}`, [orgId, ...slice]),
-  )
-}
-
-/** Each row holds a value for each of `columns`. A row whose key exists changes only `updated`. */
-export async function upsertRows(
-  db: Database,
-  shape: {
-    table: string
-    columns: readonly string[]
-    key: readonly string[]
-    updated: readonly string[]
-  },
-  rows: readonly unknown[][],
-) {
-  const { table, columns, key, updated } = shape
-  const row = placeholders(columns.length)
+/**
+ * Each row holds a value for each of `columns`. Given a `key`, a row that is there already changes
+ * only in `updated`.
+ */
+export function insertOf(shape: {
+  table: string
+  columns: readonly string[]
+  key?: readonly string[]
+  updated?: readonly string[]
+}) {
+  const { table, columns, key, updated = [] } = shape
+  const row = `(?${', ?'.repeat(columns.length - 1)})`
   const changes = updated.map((column) => `"${column}" = excluded."${column}"`).join(', ')
-  await inSlices(rows, (slice) => {
-    const parameters = []
-    for (const values of slice) for (const value of values) parameters.push(toStored(value))
-    return run(
-      db,
-      `insert into "${table}" (${quoted(columns)}) values ${row}${`, ${row}`.repeat(slice.length - 1)}
-       on conflict (${quoted(key)}) do ${changes ? `update set ${changes}` : 'nothing'}`,
-      parameters,
-    )
-  })
+  const start = `insert into "${table}" (${quoted(columns)}) values ${row}`
+  const end = key
+    ? ` on conflict (${quoted(key)}) do ${changes ? `update set ${changes}` : 'nothing'}`
+    : ''
+
+  return async (db: Database, rows: readonly unknown[][]) => {
+    await inSlices(rows, (slice) => {
+      const parameters = []
+      for (const values of slice) for (const value of values) parameters.push(toStored(value))
+      const text = start + `, ${row}`.repeat(slice.length - 1) + end
+      let count = 0
+      return run(db, isPostgres(db) ? text.replace(/\?/g, () => `$${++count}`) : text, parameters)
+    })
+  }
 }

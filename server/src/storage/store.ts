@@ -3,7 +3,8 @@ import { Batcher } from './batcher'
 import { isPostgres } from './database'
 import { Counters, type Lane } from './feed/counters'
 import { publishChanges, type Announcement } from './feed/publish'
-import { OrgWriter, recordChange, type Change, type Changes } from './orgWriter'
+import { requireOrganisation } from './organisations'
+import { OrgWriter, recordChanges, type Change, type Changes } from './orgWriter'
 import type { Database } from './schema'
 
 /** What a feature does when rows change, in the same transaction, whoever changed them. */
@@ -70,11 +71,7 @@ export class Store {
     const result = await work(async (orgId, lane) => {
       const counters = new Counters(db, orgId)
       await counters.lock(lane)
-      const organisation = await db
-        .selectFrom('organisations')
-        .selectAll()
-        .where('id', '=', orgId)
-        .executeTakeFirstOrThrow()
+      const organisation = await requireOrganisation(db, orgId)
       const writer = new OrgWriter(
         db,
         organisation,
@@ -109,7 +106,7 @@ export class Store {
     for (let round = org.takeChanges(); round.size > 0; round = org.takeChanges()) {
       for (const [entity, byId] of round) {
         const changes = [...byId.values()]
-        for (const change of changes) recordChange(all, entity, change)
+        recordChanges(all, entity, byId)
         for (const reactions of this.reactions) await reactions[entity]?.(org, changes as never)
       }
     }

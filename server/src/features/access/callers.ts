@@ -4,6 +4,7 @@ import type { Person } from '@sales/domain/rules/access'
 import type { ServerContext } from '../../context'
 import type { Database } from '../../storage/schema'
 import { inSlices } from '../../storage/slices'
+import { precompiled } from '../../storage/statements'
 
 export interface Caller extends SessionUser {
   sessionId: string
@@ -21,33 +22,39 @@ export const unauthorized = (details?: { reason: string }) =>
 export const subscriptionInactive = () =>
   new Refusal('subscription_inactive', "The organisation's subscription is inactive")
 
-export async function findCaller({ db, tokens }: ServerContext, token: string): Promise<Caller> {
-  const claims = await tokens.readAccessToken(token)
-  if (!claims) throw unauthorized()
-  const account = await db
+const holderOfSession = precompiled((db, sessionId: string) =>
+  db
     .selectFrom('sessions')
     .innerJoin('accounts', 'accounts.id', 'sessions.userId')
     .select(['accounts.id', 'login', 'name', 'role'])
-    .where('sessions.id', '=', claims.sessionId)
-    .where('active', '=', true)
-    .executeTakeFirst()
-  if (!account) throw unauthorized()
-  return { ...account, sessionId: claims.sessionId, tokenExpiresAt: claims.expiresAt }
-}
+    .where('sessions.id', '=', sessionId)
+    .where('active', '=', true),
+)
 
-export async function findMember(db: Database, caller: Caller, orgId: string): Promise<Member> {
-  const found = await db
+const membershipOf = precompiled((db, userId: string, orgId: string) =>
+  db
     .selectFrom('users')
     .innerJoin('organisations', 'organisations.id', 'users.orgId')
     .selectAll('organisations')
     .select(['users.supervisorId', 'users.managerId'])
     .where('users.orgId', '=', orgId)
-    .where('users.id', '=', caller.id)
-    .executeTakeFirst()
+    .where('users.id', '=', userId),
+)
+
+export async function findCaller({ db, tokens }: ServerContext, token: string): Promise<Caller> {
+  const claims = await tokens.readAccessToken(token)
+  if (!claims) throw unauthorized()
+  const [account] = await holderOfSession(db, claims.sessionId)
+  if (!account) throw unauthorized()
+  return Object.assign(account, { sessionId: claims.sessionId, tokenExpiresAt: claims.expiresAt })
+}
+
+export async function findMember(db: Database, caller: Caller, orgId: string): Promise<Member> {
+  const [found] = await membershipOf(db, caller.id, orgId)
   if (!found) throw new Refusal('not_found', 'No such organisation', { subject: 'organisation' })
   const { supervisorId, managerId, ...organisation } = found
   if (!organisation.subscriptionActive) throw subscriptionInactive()
-  return { ...caller, supervisorId, managerId, orgId, organisation }
+  return { supervisorId, managerId, orgId, organisation, ...caller }
 }
 
 export function organisationsOf(db: Database, userId: string): Promise<Organisation[]> {

@@ -5,6 +5,12 @@ import { MINUTE_MS } from '@sales/domain/rules/calendar'
 import { jwtVerify, SignJWT } from 'jose'
 
 const ACCESS_TOKEN_LIFE_MS = 15 * MINUTE_MS
+const VERIFIED_KEPT = 20_000
+
+interface Claims {
+  sessionId: string
+  expiresAt: number
+}
 
 interface Session {
   id: string
@@ -13,6 +19,8 @@ interface Session {
 
 export class Tokens {
   private readonly key: KeyObject
+  /** A signature need be checked only once. Whether its session is open is asked every time. */
+  private readonly verified = new Map<string, Claims>()
 
   constructor(
     secret: Buffer,
@@ -31,13 +39,21 @@ export class Tokens {
     return { accessToken, refreshToken: this.refreshToken(session) }
   }
 
-  async readAccessToken(token: string): Promise<{ sessionId: string; expiresAt: number } | null> {
+  async readAccessToken(token: string): Promise<Claims | null> {
+    const claims = this.verified.get(token) ?? (await this.verify(token))
+    return claims && claims.expiresAt > this.now().getTime() ? claims : null
+  }
+
+  private async verify(token: string): Promise<Claims | null> {
     try {
       const { payload } = await jwtVerify<{ sid: string; exp: number }>(token, this.key, {
         algorithms: ['HS256'],
         currentDate: this.now(),
       })
-      return { sessionId: payload.sid, expiresAt: payload.exp * 1000 }
+      const claims = { sessionId: payload.sid, expiresAt: payload.exp * 1000 }
+      if (this.verified.size >= VERIFIED_KEPT) this.verified.clear()
+      this.verified.set(token, claims)
+      return claims
     } catch {
       return null
     }

@@ -2,7 +2,6 @@ import { entityOf, type Row } from '@sales/domain/entities/registry'
 import {
   DOCUMENTS,
   EARLIER_REVISION_WAITS,
-  documentToWire,
   type DocumentBody,
   type DocumentEntity,
   type DocumentType,
@@ -13,6 +12,7 @@ import { dayIn } from '@sales/domain/rules/calendar'
 import { judgedAt } from '@sales/domain/rules/lifecycle'
 import { whoAnswers } from '@sales/domain/rules/routing'
 import { completeRow } from '@sales/domain/tables/fields'
+import { z } from 'zod'
 import type { ServerContext } from '../../context'
 import type { OrgWriter } from '../../storage/orgWriter'
 import type { Member } from '../access/callers'
@@ -21,7 +21,9 @@ import { findContact } from '../sync/contacts'
 import { answerDocument, nextDocumentNumber } from './answer'
 import { lastKnownName } from './customerName'
 import { kindOf } from './kind'
-import { fingerprintOf, revisionsOf } from './revisions'
+import { addRevision, fingerprintOf, revisionsOf } from './revisions'
+
+const REPLY = ['status', 'backOfficeNumber', 'error'] as const
 
 /** Stores an upload exactly once, however often it arrives, and says how it stands now. */
 export async function receiveDocument(
@@ -52,12 +54,21 @@ export async function receiveDocument(
     }
     await storeRevision(server, org, author, type, body)
   }
-  const row = await org.find(DOCUMENTS[type].entity, body.id)
+  const [row] = await org.pickBy(DOCUMENTS[type].entity, 'id', [body.id], REPLY)
   return {
     status: row?.status ?? 'sent',
     backOfficeNumber: row?.backOfficeNumber,
     error: row?.error,
   }
+}
+
+/** The upload in its wire form, with `added` beside or in place of its own fields. */
+function itemOf(type: DocumentType, body: Record<string, unknown>, added: object) {
+  const item: Record<string, unknown> = {}
+  for (const [field, schema] of Object.entries<z.ZodType>(DOCUMENTS[type].body.shape)) {
+    if (!(field in added)) item[field] = z.encode(schema, body[field])
+  }
+  return Object.assign(item, added)
 }
 
 async function storeRevision(
@@ -85,27 +96,27 @@ async function storeRevision(
   }) as Row<DocumentEntity>
   const answerer = whoAnswers({ ...examined, type }, await routingOf(org))
   const waitsFor = answerer === 'server' ? null : answerer
-  const row = { ...examined, waitsFor }
+  const row = Object.assign(examined, { waitsFor })
   await org.put(entity, [row])
 
-  const item = {
-    ...documentToWire(type, body),
-    ...forBackOffice,
-    documentType: type,
-    authorLogin: author.login,
-    flags: row.flags,
-  }
-  await org.db
-    .insertInto('revisions')
-    .values({
-      ...{ orgId: org.orgId, id, revision, type, item, waitsFor },
-      authorId: author.id,
-      fingerprint: fingerprintOf(body),
-      position: (await org.counters.lock()).next(),
-      receivedAt: org.now,
-      status: 'sent',
-    })
-    .execute()
+  await addRevision(org, {
+    orgId: org.orgId,
+    id,
+    revision,
+    type,
+    waitsFor,
+    item: itemOf(type, body, {
+      ...forBackOffice,
+      documentType: type,
+      authorLogin: author.login,
+      flags: row.flags,
+    }),
+    authorId: author.id,
+    fingerprint: fingerprintOf(body),
+    position: (await org.counters.lock()).next(),
+    receivedAt: org.now,
+    status: 'sent',
+  })
   await kind.onStored?.(org, row)
 
   if (answerer === 'server') {

@@ -1,16 +1,29 @@
+import type { NewRowOf } from '@sales/domain/tables/fields'
 import type { OrgWriter } from '../../storage/orgWriter'
 import { sha256 } from '../../storage/secrets'
+import { precompiled, insertOf } from '../../storage/statements'
+import { documentTables } from './tables'
 
-/** Newest first. */
-export function revisionsOf(org: OrgWriter, documentId: string) {
-  return org.db
+const revisionsIn = precompiled((db, orgId: string, documentId: string) =>
+  db
     .selectFrom('revisions')
     .select(['revision', 'type', 'authorId', 'status', 'waitsFor', 'error'])
     .select(['fingerprint', 'answerFingerprint'])
-    .where('orgId', '=', org.orgId)
+    .where('orgId', '=', orgId)
     .where('id', '=', documentId)
-    .orderBy('revision', 'desc')
-    .execute()
+    .orderBy('revision', 'desc'),
+)
+
+/** Newest first. */
+export const revisionsOf = (org: OrgWriter, documentId: string) =>
+  revisionsIn(org.db, org.orgId, documentId)
+
+const { fields } = documentTables.revisions
+const columns = Object.keys(fields) as (keyof typeof fields)[]
+const addRevisions = insertOf({ table: 'revisions', columns })
+
+export function addRevision(org: OrgWriter, revision: NewRowOf<typeof fields>) {
+  return addRevisions(org.db, [columns.map((column) => revision[column] ?? null)])
 }
 
 const isBlank = (value: unknown) => value === null || (Array.isArray(value) && value.length === 0)

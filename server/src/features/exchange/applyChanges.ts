@@ -1,4 +1,4 @@
-import { priceId } from '@sales/domain/entities/catalogue'
+import { priceId, priceRow } from '@sales/domain/entities/catalogue'
 import { entityOf, type AnyRow, type RowPatch } from '@sales/domain/entities/registry'
 import {
   EXCHANGE_LISTS,
@@ -49,7 +49,7 @@ export async function storedRowsOf(
   list: ExchangeList,
 ): Promise<AnyRow[]> {
   if (list === 'customers') return customerRows(org, changes.customers ?? [])
-  if (list === 'prices') return (changes.prices ?? []).map((row) => ({ ...row, id: priceId(row) }))
+  if (list === 'prices') return (changes.prices ?? []).map(priceRow)
   return changes[list] ?? []
 }
 

@@ -8,6 +8,7 @@ import {
 import { Refusal } from '@sales/domain/protocol/refusal'
 import type { ServerContext } from '../../context'
 import { Counters } from '../../storage/feed/counters'
+import { requireOrganisation } from '../../storage/organisations'
 import { OrgWriter } from '../../storage/orgWriter'
 import { planCommerceMl } from './commerceMl/planCommerceMl'
 import { planCustomers } from './kinds/customers'
@@ -71,12 +72,7 @@ export async function importFile(
 ): Promise<ImportReport> {
   const { db } = server
   const { orgId, actorId, kind, file, dryRun } = request
-  const organisation = await db
-    .selectFrom('organisations')
-    .selectAll()
-    .where('id', '=', orgId)
-    .executeTakeFirst()
-  if (!organisation) throw new Refusal('not_found', 'No such organisation')
+  const organisation = await requireOrganisation(db, orgId)
   await finishRunsOf(server, orgId)
 
   const now = server.now().toISOString()

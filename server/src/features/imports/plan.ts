@@ -1,5 +1,4 @@
 import { createHash } from 'node:crypto'
-import { priceId } from '@sales/domain/entities/catalogue'
 import type { AnyRow } from '@sales/domain/entities/registry'
 import type { ExchangeList, ExchangeRow } from '@sales/domain/protocol/exchange'
 import type { ColumnReading } from '@sales/domain/protocol/imports'
@@ -16,13 +15,20 @@ export interface ImportFile {
 }
 
 /** An organisation as read outside any transaction, so that a long import locks nothing. */
-export type OrgReader = Pick<OrgWriter, 'db' | 'orgId' | 'organisation' | 'findMany' | 'findBy'>
+export type OrgReader = Pick<
+  OrgWriter,
+  'db' | 'orgId' | 'organisation' | 'findMany' | 'findBy' | 'pickBy'
+>
 
-export interface PlannedRow {
+interface Numbered {
   /** The file's row or line that it comes from. */
   number: number
-  row: AnyRow
 }
+export type PlannedRow = Numbered & { row: AnyRow }
+export type PlannedPrice = Numbered & ExchangeRow<'prices'>
+
+/** Prices are too many to be planned as the other lists are. */
+type RowList = Exclude<ExchangeList, 'prices'>
 
 /** A file's row with no id gets the same one every time. */
 export function stableId(...parts: unknown[]): string {
@@ -34,7 +40,9 @@ export class ImportPlan {
   readonly errors = new Notes()
   readonly warnings = new Notes()
   readonly tally = { created: 0, updated: 0, unchanged: 0, deleted: 0 }
-  readonly lists = new Map<ExchangeList, Map<string, PlannedRow>>()
+  private readonly lists = new Map<RowList, Map<string, PlannedRow>>()
+  /** By price type, then by product. */
+  readonly prices = new Map<string, Map<string, PlannedPrice>>()
   /** The lists whose rows the tally counts; the others only come along, as a product's group does. */
   counted: ExchangeList[] = []
   /** Work other than rows of the exchange lists. It is applied before them. */
@@ -46,42 +54,57 @@ export class ImportPlan {
 
   constructor(readonly org: OrgReader) {}
 
-  rowsOf(list: ExchangeList) {
-    const rows = this.lists.get(list) ?? new Map<string, PlannedRow>()
-    this.lists.set(list, rows)
+  rowsOf(list: RowList) {
+    let rows = this.lists.get(list)
+    if (!rows) this.lists.set(list, (rows = new Map<string, PlannedRow>()))
     return rows
   }
 
   /** Whether a row is the first about its subject. Another may only repeat it exactly. */
   isFirst(earlier: PlannedRow | undefined, next: PlannedRow, keyField: string): boolean {
     if (!earlier) return true
-    const place = { row: next.number, column: this.columnOf(keyField) }
-    const other = { other: earlier.number }
-    if (JSON.stringify(earlier.row) === JSON.stringify(next.row)) {
-      this.warnings.add('duplicate_skipped', place, other)
-    } else {
-      this.errors.add('repeated_row', place, other)
-    }
+    this.noteRepeat(
+      earlier,
+      next,
+      JSON.stringify(earlier.row) === JSON.stringify(next.row),
+      keyField,
+    )
     return false
   }
 
+  private noteRepeat(earlier: Numbered, next: Numbered, isExact: boolean, keyField: string) {
+    const place = { row: next.number, column: this.columnOf(keyField) }
+    const other = { other: earlier.number }
+    if (isExact) this.warnings.add('duplicate_skipped', place, other)
+    else this.errors.add('repeated_row', place, other)
+  }
+
   /** `keyField` is the column to blame for a repeat. Without one, a later row amends an earlier. */
-  add<List extends ExchangeList>(
+  add<List extends RowList>(
     list: List,
     number: number,
     given: { [Key in keyof ExchangeRow<List>]?: ExchangeRow<List>[Key] | null },
     keyField?: string,
   ) {
     const row = given as object as AnyRow
-    if (list === 'prices') row.id = priceId(given as object as ExchangeRow<'prices'>)
+    const planned = { number, row }
     const rows = this.rowsOf(list)
     const earlier = rows.get(row.id)
     if (earlier && !keyField) {
       for (const [field, value] of Object.entries(row)) {
         if (value !== undefined) earlier.row[field] = value
       }
-    } else if (this.isFirst(earlier, { number, row }, keyField ?? 'id')) {
-      rows.set(row.id, { number, row })
+    } else if (this.isFirst(earlier, planned, keyField ?? 'id')) {
+      rows.set(row.id, planned)
     }
+  }
+
+  /** As `add`. */
+  addPrice(given: PlannedPrice, keyField?: string) {
+    let ofType = this.prices.get(given.priceTypeId)
+    if (!ofType) this.prices.set(given.priceTypeId, (ofType = new Map<string, PlannedPrice>()))
+    const earlier = keyField && ofType.get(given.productId)
+    if (earlier) this.noteRepeat(earlier, given, earlier.price === given.price, keyField)
+    else ofType.set(given.productId, given)
   }
 }

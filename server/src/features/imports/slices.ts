@@ -1,4 +1,4 @@
-import type { ExchangeChanges } from '@sales/domain/protocol/exchange'
+import type { ExchangeChanges, ExchangeRow } from '@sales/domain/protocol/exchange'
 import type { UserChanges } from '@sales/domain/protocol/session'
 import type { PlanTarget } from '@sales/domain/protocol/team'
 
@@ -22,3 +22,47 @@ export type Slice =
   | { targets: PlanTarget[] }
   | { marks: ProductMark[] }
   | { user: StagedUser }
+
+type Price = ExchangeRow<'prices'>
+
+/** Prices are staged by column, with each id written once: a price list is mostly repeated ids. */
+interface PackedPrices {
+  ids: string[]
+  products: number[]
+  priceTypes: number[]
+  amounts: number[]
+}
+
+function packPrices(prices: readonly Price[]): PackedPrices {
+  const places = new Map<string, number>()
+  const placeOf = (id: string) => places.get(id) ?? places.set(id, places.size).size - 1
+  const products = prices.map(({ productId }) => placeOf(productId))
+  const priceTypes = prices.map(({ priceTypeId }) => placeOf(priceTypeId))
+  return {
+    ids: [...places.keys()],
+    products,
+    priceTypes,
+    amounts: prices.map(({ price }) => price),
+  }
+}
+
+function unpackPrices({ ids, products, priceTypes, amounts }: PackedPrices): Price[] {
+  const idAt = (place = -1) => ids[place] ?? ''
+  return amounts.map((price, row) => ({
+    productId: idAt(products[row]),
+    priceTypeId: idAt(priceTypes[row]),
+    price,
+  }))
+}
+
+export function sliceToJson(slice: Slice): string {
+  if (!('changes' in slice && slice.changes.prices)) return JSON.stringify(slice)
+  const { prices, ...changes } = slice.changes
+  return JSON.stringify({ changes, packedPrices: packPrices(prices) })
+}
+
+export function sliceFromJson(json: string): Slice {
+  const { packedPrices, ...slice } = JSON.parse(json) as Slice & { packedPrices?: PackedPrices }
+  if (packedPrices && 'changes' in slice) slice.changes.prices = unpackPrices(packedPrices)
+  return slice
+}

@@ -13,7 +13,7 @@ import { storeMarks } from './commerceMl/marks'
 import { storeUser } from './kinds/users'
 import type { Notes } from './notes'
 import type { ImportPlan } from './plan'
-import type { Slice } from './slices'
+import { sliceFromJson, sliceToJson, type Slice } from './slices'
 
 export interface RunKey {
   orgId: string
@@ -46,7 +46,7 @@ export async function stageRun(
     .values({ ...run, ...tally, ...progress, state: 'staging' })
     .execute()
   for (const [position, slice] of slices.entries()) {
-    const stored = { orgId: run.orgId, runId: run.id, position, sliceJson: JSON.stringify(slice) }
+    const stored = { orgId: run.orgId, runId: run.id, position, sliceJson: sliceToJson(slice) }
     await db.insertInto('importSlices').values(stored).execute()
     await nextTurn()
   }
@@ -104,7 +104,7 @@ export async function applyRun(server: ServerContext, run: RunKey, warnings?: No
       .limit(1)
       .executeTakeFirst()
     if (!next) break
-    for (let slice: Slice | undefined = JSON.parse(next.sliceJson) as Slice; ; await nextTurn()) {
+    for (let slice: Slice | undefined = sliceFromJson(next.sliceJson); ; await nextTurn()) {
       try {
         if (slice && 'user' in slice) await storeUser(server, run, slice.user)
         await commit(next.position, slice)

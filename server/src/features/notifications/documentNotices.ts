@@ -42,10 +42,9 @@ function reactTo<Document extends DocumentRow>(
   particular?: Particular<Document>,
 ) {
   return async (org: OrgWriter, changes: Change<Document>[]) => {
-    const authors = await org.findMany(
-      'users',
-      changes.flatMap(({ after }) => after?.authorId ?? []),
-    )
+    const authorIds = changes.flatMap(({ after }) => after?.authorId ?? [])
+    const authors = await org.pickBy('users', 'id', authorIds, ['id', 'managerId'])
+    const managerIds = new Map(authors.map(({ id, managerId }) => [id, managerId]))
     const notices: Notice[] = []
     for (const { id, before, after } of changes) {
       if (!after) continue
@@ -61,7 +60,7 @@ function reactTo<Document extends DocumentRow>(
           user: after.authorName,
         },
         toAuthor: { userId: after.authorId, link },
-        toManager: { userId: authors.get(after.authorId)?.managerId, link },
+        toManager: { userId: managerIds.get(after.authorId), link },
       }
       const own = (await particular?.(org, step)) ?? []
       // "Accepted with changes" already says that it was accepted; a visit always is.

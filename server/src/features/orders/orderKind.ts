@@ -1,13 +1,11 @@
 import type { Row } from '@sales/domain/entities/registry'
 import type { DocumentResult } from '@sales/domain/protocol/exchange'
-import { postedOrderLine } from '@sales/domain/entities/orders'
 import { invalidAt } from '@sales/domain/protocol/refusal'
 import { can } from '@sales/domain/rules/access'
 import { orderValue } from '@sales/domain/rules/credit'
 import { moneyToWire, totalOf } from '@sales/domain/rules/money'
 import { findOrderProblem, spreadOverLines } from '@sales/domain/rules/ordering'
 import { quotePrice } from '@sales/domain/rules/pricing'
-import { z } from 'zod'
 import type { OrgWriter } from '../../storage/orgWriter'
 import { requireEverHeld, type DocumentKind } from '../documents/kind'
 import { loadOrderFacts } from './facts'
@@ -46,12 +44,12 @@ export const orderKind: DocumentKind<'order'> = {
     if (problem) throw orderRefusal(problem)
 
     // The agent's prices stand. The server only sets its own figure beside each.
-    const lines = body.lines.map((line) => {
-      const { contract, products } = facts
-      const product = products.get(line.productId)
-      const quote = product && contract && quotePrice(product, line.qty, { ...facts, contract })
-      const label = { name: product?.name ?? '', unit: product?.unit ?? null }
-      return { ...line, ...label, expectedPrice: quote?.price ?? line.price }
+    const terms = facts.contract && { ...facts, contract: facts.contract }
+    const lines = body.lines.map(({ productId, qty, price, markCodes }) => {
+      const product = facts.products.get(productId)
+      const expectedPrice = (product && terms && quotePrice(product, qty, terms)?.price) ?? price
+      const { name = '', unit = null } = product ?? {}
+      return { productId, qty, price, markCodes, name, unit, expectedPrice }
     })
     const below = lines.filter(({ price, expectedPrice }) => price < expectedPrice)
     const known = facts.contract ? await pricesOnPhone(org, upload, facts.contract, below) : []
@@ -59,9 +57,12 @@ export const orderKind: DocumentKind<'order'> = {
     return {
       fields: { customerId: body.customerId, lines, flags: undercuts ? ['price_below_rule'] : [] },
       forBackOffice: {
-        lines: lines.map((line) => ({
-          ...z.encode(postedOrderLine, line),
-          expectedPrice: moneyToWire(line.expectedPrice),
+        lines: lines.map(({ productId, qty, price, markCodes, expectedPrice }) => ({
+          productId,
+          qty,
+          price: moneyToWire(price),
+          markCodes,
+          expectedPrice: moneyToWire(expectedPrice),
         })),
       },
     }

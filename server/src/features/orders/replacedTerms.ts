@@ -3,7 +3,7 @@ import type { Selectable } from 'kysely'
 import type { Change, OrgWriter } from '../../storage/orgWriter'
 import type { Schema } from '../../storage/schema'
 import { inSlices } from '../../storage/slices'
-import { upsertRows } from '../../storage/statements'
+import { insertOf } from '../../storage/statements'
 import type { Reactions } from '../../storage/store'
 import type { Job } from '../feature'
 
@@ -11,11 +11,16 @@ export type ReplacedTerm = Omit<Selectable<Schema['replacedTerms']>, 'orgId'>
 
 export const oldestKept = (now: Date | Instant): Instant => addMs(now, -30 * DAY_MS)
 
-async function keep(org: OrgWriter, rows: Omit<ReplacedTerm, 'replacedAt'>[]) {
-  const key = ['orgId', 'subjectId', 'entity', 'id', 'replacedAt']
-  await upsertRows(
+const KEY = ['orgId', 'subjectId', 'entity', 'id', 'replacedAt']
+const addTerms = insertOf({
+  table: 'replacedTerms',
+  columns: [...KEY, 'replacedRow'],
+  key: KEY,
+})
+
+function keep(org: OrgWriter, rows: Omit<ReplacedTerm, 'replacedAt'>[]) {
+  return addTerms(
     org.db,
-    { table: 'replacedTerms', columns: [...key, 'replacedRow'], key, updated: [] },
     rows.map((row) => [org.orgId, row.subjectId, row.entity, row.id, org.now, row.replacedRow]),
   )
 }

@@ -1,15 +1,19 @@
 import { addMs, MINUTE_MS } from '@sales/domain/rules/calendar'
 import type { ServerContext } from '../../context'
 import type { Database } from '../../storage/schema'
+import { precompiled } from '../../storage/statements'
 import type { Member } from '../access/callers'
 
-export function findContact(db: Database, { orgId, id }: Pick<Member, 'orgId' | 'id'>) {
-  return db
+const contactsOf = precompiled((db, orgId: string, userId: string) =>
+  db
     .selectFrom('phoneContacts')
     .selectAll()
     .where('orgId', '=', orgId)
-    .where('userId', '=', id)
-    .executeTakeFirst()
+    .where('userId', '=', userId),
+)
+
+export async function findContact(db: Database, { orgId, id }: Pick<Member, 'orgId' | 'id'>) {
+  return (await contactsOf(db, orgId, id))[0]
 }
 
 export interface Visit {

@@ -1,10 +1,24 @@
 import { entityOf, type AnyRow, type EntityName } from '@sales/domain/entities/registry'
 import { holdersOf, reaches, ROLES, viewersOf, type Person } from '@sales/domain/rules/access'
 import type { OrgWriter } from '../orgWriter'
-import { inSlices } from '../slices'
+import { isAmong, precompiled } from '../statements'
 
 export const isSeenThroughCustomer = (entity: EntityName) =>
   ROLES.some((role) => reaches(role, entityOf(entity).visibility, 'customer'))
+
+const PERSON = ['id', 'role', 'supervisorId', 'managerId'] as const
+
+const forwardersOf = precompiled((db, orgId: string, customerIds: readonly string[]) =>
+  db
+    .selectFrom('orders')
+    .select(['customerId', 'forwarderId'])
+    .distinct()
+    .where('orgId', '=', orgId)
+    .where(isAmong(db, 'customerId', customerIds))
+    .where('forwarderId', 'is not', null)
+    .where('retired', '=', false)
+    .$narrowType<{ forwarderId: string }>(),
+)
 
 const isText = (value: unknown) => typeof value === 'string'
 
@@ -33,16 +47,12 @@ export class Audiences {
   }
 
   private async loadStaff(ids: readonly string[] | 'all') {
-    const members = this.org.db
-      .selectFrom('users')
-      .select(['id', 'role', 'supervisorId', 'managerId'])
-      .where('orgId', '=', this.org.orgId)
+    const { db, orgId } = this.org
+    const unknown = ids === 'all' ? [] : ids.filter((id) => !this.staff.has(id))
     const people =
       ids === 'all'
-        ? await members.execute()
-        : await inSlices(new Set(ids.filter((id) => !this.staff.has(id))), (slice) =>
-            members.where('id', 'in', slice).execute(),
-          )
+        ? await db.selectFrom('users').select(PERSON).where('orgId', '=', orgId).execute()
+        : await this.org.pickBy('users', 'id', unknown, PERSON)
     for (const person of people) this.staff.set(person.id, person)
     const supervisorIds = people.map(({ supervisorId }) => supervisorId).filter(isText)
     if (supervisorIds.length > 0) await this.loadStaff(supervisorIds)
@@ -51,26 +61,8 @@ export class Audiences {
   private async loadHolders(customerIds: readonly string[]) {
     const { db, orgId } = this.org
     const unknown = new Set(customerIds.filter((id) => !this.holders.has(id)))
-    const customers = await inSlices(unknown, (slice) =>
-      db
-        .selectFrom('customers')
-        .select(['id', 'agentIds'])
-        .where('orgId', '=', orgId)
-        .where('id', 'in', slice)
-        .execute(),
-    )
-    const assignments = await inSlices(unknown, (slice) =>
-      db
-        .selectFrom('orders')
-        .select(['customerId', 'forwarderId'])
-        .distinct()
-        .where('orgId', '=', orgId)
-        .where('customerId', 'in', slice)
-        .where('forwarderId', 'is not', null)
-        .where('retired', '=', false)
-        .$narrowType<{ forwarderId: string }>()
-        .execute(),
-    )
+    const customers = await this.org.pickBy('customers', 'id', unknown, ['id', 'agentIds'])
+    const assignments = unknown.size > 0 ? await forwardersOf(db, orgId, [...unknown]) : []
     await this.loadStaff([
       ...customers.flatMap(({ agentIds }) => agentIds),
       ...assignments.map(({ forwarderId }) => forwarderId),

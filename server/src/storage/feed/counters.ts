@@ -1,9 +1,25 @@
-import { Refusal } from '@sales/domain/protocol/refusal'
 import { sql } from 'kysely'
+import { noSuchOrganisation } from '../organisations'
 import type { Database } from '../schema'
 import { randomToken } from '../secrets'
+import { precompiled } from '../statements'
 
 export type Lane = 'main' | 'chat'
+
+const counterOf = (db: Database, orgId: string, lane: Lane) =>
+  db.updateTable('counters').where('orgId', '=', orgId).where('lane', '=', lane)
+
+const lockCounter = precompiled((db, orgId: string, lane: Lane) =>
+  counterOf(db, orgId, lane)
+    .set({ head: sql.ref<number>('head') })
+    .returning('head'),
+)
+const moveCounter = precompiled((db, orgId: string, lane: Lane, head: number) =>
+  counterOf(db, orgId, lane).set({ head }),
+)
+const countersOf = precompiled((db, orgId: string) =>
+  db.selectFrom('counters').select(['lane', 'head', 'epoch']).where('orgId', '=', orgId),
+)
 
 class Counter {
   moved = false
@@ -29,11 +45,8 @@ export class Counters {
     if (held) return held
     // One order of locking for everyone, or two writers could wait for each other.
     if (this.locked.has('chat')) throw new Error('A chat transaction may write only chat rows')
-    const row = await this.update(lane)
-      .set({ head: sql.ref<number>('head') })
-      .returning('head')
-      .executeTakeFirst()
-    if (!row) throw new Refusal('not_found', 'No such organisation')
+    const [row] = await lockCounter(this.db, this.orgId, lane)
+    if (!row) throw noSuchOrganisation()
     const counter = new Counter(row.head)
     this.locked.set(lane, counter)
     return counter
@@ -41,12 +54,8 @@ export class Counters {
 
   async save() {
     for (const [lane, { head, moved }] of this.locked) {
-      if (moved) await this.update(lane).set({ head }).execute()
+      if (moved) await moveCounter(this.db, this.orgId, lane, head)
     }
-  }
-
-  private update(lane: Lane) {
-    return this.db.updateTable('counters').where('orgId', '=', this.orgId).where('lane', '=', lane)
   }
 }
 
@@ -67,7 +76,7 @@ export async function voidAllCursors(db: Database) {
 }
 
 export async function readHeads(db: Database, orgId: string) {
-  const rows = await db.selectFrom('counters').selectAll().where('orgId', '=', orgId).execute()
+  const rows = await countersOf(db, orgId)
   const headOf = (lane: Lane) => rows.find((row) => row.lane === lane)?.head ?? 0
   const epoch = rows.find((row) => row.lane === 'main')?.epoch ?? ''
   return { epoch, main: headOf('main'), chat: headOf('chat') }

@@ -1,6 +1,7 @@
 import { entityOf, type EntityName } from '@sales/domain/entities/registry'
 import { reaches, type Role } from '@sales/domain/rules/access'
 import type { Database } from '../schema'
+import { precompiled } from '../statements'
 
 interface Viewer {
   id: string
@@ -8,15 +9,18 @@ interface Viewer {
   role: Role
 }
 
-function feedEntry(db: Database, viewer: Viewer, entity: EntityName, id: string) {
-  return db
+const feedEntries = precompiled((db, orgId: string, entity: string, id: string, userId: string) =>
+  db
     .selectFrom('feed')
     .select('gone')
-    .where('orgId', '=', viewer.orgId)
+    .where('orgId', '=', orgId)
     .where('entity', '=', entity)
     .where('id', '=', id)
-    .where('audience', '=', viewer.id)
-    .executeTakeFirst()
+    .where('audience', '=', userId),
+)
+
+async function feedEntry(db: Database, viewer: Viewer, entity: EntityName, id: string) {
+  return (await feedEntries(db, viewer.orgId, entity, id, viewer.id))[0]
 }
 
 /** Whether sync gives this user the row now. For a role that sees all, it need not exist. */

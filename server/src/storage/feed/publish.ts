@@ -9,7 +9,7 @@ import { sql } from 'kysely'
 import type { Changes, OrgWriter } from '../orgWriter'
 import { anyEntity } from '../schema'
 import { inSlices } from '../slices'
-import { upsertRows } from '../statements'
+import { insertOf } from '../statements'
 import { Audiences, isSeenThroughCustomer } from './audiences'
 
 export const EVERYONE = '*'
@@ -26,6 +26,13 @@ export interface Announcement {
 type FeedEntry = { id: string; audience: string; gone: boolean; priceTypeId?: string | null }
 
 const SCOPED = ENTITY_NAMES.filter((name) => isPersonallyScoped(entityOf(name).visibility))
+
+const upsertFeed = insertOf({
+  table: 'feed',
+  columns: ['orgId', 'entity', 'id', 'audience', 'seq', 'gone', 'priceTypeId'],
+  key: ['orgId', 'entity', 'id', 'audience'],
+  updated: ['seq', 'gone'],
+})
 
 function note<Key>(target: Map<Key, Set<EntityName>>, key: Key, entity: EntityName) {
   target.set(key, (target.get(key) ?? new Set<EntityName>()).add(entity))
@@ -51,14 +58,8 @@ export async function publishChanges(org: OrgWriter, changes: Changes): Promise<
   async function write(entity: EntityName, entries: FeedEntry[]) {
     if (entries.length === 0) return
     const counter = await org.counters.lock(entityOf(entity).lane)
-    await upsertRows(
+    await upsertFeed(
       org.db,
-      {
-        table: 'feed',
-        columns: ['orgId', 'entity', 'id', 'audience', 'seq', 'gone', 'priceTypeId'],
-        key: ['orgId', 'entity', 'id', 'audience'],
-        updated: ['seq', 'gone'],
-      },
       entries.map(({ id, audience, gone, priceTypeId = null }) => [
         orgId,
         entity,
@@ -163,9 +164,10 @@ export async function publishChanges(org: OrgWriter, changes: Changes): Promise<
   const movedCustomerIds = customers
     .filter(({ moved, viewers }) => moved || movedUserIds.some((id) => viewers.has(id)))
     .map(({ id }) => id)
+  const hasScopeMoved = movedCustomerIds.length > 0 || movedPeople.size > 0
 
   for (const entity of SCOPED) {
-    if (entity === 'customers') continue
+    if (entity === 'customers' || !(hasScopeMoved || changes.has(entity))) continue
     const { people = [], customer } = entityOf(entity)
     const others: AnyRow[][] = []
     if (entity === 'users' && changes.has('users')) others.push(await scopeRows(entity).all())

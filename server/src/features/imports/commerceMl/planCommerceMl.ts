@@ -11,9 +11,9 @@ export async function planCommerceMl(plan: ImportPlan, file: ImportFile) {
   const { org, warnings } = plan
   plan.counted = ['products']
   const { products, offers } = await readCommerceMl(plan, file)
-  const stored = (await loadDirectory(org, 'products', [], ['unit', 'groupId', 'photoUrls'])).byId
-  const groups = (await loadDirectory(org, 'productGroups', [])).byId
-  const priceTypes = (await loadDirectory(org, 'priceTypes', [])).byId
+  const stored = (await loadDirectory(org, 'products', ['unit', 'groupId', 'photoUrls'])).byId
+  const groups = (await loadDirectory(org, 'productGroups')).byId
+  const priceTypes = (await loadDirectory(org, 'priceTypes')).byId
   const planned = plan.rowsOf('products')
   const marks = await loadMarks(org)
   const newMarks = new Map<string, ProductMark>()
@@ -73,7 +73,7 @@ export async function planCommerceMl(plan: ImportPlan, file: ImportFile) {
             warnings.addOnce('unnamed_price_type', priceTypeId, place)
             plan.add('priceTypes', line, { id: priceTypeId, name: priceTypeId })
           }
-          plan.add('prices', line, { productId: id, priceTypeId, price })
+          plan.addPrice({ number: line, productId: id, priceTypeId, price })
         }
       }
     }
@@ -81,8 +81,9 @@ export async function planCommerceMl(plan: ImportPlan, file: ImportFile) {
 
   const isGone = (id: string) => [id, parentIdOf(id)].some((each) => newMarks.get(each)?.isDeleted)
   for (const id of planned.keys()) if (isGone(id)) planned.delete(id)
-  const prices = plan.rowsOf('prices')
-  for (const [id, { row }] of prices) if (isGone(String(row.productId))) prices.delete(id)
+  for (const ofType of plan.prices.values()) {
+    for (const productId of ofType.keys()) if (isGone(productId)) ofType.delete(productId)
+  }
   for await (const ids of inTurns([...stored.keys()].filter(isGone), SLICE_ROWS / 5)) {
     plan.tally.deleted += ids.length
     plan.slices.push({ changes: { deleted: { products: ids } } })

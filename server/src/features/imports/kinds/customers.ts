@@ -46,7 +46,7 @@ export async function planCustomers(sheet: Sheet<'customers'>) {
   const { plan } = sheet
   plan.counted = ['customers']
   sheet.needs('name', 'taxId', 'id')
-  const customers = await loadDirectory(plan.org, 'customers', ['taxId', 'name'], ['address'])
+  const customers = await loadDirectory(plan.org, 'customers', ['taxId', 'name', 'address'])
   const findUser = await userFinder(plan.org)
 
   // Outlets of one company share a tax id and may share a name, so the file's own repeats decide

@@ -23,7 +23,7 @@ export async function planDebts(sheet: Sheet<'debts'>) {
     for (const field of required) sheet.needs(field)
   }
   const { customers, inRow } = await customerFinder(plan.org)
-  const stored = await loadDirectory(plan.org, 'debts', [], ['customerId', 'number', 'date'])
+  const stored = await loadDirectory(plan.org, 'debts', ['customerId', 'number', 'date'])
   const invoices = [...stored.byId.values()]
   const idByKey = new Map(invoices.map((invoice) => [keyOf(invoice), invoice.id]))
   const settled = await db

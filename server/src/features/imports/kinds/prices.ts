@@ -2,6 +2,7 @@ import { PRICE_TYPE_COLUMN, SKIPPED_COLUMN } from '@sales/domain/protocol/import
 import { Headers, withoutUnit } from '../sheets/headers'
 import { labelFinder, productFinder } from '../sheets/references'
 import type { Sheet } from '../sheets/sheet'
+import type { SheetRow } from '../sheets/sheetRow'
 
 type PriceTypes = Awaited<ReturnType<typeof labelFinder>>
 
@@ -49,28 +50,30 @@ export async function planPrices(sheet: Sheet<'prices'>) {
     plan.warnings.add('base_prices', { row: sheet.header.number, column: sheet.headerOf('price') })
   }
 
+  function namedPriceIn(row: SheetRow<'prices'>) {
+    row.needs('priceType', 'priceTypeId')
+    row.needs('price')
+    const priceTypeId = row.isFilled('priceTypeId')
+      ? row.read('priceTypeId', priceTypes.require)
+      : row.read('priceType', (cell) => priceTypes.findOrAdd(String(cell), row.number))
+    return { priceTypeId, price: row.money('price') }
+  }
+
   await sheet.eachRow((row) => {
     const basePrice = row.money(baseColumn)
-    const prices = priceColumns.map(({ index, priceTypeId }) => ({
-      priceTypeId: priceTypeId as string | null | undefined,
-      price: row.money(index),
-    }))
-    if (namesType) {
-      row.needs('priceType', 'priceTypeId')
-      row.needs('price')
-      const priceTypeId = row.isFilled('priceTypeId')
-        ? row.read('priceTypeId', priceTypes.require)
-        : row.read('priceType', (cell) => priceTypes.findOrAdd(String(cell), row.number))
-      prices.push({ priceTypeId, price: row.money('price') })
-    }
-    const given = prices.filter(({ price }) => typeof price === 'number')
+    const prices = namesType
+      ? [namedPriceIn(row)]
+      : priceColumns.map(({ index, priceTypeId }) => ({ priceTypeId, price: row.money(index) }))
     // A section's title in a price list has no price, and names no product.
-    if (row.isSound && given.length === 0 && basePrice === undefined) return
+    const isTitle =
+      basePrice === undefined && !prices.some(({ price }) => typeof price === 'number')
+    if (row.isSound && isTitle) return
     row.needs('sku', 'productId', 'product')
     const productId = products.inRow(row)
-    if (!row.isSound) return
-    for (const { priceTypeId, price } of given) {
-      plan.add('prices', row.number, { productId, priceTypeId, price }, 'productId')
+    if (!row.isSound || !productId) return
+    for (const { priceTypeId, price } of prices) {
+      if (!priceTypeId || typeof price !== 'number') continue
+      plan.addPrice({ number: row.number, productId, priceTypeId, price }, 'productId')
     }
     if (basePrice !== undefined) {
       plan.add(

@@ -18,7 +18,7 @@ export async function planContracts(sheet: Sheet<'contracts'>) {
   }
   const customers = await customerFinder(plan.org)
   const priceTypes = await labelFinder(plan, 'priceTypes')
-  const contracts = await loadDirectory(plan.org, 'contracts', ['customerId'], ['number'])
+  const contracts = await loadDirectory(plan.org, 'contracts', ['customerId', 'number'])
 
   await sheet.eachRow((row) => {
     const id = row.code('id')
@@ -67,8 +67,8 @@ export async function planSpecialPrices(sheet: Sheet<'special-prices'>) {
   const customers = await customerFinder(plan.org)
   const products = await productFinder(plan.org)
   const groups = await labelFinder(plan, 'productGroups')
-  const contracts = await loadDirectory(plan.org, 'contracts', ['number'], ['customerId'])
-  const specials = await loadDirectory(plan.org, 'specialPrices', [], SCOPE)
+  const contracts = await loadDirectory(plan.org, 'contracts', ['number', 'customerId'])
+  const specials = await loadDirectory(plan.org, 'specialPrices', SCOPE)
   const idByScope = new Map([...specials.byId.values()].map((entry) => [scopeOf(entry), entry.id]))
 
   await sheet.eachRow((row) => {

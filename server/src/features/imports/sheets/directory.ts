@@ -7,37 +7,41 @@ import { foldName } from './words'
 
 const PAGE = 5000
 
+function addTo<Entry>(index: Map<string, Entry[]>, value: unknown, entry: Entry) {
+  if (typeof value !== 'string') return
+  const folded = foldName(value)
+  if (!index.get(folded)?.push(entry)) index.set(folded, [entry])
+}
+
 /** An entity's rows, by the words that people know them by. */
 export class Directory<Entry extends { id: string }> {
   readonly byId = new Map<string, Entry>()
+  /** By folded value. Each is made when it is first searched, as most files search only one. */
   private readonly indexes = new Map<keyof Entry, Map<string, Entry[]>>()
   private readonly folded = new Map<string, string>()
 
-  constructor(keys: readonly (keyof Entry)[]) {
-    for (const key of keys) this.indexes.set(key, new Map())
-  }
-
   /** A price list names the same product or price type in row after row. */
   private fold(value: string) {
-    const folded = this.folded.get(value) ?? foldName(value)
-    this.folded.set(value, folded)
+    let folded = this.folded.get(value)
+    if (folded === undefined) this.folded.set(value, (folded = foldName(value)))
     return folded
   }
 
   add(entry: Entry) {
     this.byId.set(entry.id, entry)
-    for (const [key, index] of this.indexes) {
-      const value = entry[key]
-      if (typeof value !== 'string') continue
-      const folded = foldName(value)
-      const namesakes = index.get(folded)
-      if (namesakes) namesakes.push(entry)
-      else index.set(folded, [entry])
-    }
+    for (const [key, index] of this.indexes) addTo(index, entry[key], entry)
+  }
+
+  private indexBy(key: keyof Entry) {
+    let index = this.indexes.get(key)
+    if (index) return index
+    this.indexes.set(key, (index = new Map()))
+    for (const entry of this.byId.values()) addTo(index, entry[key], entry)
+    return index
   }
 
   matching(key: keyof Entry, value: string): Entry[] {
-    if (key !== 'id') return this.indexes.get(key)?.get(this.fold(value)) ?? []
+    if (key !== 'id') return this.indexBy(key).get(this.fold(value)) ?? []
     const entry = this.byId.get(value)
     return entry ? [entry] : []
   }
@@ -46,8 +50,8 @@ export class Directory<Entry extends { id: string }> {
   find(keys: readonly (keyof Entry)[], value: string, narrow?: (entry: Entry) => boolean) {
     for (const key of keys) {
       const matches = this.matching(key, value)
-      const [only, second] = matches.length > 1 && narrow ? matches.filter(narrow) : matches
-      if (only && !second) return only
+      const narrowed = matches.length > 1 && narrow ? matches.filter(narrow) : matches
+      if (narrowed.length === 1) return narrowed[0]
       if (matches.length > 0) throw new Fault('several_found', { value })
     }
     return undefined
@@ -60,17 +64,16 @@ export class Directory<Entry extends { id: string }> {
   }
 }
 
-/** Reads `keys`, which are searched, and `others`, a page at a time. */
+/** Reads these columns of every row, a page at a time. */
 export async function loadDirectory<Name extends EntityName, Key extends keyof Row<Name> & string>(
   org: OrgReader,
   entity: Name,
-  keys: readonly Key[],
-  others: readonly Key[] = [],
+  keys: readonly Key[] = [],
 ) {
   type Entry = Pick<Row<Name>, Key> & { id: string }
-  const directory = new Directory<Entry>(keys)
+  const directory = new Directory<Entry>()
   const name: EntityName = entity
-  const columns: string[] = ['id', ...keys, ...others]
+  const columns: string[] = ['id', ...keys]
   for (let after: string | undefined = ''; after !== undefined;) {
     const page = (await anyEntity(org.db)
       .selectFrom(name)

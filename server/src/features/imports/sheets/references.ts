@@ -29,7 +29,7 @@ export async function productFinder(org: OrgReader) {
 
 /** Finds a row's customer by its id, tax id or name. Outlets of one company share a tax id. */
 export async function customerFinder(org: OrgReader) {
-  const customers = await loadDirectory(org, 'customers', ['taxId', 'name'], ['debt'])
+  const customers = await loadDirectory(org, 'customers', ['taxId', 'name', 'debt'])
   const byAny = (cell: Cell) => customers.require(['id', 'taxId', 'name'], readCode(cell)).id
   function inRow(row: RowWith<'customerId' | 'taxId' | 'customer'>) {
     if (row.isFilled('customerId')) return row.read('customerId', byAny)
@@ -59,6 +59,6 @@ export async function labelFinder(plan: ImportPlan, list: 'productGroups' | 'pri
 
 /** Finds a member by their login, id or name. */
 export async function userFinder(org: OrgReader) {
-  const users = await loadDirectory(org, 'users', ['login', 'name'], ['role'])
+  const users = await loadDirectory(org, 'users', ['login', 'name', 'role'])
   return (cell: Cell) => users.require(['login', 'id', 'name'], String(cell))
 }

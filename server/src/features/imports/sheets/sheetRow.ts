@@ -1,6 +1,6 @@
 import type { FieldOf } from '@sales/domain/protocol/importColumns'
 import type { NoteCode, SheetKind } from '@sales/domain/protocol/imports'
-import { MAX_MONEY, moneyToWire, type Money } from '@sales/domain/rules/money'
+import { MAX_MONEY, moneyToWire, parseMoney, type Money } from '@sales/domain/rules/money'
 import { Fault, type NoteValues } from '../notes'
 import type { ImportPlan } from '../plan'
 import type { Cell, GridRow } from '../reading/grid'
@@ -90,6 +90,8 @@ export class SheetRow<Kind extends SheetKind> {
 
   money(column: FieldOf<Kind> | number, { signed = false } = {}) {
     return this.read(column, (cell): Money => {
+      const asOnWire = typeof cell === 'string' ? parseMoney(cell) : null
+      if (asOnWire !== null && asOnWire >= 0) return asOnWire
       const plain = plainNumber(cell, () => {
         // Money has no third decimal, so 1,250 is clear only where the comma groups thousands.
         const mark = this.sheet.markOf(this.sheet.indexOf(column))

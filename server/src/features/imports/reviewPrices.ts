@@ -1,0 +1,56 @@
+import { priceId } from '@sales/domain/entities/catalogue'
+import { inTurns } from './pacing'
+import type { ImportPlan, PlannedPrice } from './plan'
+
+/** A price is a narrow row that nobody holds personally, so a slice takes more of them. */
+const PRICE_SLICE_ROWS = 8000
+
+/**
+ * Grouped by how their ids start, so that a slice rewrites a few pages of the table and not all of
+ * them. A full sort would hold up the server.
+ */
+async function inKeyOrder(plan: ImportPlan): Promise<PlannedPrice[]> {
+  const groups = new Map<string, PlannedPrice[]>()
+  for (const ofType of plan.prices.values()) {
+    for await (const prices of inTurns([...ofType.values()], 50_000)) {
+      for (const price of prices) {
+        const start = price.productId.slice(0, 3)
+        if (!groups.get(start)?.push(price)) groups.set(start, [price])
+      }
+    }
+  }
+  const ordered: PlannedPrice[] = []
+  for (const start of [...groups.keys()].sort()) {
+    for (const price of groups.get(start) ?? []) ordered.push(price)
+  }
+  return ordered
+}
+
+/** Slices up the prices that change something. Such a price takes its product out of `unchanged`. */
+export async function reviewPrices(plan: ImportPlan, unchangedProducts: Set<string>) {
+  const { org, tally } = plan
+  for await (const planned of inTurns(await inKeyOrder(plan), PRICE_SLICE_ROWS)) {
+    const stored = await org.pickBy('prices', 'id', planned.map(priceId), [
+      'productId',
+      'priceTypeId',
+      'price',
+    ])
+    const same = new Set<PlannedPrice>()
+    for (const { productId, priceTypeId, price } of stored) {
+      const given = plan.prices.get(priceTypeId)?.get(productId)
+      if (given?.price === price) same.add(given)
+    }
+    const prices = same.size > 0 ? planned.filter((price) => !same.has(price)) : planned
+    if (plan.counted.includes('prices')) {
+      tally.unchanged += same.size
+      tally.updated += stored.length - same.size
+      tally.created += planned.length - stored.length
+    }
+    for (const { productId } of unchangedProducts.size > 0 ? prices : []) {
+      if (!unchangedProducts.delete(productId)) continue
+      tally.unchanged--
+      tally.updated++
+    }
+    if (prices.length > 0) plan.slices.push({ changes: { prices } })
+  }
+}

@@ -17,7 +17,7 @@ import type { ServerContext } from '../../context'
 import { readHeads, type Heads, type Lane } from '../../storage/feed/counters'
 import type { Member } from '../access/callers'
 import { recordContact } from './contacts'
-import { narrowing, priceTypesHeldBy, Stream } from './streams'
+import { narrowing, priceTypesHeldBy, stirredInFeed, Stream } from './streams'
 
 const PLAIN_LIMIT = { usual: 1000, most: 5000 }
 const BATCH_LIMIT = { usual: 5000, most: 50_000 }
@@ -106,20 +106,29 @@ export async function pullAll(
       }
       reply.dropped = Object.keys(cursors).filter((key) => !streams.has(key))
 
+      const still = stillLanes(head, heads, member)
+      const due = [...streams]
+        .filter(
+          ([key, { entity }]) => !cursors[key] || !still.includes(entityOf(entity).lane ?? 'main'),
+        )
+        .map(([key, stream]) => ({ key, stream, ...stream.resume(cursors[key]) }))
+      const earliest = new Map<string, number>()
+      for (const { stream, position } of due) {
+        earliest.set(stream.entity, Math.min(position, earliest.get(stream.entity) ?? position))
+      }
+      const stirred = await stirredInFeed(db, member, earliest)
+
       // Products come before prices, so the phone has the product of every price that it is sent.
       let room = clamp(limit, BATCH_LIMIT)
       let complete = true
-      const still = stillLanes(head, heads, member)
-      for (const [key, stream] of streams) {
-        if (cursors[key] && still.includes(entityOf(stream.entity).lane ?? 'main')) continue
-        const { position, reset } = stream.resume(cursors[key])
+      for (const { key, stream, position, reset } of due) {
         if (room === 0) {
           complete = false
           if (countRemaining) reply.remaining += await stream.countAfter(position)
           continue
         }
         const rowsPerUnit = stream.entity === 'prices' ? PRICES_PER_ROW : 1
-        const page = await stream.read(position, room * rowsPerUnit)
+        const page = await stream.read(position, room * rowsPerUnit, !stirred.has(stream.entity))
         const size = page.rows.length + page.deleted.length
         room = page.hasMore ? 0 : Math.max(0, room - Math.ceil(size / rowsPerUnit))
         if (page.hasMore) {

@@ -2,10 +2,12 @@ import { entityOf, type AnyRow, type EntityName } from '@sales/domain/entities/r
 import { invalidAt } from '@sales/domain/protocol/refusal'
 import { can, isPersonallyScoped, reaches } from '@sales/domain/rules/access'
 import { sql } from 'kysely'
+import { isPostgres } from '../../storage/database'
 import type { Heads } from '../../storage/feed/counters'
 import { EVERYONE } from '../../storage/feed/publish'
 import { anyEntity, type Database } from '../../storage/schema'
 import { sha256 } from '../../storage/secrets'
+import { precompiled } from '../../storage/statements'
 import type { Member } from '../access/callers'
 
 /** The price types that the contracts on this user's phone use. */
@@ -30,6 +32,22 @@ export async function priceTypesHeldBy(db: Database, member: Member): Promise<st
     )
     .execute()
   return can(member.role, 'seePrices') ? rows.map(({ id }) => id).sort() : []
+}
+
+const entitiesInFeed = precompiled((db, orgId: string, userId: string, positionsJson: string) => {
+  const entries = sql.raw(isPostgres(db) ? 'json_each_text' : 'json_each')
+  const query = sql<{ entity: string }>`
+    select given.key as entity from ${entries}(${positionsJson}) given where exists (
+      select 1 from feed where "orgId" = ${orgId} and audience in (${userId}, ${EVERYONE})
+        and entity = given.key and seq > cast(given.value as bigint))`
+  return { compile: () => query.compile(db) }
+})
+
+/** Of these entities, those whose feed holds something for this user after the given position. */
+export async function stirredInFeed(db: Database, member: Member, positions: Map<string, number>) {
+  const positionsJson = JSON.stringify(Object.fromEntries(positions))
+  const rows = await entitiesInFeed(db, member.orgId, member.id, positionsJson)
+  return new Set(rows.map(({ entity }) => entity))
 }
 
 export interface Page {
@@ -84,11 +102,13 @@ export class Stream {
     return holds ? { position: Number(digits), reset: false } : { position: 0, reset: true }
   }
 
-  async read(after: number, limit: number): Promise<Page> {
+  /** `isFeedQuiet` spares asking the feed, where it is known to hold nothing after the position. */
+  async read(after: number, limit: number, isFeedQuiet = false): Promise<Page> {
     const isEmpty = this.priceTypeIds?.length === 0 || after >= this.head
-    const rows = isEmpty ? [] : await this.live(after).rows(limit + 1)
+    const rows =
+      isEmpty || (isFeedQuiet && this.fromFeed) ? [] : await this.live(after).rows(limit + 1)
     // Whoever starts from nothing has nothing to delete.
-    const gone = isEmpty || after === 0 ? [] : await this.gone(after, limit + 1)
+    const gone = isEmpty || isFeedQuiet || after === 0 ? [] : await this.gone(after, limit + 1)
 
     const positions = [...rows, ...gone].map(({ position }) => position)
     const hasMore = positions.length > limit
@@ -115,9 +135,12 @@ export class Stream {
         sql`feed.entity = ${entity} and feed.gone = 0 and feed.id = "row".id`,
       )
     }
-    if (priceTypeIds) {
-      const column = sql.ref(`row.${entityOf(entity).priceType}`)
-      conditions.push(sql`${column} in (${sql.join(priceTypeIds)})`)
+    const { priceType } = entityOf(entity)
+    if (priceType) {
+      // Prices are indexed by type, so even a reader of them all names the types.
+      const all = sql`select id from "priceTypes" where "orgId" = ${member.orgId}`
+      const types = priceTypeIds ? sql.join(priceTypeIds) : all
+      conditions.push(sql`${sql.ref(`row.${priceType}`)} in (${types})`)
     }
     // A cross join keeps SQLite reading the feed first, whatever it guesses of the tables' sizes.
     const source = sql`${sql.raw(this.fromFeed ? 'feed cross join' : '')} ${sql.table(entity)} as "row"

@@ -1,3 +1,5 @@
+import sharp from 'sharp'
+
 import { dispatchOrder, paymentOf, posted } from '../server/test/setup/workday'
 import { expect, goOffline, goOnline, openSection, test, waitForData } from './fixtures/test'
 import { IN_THE_FIELD, onTodaysRoute, shown, tap, today } from './fixtures/workday'
@@ -49,6 +51,8 @@ test('an agent visits and takes a payment offline, and all of it arrives', async
   await tap(page, 'Enough stock')
   await tap(page, 'End without an order')
   await expect(page.getByText('Visit recorded')).toBeVisible()
+  await page.getByRole('tab', { name: 'History' }).click()
+  await expect(page.getByText('No order: Enough stock')).toBeVisible()
   await page.reload()
   await expect(shown(page, 'route')).toContainText('1 of 1 visited')
   await expect(shown(page, 'unsent')).toContainText('2 queued')
@@ -150,4 +154,52 @@ test('a delivery offers a return, and its payment a receipt', async ({ company, 
   await tap(page, 'Back')
   await tap(page, 'Take a return')
   await expect(page.getByRole('heading', { name: 'Return', exact: true })).toBeVisible()
+})
+
+test('a partial delivery outlives the app, and a return at the door is not asked for', async ({
+  company,
+  openApp,
+}) => {
+  await dispatchOrder(company, {}, { deliveryDate: today() })
+  const page = await openApp('forwarder')
+  const openStop = () =>
+    page
+      .getByRole('button', { name: /Corner Shop/ })
+      .first()
+      .click()
+  const milk = page.getByRole('textbox', { name: 'Milk', exact: true })
+  await goOffline(page)
+  await openStop()
+  await tap(page, 'Deliver in part')
+  await tap(page, 'Not loaded')
+  await milk.fill('8')
+  await expect(page.getByText('A partial delivery is not confirmed yet')).toBeAttached()
+
+  await page.reload()
+  await openStop()
+  await page.getByText('A partial delivery is not confirmed yet').click()
+  await expect(milk).toHaveValue('8')
+  await expect(page.getByLabel('Reason', { exact: true })).toHaveValue('Not loaded')
+  await tap(page, 'Confirm delivery')
+  await expect(shown(page, 'stop')).toContainText('760.00')
+
+  await tap(page, 'Take a return')
+  await expect(shown(page, 'for-customer')).toContainText('Corner Shop')
+  await tap(page, 'Add product')
+  await page.getByRole('dialog').getByText('Milk', { exact: true }).click()
+  await page.getByLabel('Reason', { exact: true }).selectOption('Expired')
+  const create = { width: 64, height: 48, channels: 3, background: 'teal' } as const
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, 'Gallery')])
+  await chooser.setFiles({
+    name: 'milk.png',
+    mimeType: 'image/png',
+    buffer: await sharp({ create }).png().toBuffer(),
+  })
+  await page.getByRole('button', { name: 'Remove photo 1' }).waitFor()
+  await tap(page, 'Post')
+  await expect(page.getByText('Saved on this device')).toBeVisible()
+  await tap(page, 'Back')
+  await expect(shown(page, 'stop')).toContainText('665.00')
+  await tap(page, 'Take payment')
+  await expect(page.getByLabel('Amount', { exact: true })).toHaveValue('665.00')
 })

@@ -20,6 +20,8 @@
       }
       #root {
         display: flex;
+        /* The closed drawer lies beyond the edge. Merely hidden, it could be scrolled to by a focus. */
+        overflow: clip;
       }
     </style>
   </head>

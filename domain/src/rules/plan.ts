@@ -1,4 +1,4 @@
-import { daysBetween, type Day } from './calendar'
+import { daysBetween, monthOf, type Day } from './calendar'
 import { isAccepted, isPending, type Status } from './lifecycle'
 import { lineAmount, sumMoney, type Money } from './money'
 import { soldQtyOf, type CountedQuantities } from './ordering'
@@ -40,4 +40,16 @@ export function expectedPercent(month: Month, today: Day): number {
   const { first, last } = daysOfMonth(month)
   const share = daysBetween(first, today) / (daysBetween(first, last) + 1)
   return Math.floor(100 * Math.min(1, Math.max(0, share)))
+}
+
+/** What today must bring: what was still to sell this morning, shared among the month's days left. */
+export function targetOfDay(
+  { target, actual, pending }: Progress,
+  soldToday: Money,
+  today: Day,
+): Money {
+  if (!target) return 0
+  const left = target - (actual + pending - soldToday)
+  const days = daysBetween(today, daysOfMonth(monthOf(today)).last) + 1
+  return Math.max(0, Math.ceil(left / days))
 }

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest'
 import { addMonths, daysOfMonth, spanOfDay } from '../../../src/rules/periods'
-import { expectedPercent, lineValue, progressOf } from '../../../src/rules/plan'
+import { expectedPercent, lineValue, progressOf, targetOfDay } from '../../../src/rules/plan'
 import { splitByShift, thinTrack } from '../../../src/rules/tracking'
 
 const order = (status, amount) => ({ kind: 'order' as const, status, amount })
@@ -75,4 +75,13 @@ test('a thinned track keeps its ends and its limit at every length', () => {
 test('two shifts of a day are two lines', () => {
   const legs = splitByShift([...'aabbb'].map((shiftId) => ({ shiftId })))
   expect(legs.map((leg) => leg.length)).toEqual([2, 3])
+})
+
+test('today’s target shares what was left this morning among the days left', () => {
+  const plan = (target, actual, pending = 0) => ({ target, actual, pending, percent: null })
+  expect(targetOfDay(plan(1_000_000, 250_000), 0, '2026-04-16')).toBe(50_000)
+  expect(targetOfDay(plan(1_000_000, 260_000, 20_000), 30_000, '2026-04-16')).toBe(50_000)
+  expect(targetOfDay(plan(1_000_000, 250_000), 0, '2026-04-30')).toBe(750_000)
+  expect(targetOfDay(plan(1_000_000, 1_200_000), 0, '2026-04-16')).toBe(0)
+  expect(targetOfDay(plan(null, -500), 0, '2026-04-16')).toBe(0)
 })

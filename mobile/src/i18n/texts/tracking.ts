@@ -19,6 +19,7 @@ export const tracking = defineTexts({
     notice: { title: 'Shift in progress', body: 'Your route is recorded until you end the shift.' },
     openSince: 'On shift since {{time}}',
     offShift: 'Not on shift',
+    privacyTitle: 'Who sees your route',
     privacy:
       'Your position is recorded only during a shift, every minute or 100 metres. Your manager and administrators see it, and it is deleted after {{days}} days.',
     waitingPoints_one: '{{count}} point waits to be sent',
@@ -66,6 +67,7 @@ export const tracking = defineTexts({
     notice: { title: 'Идёт смена', body: 'Маршрут записывается до конца смены.' },
     openSince: 'На смене с {{time}}',
     offShift: 'Не на смене',
+    privacyTitle: 'Кто видит ваш маршрут',
     privacy:
       'Местоположение записывается только во время смены: раз в минуту или каждые 100 метров. Его видят ваш руководитель и администраторы, а через {{days}} дней оно удаляется.',
     waitingPoints_one: '{{count}} точка ждёт отправки',

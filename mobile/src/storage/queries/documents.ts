@@ -25,6 +25,8 @@ export interface DocumentSummary extends Pick<DocumentRow, (typeof SHARED_COLUMN
   customerName: string
   /** Null for a type that has none. */
   amount: Money | null
+  /** Only a visit that brought no order has one. */
+  noOrderReason: string | null
   /** When it was posted, or else begun. */
   at: Instant
   /** Why the last try to send it failed, while it is still in the outbox. */
@@ -85,6 +87,7 @@ export async function listDocuments(
         ${type === 'order' ? sql`type` : sql`null`} as orderType,
         ${type === 'customer' ? sql`name` : sql`customerName`} as customerName,
         ${AMOUNTS[type] ?? sql`null`} as amount,
+        ${type === 'visit' ? sql`noOrderReason` : sql`null`} as noOrderReason,
         coalesce(postedAt, createdAt) as at
       from ${sql.table(DOCUMENTS[type].entity)}
       where ${sql.join(conditions, sql` and `)} ${NEWEST_FIRST} limit ${limit}

@@ -32,7 +32,7 @@ export function AgentHome() {
   return (
     <Page bar={<GreetingBar />} {...refresh}>
       <DayCard>
-        <PlanProgress today={today} />
+        <PlanProgress today={today} soldToday={orders?.total ?? 0} />
       </DayCard>
       {!!error && <FailureView />}
       {route && <NextVisit route={route} />}

@@ -3,7 +3,6 @@ import { sumMoney } from '@sales/domain/rules/money'
 import * as React from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { ListRow } from '../../../components/ui/ListRow'
 import { Notice } from '../../../components/ui/Notice'
 import { SectionTitle } from '../../../components/ui/SectionTitle'
 import { Sheet } from '../../../components/ui/Sheet'
@@ -11,6 +10,7 @@ import { useFormat } from '../../../hooks/useFormat'
 import { useLiveQuery } from '../../../hooks/useLiveQuery'
 import { goTo } from '../../../navigation/navigator'
 import { expiringContracts, overdueCustomers } from '../../../storage/queries/day'
+import { AmountRow } from '../../common/AmountRow'
 import { RejectedNotice, useRejectedDocuments } from '../../common/home/RejectedNotice'
 
 type Subject = {
@@ -18,7 +18,7 @@ type Subject = {
   customerId: string
   title: string
   subtitle: string
-  trailing?: string
+  amount?: string
 }
 type ConcernProps = Pick<
   React.ComponentProps<typeof Notice>,
@@ -41,7 +41,7 @@ function Concern({ subjects, ...notice }: ConcernProps) {
       <Notice {...notice} onPress={() => (second ? setListing(true) : open(first.customerId))} />
       <Sheet visible={isListing} title={notice.title} onClose={() => setListing(false)}>
         {subjects.map(({ key, customerId, ...row }) => (
-          <ListRow key={key} {...row} onPress={() => open(customerId)} />
+          <AmountRow key={key} {...row} onPress={() => open(customerId)} />
         ))}
       </Sheet>
     </>
@@ -78,7 +78,7 @@ export function Attention({ today }: { today: Day }) {
           customerId: id,
           title: name,
           subtitle: t('daysLate', { count: days }),
-          trailing: format.money(overdue),
+          amount: format.money(overdue),
         }))}
       />
       <Concern

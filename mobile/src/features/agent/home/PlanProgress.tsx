@@ -1,6 +1,11 @@
 import { monthOf, type Day } from '@sales/domain/rules/calendar'
+import { type Money } from '@sales/domain/rules/money'
+import { targetOfDay } from '@sales/domain/rules/plan'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 
+import { LabelValue } from '../../../components/ui/LabelValue'
+import { ProgressBar } from '../../../components/ui/ProgressBar'
 import { useFormat } from '../../../hooks/useFormat'
 import { useLiveQuery } from '../../../hooks/useLiveQuery'
 import { goTo } from '../../../navigation/navigator'
@@ -8,7 +13,7 @@ import { useWorkspace } from '../../../state/session'
 import { monthPlan } from '../../../storage/queries/plan'
 import { ProgressLine } from '../../common/home/ProgressLine'
 
-export function PlanProgress({ today }: { today: Day }) {
+export function PlanProgress({ today, soldToday }: { today: Day; soldToday: Money }) {
   const { t } = useTranslation('day')
   const format = useFormat()
   const { data: plan } = useLiveQuery(monthPlan, useWorkspace().me.id, monthOf(today))
@@ -18,16 +23,37 @@ export function PlanProgress({ today }: { today: Day }) {
     : plan
       ? t('noPlan', { actual: format.money(actual) })
       : ''
+  const dayTarget = plan ? targetOfDay(plan, soldToday, today) : 0
   return (
-    <ProgressLine
-      testID="plan-progress"
-      label={t('monthPlan')}
-      figure={percent === null ? '' : format.percent(percent)}
-      note={pending > 0 ? `${sold} · ${t('pending', { amount: format.amount(pending) })}` : sold}
-      value={target ? actual / target : 0}
-      pending={target ? pending / target : 0}
-      hue={(percent ?? 0) >= 100 ? 'success' : 'brand'}
-      onPress={() => goTo('Plan')}
-    />
+    <>
+      <ProgressLine
+        testID="plan-progress"
+        label={t('monthPlan')}
+        figure={percent === null ? '' : format.percent(percent)}
+        note={pending > 0 ? `${sold} · ${t('pending', { amount: format.amount(pending) })}` : sold}
+        value={target ? actual / target : 0}
+        pending={target ? pending / target : 0}
+        hue={(percent ?? 0) >= 100 ? 'success' : 'brand'}
+        onPress={() => goTo('Plan')}
+      />
+      {dayTarget > 0 && (
+        <View className="gap-1.5" testID="day-progress">
+          <LabelValue
+            inline
+            label={t('dayPlan')}
+            value={t('planOf', {
+              actual: format.amount(soldToday),
+              target: format.amount(dayTarget),
+            })}
+            tone={soldToday >= dayTarget ? 'success' : undefined}
+          />
+          <ProgressBar
+            label={t('dayPlan')}
+            value={soldToday / dayTarget}
+            hue={soldToday >= dayTarget ? 'success' : 'amber'}
+          />
+        </View>
+      )}
+    </>
   )
 }

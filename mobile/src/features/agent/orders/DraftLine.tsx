@@ -44,9 +44,7 @@ export function DraftLine({ line, contractId, target, onScan }: Props) {
       <View className="flex-row items-start gap-3">
         <Picture source={thumbnail(offer?.photoUrls)} size={48} />
         <View className="flex-1 gap-0.5">
-          <AppText variant="strong" numberOfLines={2}>
-            {name}
-          </AppText>
+          <AppText variant="strong">{name}</AppText>
           {unpriced ? (
             <AppText variant="label" tone="error">
               {t(data === null ? 'catalogue:gone.title' : 'catalogue:noPrice')}
@@ -80,7 +78,11 @@ export function DraftLine({ line, contractId, target, onScan }: Props) {
             qty={qty}
           />
         )}
-        {!unpriced && <AppText variant="subheading">{format.money(lineAmount(line))}</AppText>}
+        {!unpriced && (
+          <AppText variant="subheading" className="ml-auto">
+            {format.money(lineAmount(line))}
+          </AppText>
+        )}
       </View>
       {offer && <LineNotes target={target} offer={offer} qty={qty} />}
     </Card>

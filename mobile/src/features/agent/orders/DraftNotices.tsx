@@ -9,7 +9,7 @@ import { useWorkspace } from '../../../state/session'
 import type { LeftOut } from '../../../storage/commands/orderDrafts'
 import { acknowledgeMoves } from '../../../storage/commands/repricing'
 import type { Buyer } from '../../../storage/queries/orders'
-import { describeRejection } from '../../common/documents/documentLooks'
+import { EarlierRejection } from '../../common/documents/EarlierRejection'
 
 type Props = { order: Row<'orders'>; buyer: Buyer | null | undefined; leftOut?: LeftOut | null }
 
@@ -17,7 +17,7 @@ const MOST_NAMED = 5
 
 /** All that the agent should know before posting, most serious first. */
 export function DraftNotices({ order, buyer, leftOut }: Props) {
-  const { t } = useTranslation(['orders', 'documents'])
+  const { t } = useTranslation('orders')
   const format = useFormat()
   const workspace = useWorkspace()
   const acknowledge = useAction(() => acknowledgeMoves(workspace, order.id))
@@ -40,13 +40,7 @@ export function DraftNotices({ order, buyer, leftOut }: Props) {
       {buyer?.blocked && (
         <Notice tone="error" title={t('refusal.customer_blocked')} text={buyer.blockReason} />
       )}
-      {(order.error !== null || order.errorCode !== null) && (
-        <Notice
-          tone="waiting"
-          title={t('documents:rejectedEarlier')}
-          text={describeRejection(order)}
-        />
-      )}
+      <EarlierRejection draft={order} />
       {unpriced.length > 0 && (
         <Notice tone="error" title={t('lostPrices')} text={firstOf(unpriced)} />
       )}

@@ -8,8 +8,10 @@ import { Band } from '../../../components/ui/Band'
 import { Page } from '../../../components/ui/Page'
 import { RecordList } from '../../../components/ui/RecordList'
 import { SegmentedTabs } from '../../../components/ui/SegmentedTabs'
+import { toast } from '../../../components/ui/toast'
 import { useAction } from '../../../hooks/useAction'
 import { useLiveQuery } from '../../../hooks/useLiveQuery'
+import { goBack } from '../../../navigation/navigator'
 import { ScreenBar } from '../../../navigation/ScreenBar'
 import { useWorkspace } from '../../../state/session'
 import { fillOrder, type LeftOut, type OrderPattern } from '../../../storage/commands/orderDrafts'
@@ -48,6 +50,12 @@ export function OrderEditor({ order, exposure, approved, leftOut: leftOutAtFirst
   const target: OrderTarget = { type, lines, change: (command) => command(workspace, id) }
   const handleScan = (productId?: string) => setScan({ productId })
   const limit = buyer?.contracts.find((each) => each.id === contractId)?.creditLimit ?? null
+
+  /** Every change is stored already, so this only says so and leaves. */
+  function handleSave() {
+    toast(t('draftSaved'))
+    goBack()
+  }
 
   const bar = (
     <ScreenBar
@@ -135,6 +143,14 @@ export function OrderEditor({ order, exposure, approved, leftOut: leftOutAtFirst
             <>
               {lines.length > 0 && <AppButton kind="secondary" icon="add" {...addProducts} />}
               <OrderComment order={order} />
+              {lines.length > 0 && (
+                <AppButton
+                  kind="secondary"
+                  icon="save-outline"
+                  label={t('saveDraft')}
+                  onPress={handleSave}
+                />
+              )}
             </>
           }
         />

@@ -21,6 +21,8 @@ import { CustomerPicker } from '../../common/customers/CustomerPicker'
 
 type Props = { order: Row<'orders'>; buyer: Buyer | null | undefined }
 
+const LONGEST_BESIDE_DATE = 6
+
 const showFailure = (error: unknown) => toast(describeError(error), { tone: 'error' })
 
 export function OrderHeading({ order, buyer }: Props) {
@@ -39,6 +41,10 @@ export function OrderHeading({ order, buyer }: Props) {
     return { value: contract.id, label, disabled }
   })
   const isUsable = contracts.some(({ value, disabled }) => value === contractId && !disabled)
+
+  const isNumberLong = contracts.some(
+    ({ value, label }) => value === contractId && label.length > LONGEST_BESIDE_DATE,
+  )
 
   function handlePick(pickedId: string) {
     setPicking(false)
@@ -60,7 +66,7 @@ export function OrderHeading({ order, buyer }: Props) {
         onChange={(type) => save({ type })}
       />
       <View className="flex-row flex-wrap gap-2">
-        <View className="grow basis-28">
+        <View className={isNumberLong ? 'basis-full' : 'grow basis-28'}>
           <SelectField
             label={t('contract')}
             value={contractId}

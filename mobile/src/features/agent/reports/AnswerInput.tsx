@@ -42,6 +42,7 @@ function StockCount({ lines, onChange }: CountProps) {
       {lines.map((line) => (
         <QuantityRow
           key={line.productId}
+          productId={line.productId}
           name={line.name ?? line.productId}
           note={line.unit}
           qty={line.qty}
@@ -53,12 +54,14 @@ function StockCount({ lines, onChange }: CountProps) {
         />
       ))}
       <AppButton
+        small
         kind="secondary"
         icon="barcode-outline"
         label={t('fieldwork:scan.title')}
         onPress={() => setOpen('scanner')}
       />
       <AppButton
+        small
         kind="secondary"
         icon="add"
         label={t('fieldwork:addProduct')}

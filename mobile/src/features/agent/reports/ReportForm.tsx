@@ -15,6 +15,7 @@ import { ScreenBar } from '../../../navigation/ScreenBar'
 import { useWorkspace } from '../../../state/session'
 import { postReport, saveReport, type ReportDraft } from '../../../storage/commands/fieldDrafts'
 import { CustomerHeading } from '../../common/customers/CustomerHeading'
+import { EarlierRejection } from '../../common/documents/EarlierRejection'
 import { AnswerInput } from './AnswerInput'
 
 export function ReportForm({ start }: { start: () => ReportDraft }) {
@@ -32,14 +33,15 @@ export function ReportForm({ start }: { start: () => ReportDraft }) {
 
   return (
     <Page
-      bar={<ScreenBar title={draft.templateName} />}
+      bar={<ScreenBar title={t('common:documentType.outlet-report')} />}
       footer={<AppButton label={t('common:post')} busy={post.busy} onPress={post.run} />}
     >
-      <CustomerHeading draft={draft} />
+      <EarlierRejection draft={draft} />
+      <CustomerHeading draft={draft} note={draft.templateName} />
       {draft.questions.map((question) => {
         const fault = problems.find(({ questionId }) => questionId === question.id)?.fault
         return (
-          <Card key={question.id} className="gap-3">
+          <Card key={question.id} stripe={fault && 'error'} className="gap-3">
             <AppText variant="subheading">{question.text}</AppText>
             {question.required && <Tag label={t('required')} tone="waiting" />}
             <AnswerInput

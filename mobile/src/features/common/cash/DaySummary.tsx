@@ -9,11 +9,11 @@ import { Card } from '../../../components/ui/Card'
 import { Divider } from '../../../components/ui/Divider'
 import { IconButton } from '../../../components/ui/IconButton'
 import { LabelValue } from '../../../components/ui/LabelValue'
-import { ListRow } from '../../../components/ui/ListRow'
 import { useFormat } from '../../../hooks/useFormat'
 import { useLiveQuery } from '../../../hooks/useLiveQuery'
 import { goTo } from '../../../navigation/navigator'
 import { paymentsOfDay } from '../../../storage/queries/cash'
+import { AmountRow } from '../AmountRow'
 import { useToday } from '../home/useClock'
 import { METHOD_ICONS } from '../payments/methodIcons'
 
@@ -52,13 +52,13 @@ export function DaySummary({ userId }: { userId: string }) {
           />
         </View>
         {data.byMethod.map(({ method, count, total }) => (
-          <ListRow
+          <AmountRow
             key={method}
             icon={METHOD_ICONS[method]}
             hue={METHOD_HUES[method]}
             title={t(`paymentMethod.${method}`)}
             subtitle={t('payments:payments', { count })}
-            trailing={format.money(total)}
+            amount={format.money(total)}
           />
         ))}
         <Divider />
@@ -73,7 +73,7 @@ export function DaySummary({ userId }: { userId: string }) {
         <Card className="gap-2">
           {data.payments.map(
             ({ id, customerName, postedAt, createdAt, method, status, amount }) => (
-              <ListRow
+              <AmountRow
                 key={id}
                 title={customerName}
                 subtitle={[
@@ -81,7 +81,7 @@ export function DaySummary({ userId }: { userId: string }) {
                   t(`paymentMethod.${method}`),
                   t(`status.${status}`),
                 ].join(' · ')}
-                trailing={format.money(amount)}
+                amount={format.money(amount)}
                 onPress={() => goTo('Document', { type: 'payment', id })}
               />
             ),

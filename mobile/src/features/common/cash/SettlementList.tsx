@@ -4,10 +4,10 @@ import { View } from 'react-native'
 
 import { AppText } from '../../../components/ui/AppText'
 import { Card } from '../../../components/ui/Card'
-import { ListRow } from '../../../components/ui/ListRow'
 import { SectionTitle } from '../../../components/ui/SectionTitle'
 import { Tag } from '../../../components/ui/Tag'
 import { useFormat } from '../../../hooks/useFormat'
+import { AmountRow } from '../AmountRow'
 
 export function SettlementList({
   settlements,
@@ -25,10 +25,10 @@ export function SettlementList({
           const amount = format.money(Math.abs(received - expected))
           return (
             <Card key={id} className="gap-2" testID="settlement">
-              <ListRow
+              <AmountRow
                 title={t(paymentId ? 'writtenOff' : 'handedIn')}
                 subtitle={`${format.dateTime(at)} · ${managerName}`}
-                trailing={format.money(paymentId ? writtenOff : received)}
+                amount={format.money(paymentId ? writtenOff : received)}
               />
               {!paymentId && received !== expected && (
                 <View className="flex-row flex-wrap gap-2">

@@ -5,13 +5,13 @@ import { View } from 'react-native'
 import { AppButton } from '../../../components/ui/AppButton'
 import { AppText } from '../../../components/ui/AppText'
 import { Card } from '../../../components/ui/Card'
-import { ListRow } from '../../../components/ui/ListRow'
 import { SectionTitle } from '../../../components/ui/SectionTitle'
 import { toast } from '../../../components/ui/toast'
 import { useFormat } from '../../../hooks/useFormat'
 import { writeOffCash } from '../../../services/api/cash'
 import { useEngine } from '../../../state/session'
 import type { CashAccount } from '../../../storage/queries/cash'
+import { AmountRow } from '../AmountRow'
 import { ReasonSheet } from '../visits/ReasonSheet'
 
 const USUAL_REASONS = ['mistake', 'refunded'] as const
@@ -38,10 +38,10 @@ export function UnbackedCash({ takings, canWriteOff }: Props) {
       <AppText variant="label">{t('cashStaysText')}</AppText>
       {takings.map(({ id: paymentId, customerName, countedAt, backed, amount }) => (
         <View key={paymentId} className="gap-2">
-          <ListRow
+          <AmountRow
             title={customerName}
             subtitle={`${format.dateTime(countedAt)} · ${t(backed > 0 ? 'lowered' : 'notStanding')}`}
-            trailing={format.money(amount)}
+            amount={format.money(amount)}
           />
           {canWriteOff && (
             <AppButton

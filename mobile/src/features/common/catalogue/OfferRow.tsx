@@ -37,14 +37,15 @@ export function OfferRow({ offer, onPress, qty = 0, control, children }: Props) 
 
   return (
     <Card padded={false} stripe={qty > 0 ? 'brand' : undefined} testID="offer">
-      <View className={`gap-2 p-3 ${qty > 0 ? '-ml-5' : ''}`}>
+      {' '}
+      <View className={`gap-2 py-3 pl-4 pr-3 ${qty > 0 ? '-ml-5' : ''}`}>
         <Touchable onPress={onPress} className="flex-row items-center gap-3">
           <Picture source={thumbnail(offer.photoUrls)} size={control ? 48 : 64} />
           <View className="flex-1 gap-0.5">
-            <AppText variant="strong" numberOfLines={2}>
+            <AppText variant="strong" numberOfLines={4}>
               {offer.name}
             </AppText>
-            <AppText variant="label" numberOfLines={1}>
+            <AppText variant="label">
               {!!offer.sku && `${offer.sku} · `}
               <AppText variant="label" tone={inStock ? 'muted' : 'error'}>
                 {inStock
@@ -57,8 +58,8 @@ export function OfferRow({ offer, onPress, qty = 0, control, children }: Props) 
           </View>
         </Touchable>
         {!!control && (
-          <View className="flex-row items-center gap-2">
-            <View className="flex-1">{priceText}</View>
+          <View className="flex-row flex-wrap items-center justify-end gap-2">
+            <View className="grow">{priceText}</View>
             {control}
           </View>
         )}

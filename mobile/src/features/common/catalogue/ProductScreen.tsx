@@ -51,12 +51,9 @@ function CustomerPrices({ offer }: { offer: Offer }) {
 function ProductFacts({ offer }: { offer: Offer }) {
   const { t } = useTranslation('catalogue')
   const format = useFormat()
-  const { name, sku, stockQty, basePrice, barcodes } = offer
+  const { sku, stockQty, basePrice, barcodes } = offer
   return (
     <Card className="gap-3">
-      <ProductGallery name={name} photoUrls={offer.photoUrls} />
-      <AppText variant="title">{name}</AppText>
-      {offer.isMarked && <Tag icon="qr-code-outline" label={t('marked')} />}
       {!!sku && <LabelValue inline label={t('sku')} value={sku} />}
       <LabelValue
         inline
@@ -68,7 +65,7 @@ function ProductFacts({ offer }: { offer: Offer }) {
         <LabelValue inline label={t('basePrice')} value={format.money(basePrice)} />
       )}
       {barcodes.length > 0 && (
-        <LabelValue inline label={t('barcodes')} value={barcodes.join(', ')} />
+        <LabelValue inline label={t('barcodes')} value={barcodes.join('\n')} />
       )}
     </Card>
   )
@@ -84,8 +81,17 @@ export function ProductScreen({ id, contractId }: ScreenProps<'Product'>) {
       {offer === null && (
         <EmptyView icon="cube-outline" title={t('gone.title')} text={t('gone.text')} />
       )}
-      {offer && <ProductFacts offer={offer} />}
-      {offer && <CustomerPrices offer={offer} />}
+      {offer && (
+        <>
+          <Card className="gap-3">
+            <ProductGallery name={offer.name} photoUrls={offer.photoUrls} />
+            <AppText variant="heading">{offer.name}</AppText>
+            {offer.isMarked && <Tag icon="qr-code-outline" label={t('marked')} />}
+          </Card>
+          <CustomerPrices offer={offer} />
+          <ProductFacts offer={offer} />
+        </>
+      )}
     </Page>
   )
 }

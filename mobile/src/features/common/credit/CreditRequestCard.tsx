@@ -23,6 +23,7 @@ import { decideCredit } from '../../../services/api/chat'
 import { useCan, useEngine, useWorkspace } from '../../../state/session'
 import { postOrder } from '../../../storage/commands/postOrder'
 import { findCreditCase, type CreditCase } from '../../../storage/queries/creditRequests'
+import { AmountRow } from '../AmountRow'
 
 const STATUS_TONES = { pending: 'waiting', approved: 'success', declined: 'error' } as const
 
@@ -73,11 +74,11 @@ function Figures({ request, ageing }: CreditCase) {
       )}
       {showsLines &&
         lines.map((line, index) => (
-          <ListRow
+          <AmountRow
             key={index}
             title={line.name}
             subtitle={`${quantity(line.qty, line.unit)} × ${money(line.price)}`}
-            trailing={money(lineAmount(line))}
+            amount={money(lineAmount(line))}
           />
         ))}
     </>

@@ -26,8 +26,8 @@ export function CreditFigure({
   const { t } = useTranslation('customers')
   const format = useFormat()
   const money = bare ? format.amount : format.money
-  const label = t(state === 'over' && !blocked ? 'overLimit' : 'available')
-  if (blocked) return <LabelValue {...look} label={label} value={t('blocked')} tone="error" />
+  if (blocked) return <LabelValue {...look} label={t('orders')} value={t('blocked')} tone="error" />
+  const label = t(state === 'over' ? 'overLimit' : 'available')
   const value =
     available === null
       ? t(state === 'unlimited' ? 'noLimit' : 'noContract')

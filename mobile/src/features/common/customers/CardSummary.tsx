@@ -12,6 +12,9 @@ import type { CustomerCard } from '../../../storage/queries/customerCard'
 import { BalanceFigures } from './BalanceFigures'
 import { useCustomerWords } from './useCustomerWords'
 
+/** A longer name needs the card's whole width, or it pushes the figures off the screen. */
+const LONGEST_BESIDE_INITIALS = 40
+
 /** What the customer pays and why, owes, and may still order: all on the first screenful. */
 export function CardSummary({ card }: { card: CustomerCard }) {
   const { t } = useTranslation('customers')
@@ -27,7 +30,7 @@ export function CardSummary({ card }: { card: CustomerCard }) {
     <>
       <HeroCard
         kind="red"
-        avatar={customer.name}
+        avatar={customer.name.length > LONGEST_BESIDE_INITIALS ? undefined : customer.name}
         title={customer.name}
         subtitle={customer.address ?? undefined}
       >

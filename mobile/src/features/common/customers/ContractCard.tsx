@@ -69,7 +69,7 @@ export function ContractCard({ contract, exposure }: Props) {
             value={exposure / creditLimit}
             hue={credit.state === 'noContract' ? 'idle' : CREDIT_TONES[credit.state]}
           />
-          <View className="flex-row flex-wrap justify-between gap-x-4">
+          <View className="flex-row flex-wrap justify-between gap-x-4 gap-y-2">
             <LabelValue label={t('used')} value={format.money(Math.max(exposure, 0))} />
             <CreditFigure credit={credit} />
           </View>

@@ -8,7 +8,6 @@ import { AppText } from '../../../components/ui/AppText'
 import { Card } from '../../../components/ui/Card'
 import { Divider } from '../../../components/ui/Divider'
 import { LabelValue } from '../../../components/ui/LabelValue'
-import { ListRow } from '../../../components/ui/ListRow'
 import { SectionTitle } from '../../../components/ui/SectionTitle'
 import { StackedBar } from '../../../components/ui/StackedBar'
 import { useAction } from '../../../hooks/useAction'
@@ -17,6 +16,7 @@ import { goTo } from '../../../navigation/navigator'
 import { shareFile } from '../../../services/device/shareFile'
 import { useCan, useWorkspace } from '../../../state/session'
 import type { CustomerCard } from '../../../storage/queries/customerCard'
+import { AmountRow } from '../AmountRow'
 import { statementFile } from './customerFiles'
 
 const BAND_HUES = {
@@ -94,13 +94,13 @@ function ExposureCard({ card: { account } }: Props) {
       <SectionTitle icon="speedometer-outline" title={t('exposure.title')} />
       <LabelValue inline label={t('debt')} value={format.money(account.debt)} />
       {pending.map(({ id, type, kind, status, postedAt, move }) => (
-        <ListRow
+        <AmountRow
           key={id}
           title={t(`common:documentType.${kind}`)}
           subtitle={[t(`common:status.${status}`), postedAt && format.date(postedAt)]
             .filter(Boolean)
             .join(' · ')}
-          trailing={format.money(move)}
+          amount={format.money(move)}
           onPress={() => goTo('Document', { type, id })}
         />
       ))}

@@ -17,6 +17,7 @@ import { goTo } from '../../../navigation/navigator'
 import { useCan } from '../../../state/session'
 import { findBuyingHabits, type CustomerCard } from '../../../storage/queries/customerCard'
 import { listDocuments } from '../../../storage/queries/documents'
+import { AmountRow } from '../AmountRow'
 import { HistoryRow } from './HistoryRow'
 
 const FIRST_PAGE = 10
@@ -45,11 +46,11 @@ function BuyingHabits({ card }: Props) {
         <Card className="gap-2">
           <SectionTitle icon="star-outline" title={t('history.top')} />
           {habits.top.map(({ productId: id, name, qty, unit, amount }) => (
-            <ListRow
+            <AmountRow
               key={id}
               title={name}
               subtitle={format.quantity(qty, unit)}
-              trailing={format.money(amount)}
+              amount={format.money(amount)}
               onPress={() => goTo('Product', { id, contractId })}
             />
           ))}

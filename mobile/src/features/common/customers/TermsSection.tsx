@@ -5,7 +5,6 @@ import { View } from 'react-native'
 import { AppButton } from '../../../components/ui/AppButton'
 import { AppText } from '../../../components/ui/AppText'
 import { Card } from '../../../components/ui/Card'
-import { ListRow } from '../../../components/ui/ListRow'
 import { SectionTitle } from '../../../components/ui/SectionTitle'
 import { Tag } from '../../../components/ui/Tag'
 import { useFormat } from '../../../hooks/useFormat'
@@ -17,18 +16,25 @@ import {
   type CustomerCard,
   type ListedSpecialPrice,
 } from '../../../storage/queries/customerCard'
+import { AmountRow } from '../AmountRow'
 import { ContractCard, VALIDITY_TONES } from './ContractCard'
 import { useCustomerWords } from './useCustomerWords'
 
 const PAGE = 20
 
-function SpecialPriceRow({ special }: { special: ListedSpecialPrice }) {
+type RowProps = { special: ListedSpecialPrice; usualContractId: string | undefined }
+
+function SpecialPriceRow({ special, usualContractId }: RowProps) {
   const { t } = useTranslation('customers')
   const format = useFormat()
   const words = useCustomerWords()
   const administers = useCan('administer')
-  const { id, customerId, price, discountPct, minQty, contractNumber, validity } = special
+  const { id, customerId, productId, price, discountPct, minQty, contractNumber, validity } =
+    special
   const isLocked = administers && special.source === 'backOffice'
+  const contractId = special.contractId ?? usualContractId
+  const edit = () => goTo('SpecialPriceEditor', { customerId, id })
+  const showProduct = productId ? () => goTo('Product', { id: productId, contractId }) : undefined
   const conditions = [
     special.groupId && t('wholeGroup'),
     minQty && t('fromQuantity', { quantity: format.quantity(minQty, special.unit) }),
@@ -37,15 +43,11 @@ function SpecialPriceRow({ special }: { special: ListedSpecialPrice }) {
   ]
   return (
     <View className="gap-1" testID="special-price">
-      <ListRow
+      <AmountRow
         title={special.targetName ?? '—'}
         subtitle={conditions.filter(Boolean).join(' · ')}
-        trailing={price === null ? `−${format.percent(discountPct ?? 0)}` : format.money(price)}
-        onPress={
-          administers && !isLocked
-            ? () => goTo('SpecialPriceEditor', { customerId, id })
-            : undefined
-        }
+        amount={price === null ? `−${format.percent(discountPct ?? 0)}` : format.money(price)}
+        onPress={administers && !isLocked ? edit : showProduct}
       />
       <View className="flex-row flex-wrap gap-1.5">
         {validity !== 'active' && (
@@ -83,7 +85,11 @@ export function TermsSection({ card }: { card: CustomerCard }) {
         <Card className="gap-3">
           <SectionTitle icon="pricetag-outline" title={t('specialPrices')} />
           {specials.slice(0, limit).map((special) => (
-            <SpecialPriceRow key={special.id} special={special} />
+            <SpecialPriceRow
+              key={special.id}
+              special={special}
+              usualContractId={card.contracts.find(({ isValid }) => isValid)?.id}
+            />
           ))}
           {specials.length === 0 && <AppText tone="muted">{t('noSpecialPrices')}</AppText>}
           {specials.length > limit && (

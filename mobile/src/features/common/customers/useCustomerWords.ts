@@ -26,7 +26,7 @@ export function useCustomerWords() {
 
   const prices = (contract: CardContract): string =>
     priceType(contract) +
-    (contract.discountPct > 0 ? ` − ${format.percent(contract.discountPct)}` : '')
+    (contract.discountPct > 0 ? ` −\u00A0${format.percent(contract.discountPct)}` : '')
 
   /** Empty where the customer has no such detail. */
   function detail(field: DetailField, details: CustomerDetails): string {

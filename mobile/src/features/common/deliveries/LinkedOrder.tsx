@@ -3,11 +3,11 @@ import { orderValue } from '@sales/domain/rules/credit'
 import { useTranslation } from 'react-i18next'
 
 import { Card } from '../../../components/ui/Card'
-import { ListRow } from '../../../components/ui/ListRow'
 import { useFormat } from '../../../hooks/useFormat'
 import { useLiveQuery } from '../../../hooks/useLiveQuery'
 import { goTo } from '../../../navigation/navigator'
 import { findLinkedOrder } from '../../../storage/queries/payments'
+import { AmountRow } from '../AmountRow'
 
 export function useOrderTitle() {
   const { t } = useTranslation()
@@ -23,11 +23,11 @@ export function LinkedOrder({ orderId }: { orderId: string | null }) {
   if (!order) return null
   return (
     <Card>
-      <ListRow
+      <AmountRow
         icon="cart-outline"
         title={titleOf(order)}
         subtitle={format.date(order.postedAt ?? order.createdAt)}
-        trailing={format.money(orderValue(order))}
+        amount={format.money(orderValue(order))}
         onPress={() => goTo('Document', { type: 'order', id: order.id })}
       />
     </Card>

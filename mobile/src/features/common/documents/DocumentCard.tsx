@@ -31,23 +31,29 @@ export function DocumentCard({ document }: Props) {
     <ListedCard id={id} onPress={handleOpen} className="gap-2" testID="document">
       <View className="flex-row items-center gap-3">
         <TintedIcon name={DOCUMENT_LOOKS[type].icon} hue={DOCUMENT_LOOKS[type].hue} />
-        <View className="flex-1">
-          <AppText variant="strong" numberOfLines={2}>
+        <View className="flex-1 gap-0.5">
+          <View className="flex-row items-center gap-2">
+            <AppText variant="label" className="flex-1">
+              {t(`documentType.${document.orderType ?? type}`)}
+              {!!backOfficeNumber && ` ${backOfficeNumber}`}
+            </AppText>
+            <StatusPill status={status} />
+          </View>
+          <AppText variant="strong" numberOfLines={3}>
             {document.customerName}
           </AppText>
-          <AppText variant="label" numberOfLines={1}>
-            {t(`documentType.${document.orderType ?? type}`)}
-            {!!backOfficeNumber && ` ${backOfficeNumber}`}
-          </AppText>
         </View>
-        <StatusPill status={status} />
       </View>
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
         <AppText variant="label" className="shrink">
           {format.dateTime(document.at)}
           {!isMine && ` · ${document.authorName}`}
         </AppText>
-        {amount !== null && <AppText variant="subheading">{format.money(amount)}</AppText>}
+        {amount !== null && (
+          <AppText variant="subheading" className="ml-auto">
+            {format.money(amount)}
+          </AppText>
+        )}
       </View>
       {document.flags.length > 0 && (
         <Tag tone="waiting" icon="flag-outline" label={t('documents:flagged')} />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { AppButton } from '../../../components/ui/AppButton'
+import { AppText } from '../../../components/ui/AppText'
 import { Card } from '../../../components/ui/Card'
 import { Divider } from '../../../components/ui/Divider'
 import { EmptyView } from '../../../components/ui/EmptyView'
@@ -39,12 +40,16 @@ function DocumentHeading({ type, document }: Shown) {
       <ListRow
         {...DOCUMENT_LOOKS[type]}
         title={'name' in document ? document.name : document.customerName}
-        subtitle={format.dateTime(document.postedAt ?? document.createdAt)}
-        trailing={<StatusPill status={document.status} />}
-        chevron={false}
+
         onPress={type === 'customer' ? undefined : () => goTo('Customer', { id: customerId })}
       />
       <Divider />
+      <View className="flex-row items-center justify-between gap-3">
+        <AppText tone="muted" className="shrink">
+          {format.dateTime(document.postedAt ?? document.createdAt)}
+        </AppText>
+        <StatusPill status={document.status} />
+      </View>
       {!!backOfficeNumber && <LabelValue inline label={t('number')} value={backOfficeNumber} />}
       <LabelValue inline label={t('author')} value={document.authorName} />
     </Card>

@@ -14,7 +14,8 @@ import { useLiveQuery } from '../../../hooks/useLiveQuery'
 import { usePagedLimit } from '../../../hooks/usePagedLimit'
 import { useRefresh } from '../../../hooks/useRefresh'
 import { ScreenBar } from '../../../navigation/ScreenBar'
-import { countUnsent } from '../../../storage/outbox'
+import { useCan } from '../../../state/session'
+import { countOwnUnsent } from '../../../storage/queries/day'
 import { countOwnRejected, listDocuments } from '../../../storage/queries/documents'
 import { DocumentCard } from './DocumentCard'
 import { DOCUMENT_LOOKS } from './documentLooks'
@@ -33,8 +34,13 @@ export function DocumentsScreen() {
   }
   const { limit, pageKey, showMore } = usePagedLimit(filter)
   const { data: documents, error } = useLiveQuery(listDocuments, { ...filter, limit })
-  const { data: unsent = 0 } = useLiveQuery(countUnsent)
+  const unsent = useLiveQuery(countOwnUnsent).data?.queued ?? 0
   const { data: rejected = 0 } = useLiveQuery(countOwnRejected)
+
+  // Managers post nothing, and others' documents reach them only once sent.
+  const statuses = useCan('manageTeam')
+    ? STATUSES.filter((each) => each !== 'draft' && each !== 'queued')
+    : STATUSES
 
   const band = (
     <SearchBand
@@ -53,7 +59,7 @@ export function DocumentsScreen() {
       <FilterChips
         options={[
           { value: 'all', label: t('common:all') },
-          ...STATUSES.map((value) => ({ value, label: t(`common:status.${value}`) })),
+          ...statuses.map((value) => ({ value, label: t(`common:status.${value}`) })),
         ]}
         value={status}
         onChange={setStatus}

@@ -7,7 +7,6 @@ import { View } from 'react-native'
 
 import { AppButton } from '../../../components/ui/AppButton'
 import { confirm } from '../../../components/ui/confirm'
-import { Notice } from '../../../components/ui/Notice'
 import { NumberInput } from '../../../components/ui/NumberInput'
 import { OptionRow } from '../../../components/ui/OptionRow'
 import { Page } from '../../../components/ui/Page'
@@ -25,7 +24,7 @@ import { postPayment, savePayment, type PaymentFields } from '../../../storage/c
 import { findPayer } from '../../../storage/queries/payments'
 import { CustomerHeading } from '../customers/CustomerHeading'
 import { useOrderTitle } from '../deliveries/LinkedOrder'
-import { describeRejection } from '../documents/documentLooks'
+import { EarlierRejection } from '../documents/EarlierRejection'
 import { METHOD_ICONS } from './methodIcons'
 import { editableMoney } from './typedMoney'
 
@@ -115,9 +114,7 @@ export function PaymentForm({ initial, stored }: Props) {
         </TotalBar>
       }
     >
-      {!!stored?.error && (
-        <Notice tone="error" title={t('common:status.rejected')} text={describeRejection(stored)} />
-      )}
+      <EarlierRejection draft={stored ?? initial} />
       <CustomerHeading draft={stored ?? initial} note={debtText} />
       <NumberInput
         label={t('common:amount')}

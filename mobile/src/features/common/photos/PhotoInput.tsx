@@ -6,7 +6,6 @@ import { Pressable, View } from 'react-native'
 
 import { AppText } from '../../../components/ui/AppText'
 import { Icon, type IconName } from '../../../components/ui/Icon'
-import { IconButton } from '../../../components/ui/IconButton'
 import { useAction } from '../../../hooks/useAction'
 import { useDeviceAccess } from '../../../hooks/useDeviceAccess'
 import { getCameraAccess } from '../../../services/device/cameraAccess'
@@ -77,15 +76,17 @@ export function PhotoInput({ value, onChange, max = MAX_PHOTOS, gallery = false 
           {value.map((id, index) => (
             <View key={id}>
               <StoredPhoto id={id} label={t('photo.numbered', { number: index + 1 })} />
-              <View className="absolute right-0 top-0">
-                <IconButton
-                  kind="destructive"
-                  icon="close"
-                  label={t('photo.remove', { number: index + 1 })}
-                  disabled={pick.busy}
-                  onPress={() => onChange(value.filter((other) => other !== id))}
-                />
-              </View>
+              <Pressable
+                role="button"
+                aria-label={t('photo.remove', { number: index + 1 })}
+                disabled={pick.busy}
+                onPress={() => onChange(value.filter((other) => other !== id))}
+                className="absolute right-0 top-0 h-11 w-11 items-end p-1 active:opacity-70"
+              >
+                <View className="h-6 w-6 items-center justify-center rounded-full border border-white bg-ink">
+                  <Icon name="close" size={16} hue="white" />
+                </View>
+              </Pressable>
             </View>
           ))}
         </View>

@@ -8,7 +8,6 @@ import { AppButton } from '../../../components/ui/AppButton'
 import { AppText } from '../../../components/ui/AppText'
 import { Card } from '../../../components/ui/Card'
 import { Divider } from '../../../components/ui/Divider'
-import { ListRow } from '../../../components/ui/ListRow'
 import { Notice } from '../../../components/ui/Notice'
 import { SectionTitle } from '../../../components/ui/SectionTitle'
 import { useAction } from '../../../hooks/useAction'
@@ -17,6 +16,7 @@ import { useLiveQuery } from '../../../hooks/useLiveQuery'
 import { reviewReport } from '../../../services/api/reports'
 import { useEngine } from '../../../state/session'
 import { awaitsMyReview } from '../../../storage/queries/reports'
+import { AmountRow } from '../AmountRow'
 import { PhotoGrid } from '../photos/StoredPhoto'
 
 function GivenAnswer({ kind, value }: { kind: Question['kind']; value: Answer['value'] }) {
@@ -26,7 +26,7 @@ function GivenAnswer({ kind, value }: { kind: Question['kind']; value: Answer['v
   if (kind === 'photo') return <PhotoGrid photoIds={photosIn(value)} />
   if (kind === 'stockCount') {
     return countedLinesIn(value).map(({ productId, name, qty, unit }, index) => (
-      <ListRow key={index} title={name ?? productId} trailing={format.quantity(qty, unit)} />
+      <AmountRow key={index} title={name ?? productId} amount={format.quantity(qty, unit)} />
     ))
   }
   return (

@@ -7,10 +7,10 @@ import { View } from 'react-native'
 import { Card } from '../../../components/ui/Card'
 import { Divider } from '../../../components/ui/Divider'
 import { LabelValue } from '../../../components/ui/LabelValue'
-import { ListRow } from '../../../components/ui/ListRow'
 import { SectionTitle } from '../../../components/ui/SectionTitle'
 import { Tag } from '../../../components/ui/Tag'
 import { useFormat } from '../../../hooks/useFormat'
+import { AmountRow } from '../AmountRow'
 import { PhotoGrid } from '../photos/StoredPhoto'
 
 export function ReturnDetails({ document }: { document: Row<'returns'> }) {
@@ -21,14 +21,12 @@ export function ReturnDetails({ document }: { document: Row<'returns'> }) {
       <Card className="gap-3">
         <SectionTitle title={t('return.goods')} icon="cube-outline" />
         {document.lines.map((line, index) => (
-          <View key={index} className="items-start gap-1">
-            <View className="self-stretch">
-              <ListRow
-                title={line.name}
-                subtitle={`${format.quantity(line.qty, line.unit)} × ${format.money(line.price)}`}
-                trailing={format.money(lineAmount(line))}
-              />
-            </View>
+          <View key={index} className="gap-1">
+            <AmountRow
+              title={line.name}
+              subtitle={`${format.quantity(line.qty, line.unit)} × ${format.amount(line.price)}`}
+              amount={format.money(lineAmount(line))}
+            />
             {document.flags.length > 0 &&
               typeof line.expectedPrice === 'number' &&
               refundsTooMuch(line) && (

@@ -25,6 +25,7 @@ import {
   type ReturnDraft,
 } from '../../../storage/commands/fieldDrafts'
 import { CustomerHeading } from '../customers/CustomerHeading'
+import { EarlierRejection } from '../documents/EarlierRejection'
 import { PhotoInput } from '../photos/PhotoInput'
 import { QuantityRow } from './QuantityRow'
 import { ReturnedGoodsPicker } from './ReturnedGoodsPicker'
@@ -79,12 +80,14 @@ export function ReturnForm({ start }: { start: () => ReturnDraft }) {
         </TotalBar>
       }
     >
+      <EarlierRejection draft={draft} />
       <CustomerHeading draft={draft} />
       <Card className="gap-3">
         <SectionTitle title={t('return.goods')} icon="cube-outline" />
         {draft.lines.map(({ productId, name, qty, price }) => (
           <QuantityRow
             key={productId}
+            productId={productId}
             name={name}
             note={format.money(price)}
             qty={qty}

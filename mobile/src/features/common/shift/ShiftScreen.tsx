@@ -6,6 +6,7 @@ import { AppText } from '../../../components/ui/AppText'
 import { Card } from '../../../components/ui/Card'
 import { HeroCard } from '../../../components/ui/HeroCard'
 import { ListRow } from '../../../components/ui/ListRow'
+import { Notice } from '../../../components/ui/Notice'
 import { Page } from '../../../components/ui/Page'
 import { SectionTitle } from '../../../components/ui/SectionTitle'
 import { useFormat } from '../../../hooks/useFormat'
@@ -43,7 +44,12 @@ export function ShiftScreen() {
       />
       <ShiftButton />
       {waiting > 0 && <AppText variant="label">{t('waitingPoints', { count: waiting })}</AppText>}
-      <AppText tone="muted">{t('privacy', { days: TRACK_RETENTION_DAYS })}</AppText>
+      <Notice
+        tone="neutral"
+        icon="shield-checkmark-outline"
+        title={t('privacyTitle')}
+        text={t('privacy', { days: TRACK_RETENTION_DAYS })}
+      />
       {ended.length > 0 && (
         <>
           <SectionTitle title={t('recent')} />

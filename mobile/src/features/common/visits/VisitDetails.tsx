@@ -7,6 +7,7 @@ import { Card } from '../../../components/ui/Card'
 import { LabelValue } from '../../../components/ui/LabelValue'
 import { useFormat } from '../../../hooks/useFormat'
 import { canOpenMaps, openInMaps } from '../../../services/device/outsideApps'
+import { positionText } from '../customers/useCustomerWords'
 import { VisitControls } from './VisitControls'
 
 export function VisitDetails({ document }: { document: Row<'visits'> }) {
@@ -26,7 +27,7 @@ export function VisitDetails({ document }: { document: Row<'visits'> }) {
       <LabelValue
         inline
         label={t('visit.position')}
-        value={geo ? `${geo.lat.toFixed(5)}, ${geo.lon.toFixed(5)}` : t('visit.noPosition')}
+        value={geo ? positionText(geo) : t('visit.noPosition')}
       />
       {!!noOrderReason && <LabelValue label={t('visit.whyNoOrder')} value={noOrderReason} />}
       {geo && canOpenMaps && (

@@ -61,12 +61,12 @@ export function DeliveriesScreen() {
         empty={{ icon: 'car-outline', title: t('deliveries:none'), text: t('deliveries:noneText') }}
         header={
           !!stops?.length && (
-            <View className="flex-row items-center gap-3">
+            <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
               <LabelValue
                 large
                 label={t('deliveries:toCollect')}
                 value={format.money(summariseStops(stops).toCollect)}
-                className="flex-1"
+                className="grow"
               />
               <AppButton
                 small

@@ -6,7 +6,6 @@ import { AppText } from '../../../components/ui/AppText'
 import { Divider } from '../../../components/ui/Divider'
 import { LabelValue } from '../../../components/ui/LabelValue'
 import { QuantityStepper } from '../../../components/ui/QuantityStepper'
-import { RowText } from '../../../components/ui/RowText'
 import { useFormat } from '../../../hooks/useFormat'
 import { useSavedDraft } from '../../../hooks/useSavedDraft'
 import { useWorkspace } from '../../../state/session'
@@ -50,7 +49,7 @@ export function PartialDeliverySheet({ stop: { order, unfinished }, onClose }: P
     <ReasonSheet
       visible
       onClose={onClose}
-      title={t('deliverInPart')}
+      title={t('partialTitle')}
       usual={SHORTFALL_REASONS.map((key) => t(`shortfall.${key}`))}
       confirmLabel={t('confirmPartial')}
       disabled={!isShort}
@@ -62,17 +61,22 @@ export function PartialDeliverySheet({ stop: { order, unfinished }, onClose }: P
     >
       <AppText tone="muted">{t('lowerQuantities')}</AppText>
       {lines.map(({ productId, name, unit, qty, dueQty }) => (
-        <View key={productId} className="flex-row items-center gap-3">
-          <RowText title={name} note={t('outOf', { whole: format.quantity(dueQty, unit) })} />
-          <QuantityStepper
-            label={name}
-            value={qty}
-            max={dueQty}
-            whole={isMarked(productId)}
-            onChange={(value) =>
-              change(({ lowered }) => ({ lowered: new Map(lowered).set(productId, value) }))
-            }
-          />
+        <View key={productId} className="gap-1">
+          <AppText variant="strong">{name}</AppText>
+          <View className="flex-row items-center gap-3">
+            <QuantityStepper
+              label={name}
+              value={qty}
+              max={dueQty}
+              whole={isMarked(productId)}
+              onChange={(value) =>
+                change(({ lowered }) => ({ lowered: new Map(lowered).set(productId, value) }))
+              }
+            />
+            <AppText tone={qty < dueQty ? 'waiting' : 'muted'} className="shrink">
+              {t('outOf', { whole: format.quantity(dueQty, unit) })}
+            </AppText>
+          </View>
         </View>
       ))}
       <Divider />

@@ -35,7 +35,9 @@ export function StopCard({ stop, isOpened = false }: { stop: Stop; isOpened?: bo
           <AppText variant="label">{titleOf(order)}</AppText>
           <StopPill state={state} />
         </View>
-        <AppText variant="subheading">{customer?.name ?? order.customerName}</AppText>
+        <AppText variant="subheading" numberOfLines={isOpened ? undefined : 3}>
+          {customer?.name ?? order.customerName}
+        </AppText>
         {!!customer?.address && <AppText tone="muted">{customer.address}</AppText>}
         {stop.isLate && (
           <Tag
@@ -46,13 +48,13 @@ export function StopCard({ stop, isOpened = false }: { stop: Stop; isOpened?: bo
         )}
       </Touchable>
       <Divider />
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row flex-wrap items-center gap-2">
         <LabelValue
           large
           label={t(isPaid ? 'paid' : 'due')}
           value={format.money(isPaid ? paid : due)}
           tone={isPaid ? 'success' : undefined}
-          className="flex-1"
+          className="grow"
         />
         {customer && <ReachButtons customer={customer} />}
       </View>

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next'
 
 import { Card } from '../../../components/ui/Card'
-import { ListRow } from '../../../components/ui/ListRow'
 import { useFormat } from '../../../hooks/useFormat'
 import { goTo } from '../../../navigation/navigator'
 import type { Stop } from '../../../storage/queries/stops'
+import { AmountRow } from '../../common/AmountRow'
 import { DOCUMENT_LOOKS } from '../../common/documents/documentLooks'
 
 /** Rejected ones are shown too, or their money could be asked for again. */
@@ -28,12 +28,12 @@ export function StopDocuments({ stop: { payments, returns } }: { stop: Stop }) {
   return (
     <Card className="gap-3">
       {documents.map(({ id, type, title, status, amount }) => (
-        <ListRow
+        <AmountRow
           key={id}
           {...DOCUMENT_LOOKS[type]}
           title={title}
           subtitle={t(`status.${status}`)}
-          trailing={format.money(amount)}
+          amount={format.money(amount)}
           onPress={() => goTo('Document', { type, id })}
         />
       ))}

@@ -1,4 +1,7 @@
+import { ROLES } from '@sales/domain/rules/access'
 import { expect, test } from 'vitest'
+import { Random } from '../../src/demo/random'
+import { Audiences } from '../../src/storage/feed/audiences'
 import { ok, startCompany } from '../setup/company'
 
 /** Follows one entity by its cursor, as any client of the plain API would. */
@@ -91,4 +94,55 @@ test("a made-up cursor is refused, and another user's starts afresh", async () =
     reset: true,
     items: [{ id: 'shop' }],
   })
+})
+
+test('through any hiring, moving, leaving and rejoining, the feed is what the rules give afresh', async () => {
+  const company = await startCompany()
+  const { installation, orgId, admin, agent, forwarder, supervisor, backOffice } = company
+  const order = agent.order()
+  ok(await agent.upload('order', order))
+  await backOffice.accept(order, { forwarderLogin: 'forwarder' })
+  const elsewhere = { name: 'Elsewhere', timeZone: 'UTC', currency: 'USD' }
+  const otherOrgId = ok(await admin.post('/admin/organisations', elsewhere)).id
+
+  const expectFeedToFollowRules = () =>
+    installation.context.store.write(orgId, async (org) => {
+      for (const entity of ['users', 'customers', 'contracts', 'orders', 'threads']) {
+        const rows = await org.db
+          .selectFrom(entity)
+          .selectAll()
+          .where('orgId', '=', orgId)
+          .execute()
+        const viewers = await new Audiences(org).of(entity, rows)
+        const held = await org.db
+          .selectFrom('feed')
+          .selectAll()
+          .where(({ and }) => and({ orgId, entity, gone: false }))
+          .execute()
+        expect(held.map(({ id, audience }) => `${entity} ${id} ${audience}`).sort()).toEqual(
+          [...viewers]
+            .flatMap(([id, all]) => [...all].map((one) => `${entity} ${id} ${one}`))
+            .sort(),
+        )
+      }
+    })
+
+  const random = new Random('staff')
+  const ids = [agent.id, forwarder.id, supervisor.id]
+  let taken = 0
+  for (let step = 0; step < 90; step++) {
+    if (step % 30 === 10) ids.push(await company.addUser(`new${step}`, random.pick(ROLES)))
+    const change = random.pick([
+      { role: random.pick(ROLES) },
+      { role: 'agent' },
+      { supervisorId: random.pick([null, admin.id, ...ids]) },
+      { orgIds: [otherOrgId] },
+      { orgIds: [orgId] },
+      { orgIds: [orgId, otherOrgId] },
+    ])
+    const { status } = await admin.patch(`/admin/users/${random.pick(ids)}`, change)
+    if (status === 200) taken++
+    await expectFeedToFollowRules()
+  }
+  expect(taken).toBeGreaterThan(45)
 })

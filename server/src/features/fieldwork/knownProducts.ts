@@ -1,5 +1,5 @@
 import { invalidAt } from '@sales/domain/protocol/refusal'
-import { EVERYONE } from '../../storage/feed/publish'
+import { EVERYONE } from '../../storage/feed/holdings'
 import type { OrgWriter } from '../../storage/orgWriter'
 import { inSlices } from '../../storage/slices'
 

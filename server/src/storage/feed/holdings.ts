@@ -3,6 +3,9 @@ import { reaches, type Role } from '@sales/domain/rules/access'
 import type { Database } from '../schema'
 import { precompiled } from '../statements'
 
+/** The audience that lists deletions, for those who read an entity whole. */
+export const EVERYONE = '*'
+
 interface Viewer {
   id: string
   orgId: string
@@ -32,4 +35,13 @@ export async function seesRow(db: Database, viewer: Viewer, entity: EntityName, 
 /** Work done offline is taken from whoever holds its subject or once held it. */
 export async function hasEverHeld(db: Database, viewer: Viewer, entity: EntityName, id: string) {
   return (await feedEntry(db, viewer, entity, id)) !== undefined
+}
+
+/** Only for an entity that some role reads whole. */
+export async function wasEverDeleted(
+  { db, orgId }: { db: Database; orgId: string },
+  entity: EntityName,
+  id: string,
+) {
+  return (await feedEntries(db, orgId, entity, id, EVERYONE)).length > 0
 }

@@ -11,8 +11,7 @@ import { anyEntity } from '../schema'
 import { inSlices } from '../slices'
 import { insertOf } from '../statements'
 import { Audiences, isSeenThroughCustomer } from './audiences'
-
-export const EVERYONE = '*'
+import { EVERYONE, wasEverDeleted } from './holdings'
 
 /** Who has something new to pull, and of which entities. */
 export interface Announcement {
@@ -147,7 +146,11 @@ export async function publishChanges(org: OrgWriter, changes: Changes): Promise<
     )
   }
 
-  const movedUserIds = changedIn('users', 'role', 'supervisorId').map(({ id }) => id)
+  const movedUserIds: string[] = []
+  for (const { id, before } of changedIn('users', 'role', 'supervisorId')) {
+    // No earlier row can name someone who joins for the first time.
+    if (before || (await wasEverDeleted(org, 'users', id))) movedUserIds.push(id)
+  }
   const theirTeams = await scopeRows('users').by('supervisorId', movedUserIds)
   const movedPeople = new Set([...movedUserIds, ...theirTeams.map(({ id }) => id)])
 
@@ -170,7 +173,12 @@ export async function publishChanges(org: OrgWriter, changes: Changes): Promise<
     if (entity === 'customers' || !(hasScopeMoved || changes.has(entity))) continue
     const { people = [], customer } = entityOf(entity)
     const others: AnyRow[][] = []
-    if (entity === 'users' && changes.has('users')) others.push(await scopeRows(entity).all())
+    if (entity === 'users') {
+      const managerIds = changesOf(entity).flatMap(({ before, after }) =>
+        [before, after].flatMap((user) => (user?.managerId ? String(user.managerId) : [])),
+      )
+      others.push(await scopeRows(entity).by('id', new Set(managerIds)))
+    }
     if (customer && movedCustomerIds.length > 0 && isSeenThroughCustomer(entity)) {
       others.push(await scopeRows(entity).by(customer, movedCustomerIds))
     }

@@ -59,13 +59,13 @@ export class Shelf {
 
   /**
    * Runs a query now and again whenever a table that it has read changes. Returns how to stop.
-   * Changes that come during a run are folded into one more run, and each run waits `pauseMs` first.
+   * Changes that come during a run are folded into one more run, and each run awaits `pause` first.
    */
   watch<Result>(
     query: (db: LocalDatabase) => Promise<Result>,
     onResult: (result: Result) => void,
     onError: (error: unknown) => void,
-    pauseMs = 0,
+    pause?: () => Promise<void>,
   ): () => void {
     const read = new Set<string>()
     const db = this.connect((table) => read.add(table))
@@ -75,7 +75,7 @@ export class Shelf {
     async function run() {
       do {
         state = 'outdated'
-        if (pauseMs > 0) await new Promise((resolve) => setTimeout(resolve, pauseMs))
+        await pause?.()
         if (is('stopped')) return
         state = 'running'
         await query(db).then(

@@ -49,3 +49,40 @@ test('the database is made durable first, and a write tells how many rows it cha
   expect(execAsync).toHaveBeenCalledWith(expect.stringContaining('synchronous = FULL'))
   expect(await connection.run('delete from outbox', [])).toBe(2)
 })
+
+describe('prepared reads', () => {
+  /** Like expo-sqlite's, a statement has one cursor, which each run moves. */
+  async function openWithStatements() {
+    const statements = []
+    async function prepareAsync(query) {
+      let cursor
+      const finalizeAsync = jest.fn(async () => {})
+      async function executeAsync(parameters) {
+        if (parameters[0] === 'bad') throw new Error('malformed JSON')
+        cursor = parameters
+        return { getAllAsync: async () => cursor }
+      }
+      statements.push({ query, executeAsync, finalizeAsync })
+      return statements.at(-1)
+    }
+    jest.mocked(openDatabaseAsync).mockResolvedValue({ execAsync: jest.fn(), prepareAsync })
+    const open = () => statements.filter((each) => each.finalizeAsync.mock.calls.length === 0)
+    return { ...(await openSqlite()), statements, open }
+  }
+
+  test('are used again, but never by two readers at once', async () => {
+    const { all, statements, open } = await openWithStatements()
+    await all('select ?', [1])
+    expect(await Promise.all([all('select ?', [2]), all('select ?', [3])])).toEqual([[2], [3]])
+    expect([statements.length, open().length]).toEqual([2, 1])
+  })
+
+  test('are finalized once they fail or have long been unused', async () => {
+    const { all, open } = await openWithStatements()
+    await expect(all('select ?', ['bad'])).rejects.toThrow('malformed JSON')
+    expect(open()).toEqual([])
+    for (let n = 0; n < 200; n++) await all(`select ${n}`, [])
+    expect(open()).toHaveLength(120)
+    expect(open()[0].query).toBe('select 80')
+  })
+})

@@ -6,7 +6,7 @@ import type { Money } from './money'
 export const EXPIRY_WARNING_DAYS = 14
 /** A customer, or one of its products, has gone quiet after this long without an order. */
 export const QUIET_DAYS = 30
-const NEAR_LIMIT_SHARE = 0.8
+export const NEAR_LIMIT_SHARE = 0.8
 
 type Period = Pick<Row<'contracts'>, 'validFrom' | 'validTo'>
 type Limited = Period & Pick<Row<'contracts'>, 'creditLimit'>

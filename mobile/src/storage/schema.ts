@@ -7,7 +7,7 @@ import {
   type FieldsOf,
 } from '@sales/domain/entities/registry'
 import type { DocumentRow } from '@sales/domain/entities/entity'
-import type { DocumentEntity } from '@sales/domain/protocol/documents'
+import { DOCUMENTS, type DocumentEntity } from '@sales/domain/protocol/documents'
 import { isPersonallyScoped } from '@sales/domain/rules/access'
 import * as f from '@sales/domain/tables/fields'
 import type { ColumnsOf, SchemaOf, Table, Tables } from '@sales/domain/tables/table'
@@ -57,8 +57,28 @@ export const anyDocument = (db: LocalDatabase) =>
 
 export const hasOrigin = (name: EntityName) => isPersonallyScoped(entityOf(name).visibility)
 
+/** A list of documents is filtered and searched in this index alone, without reading their lines. */
+// prettier-ignore
+const DOCUMENT_LIST_INDEX = [
+  'postedDay', 'status', 'authorId', 'customerId', 'customerName', 'authorName', 'backOfficeNumber',
+]
+
+/** Indexes that only screens need. One that begins with a shared index takes its place. */
+const SCREEN_INDEXES: Partial<Record<EntityName, string[][]>> = {
+  ...Object.fromEntries(
+    Object.values(DOCUMENTS).map(({ entity }) => [entity, [DOCUMENT_LIST_INDEX]]),
+  ),
+  orders: [DOCUMENT_LIST_INDEX, ['customerId', 'status', 'invoiced', 'postedDay']],
+  products: [['ordinal']],
+  messages: [['sentAt']],
+}
+
 function entityTable(name: EntityName): Table {
   const { fields, searched } = entityOf(name)
+  const own = SCREEN_INDEXES[name] ?? []
+  const shared = indexesOf(name).filter(
+    (columns) => !own.some((wider) => columns.every((column, at) => wider[at] === column)),
+  )
   return {
     fields: {
       ...fields,
@@ -67,11 +87,7 @@ function entityTable(name: EntityName): Table {
       ...(hasOrigin(name) ? { origin: addedColumns.origin } : {}),
     },
     key: ['id'],
-    indexes: [
-      ...indexesOf(name),
-      ...(searched ? [['search']] : []),
-      ...(name === 'products' ? [['ordinal']] : []),
-    ],
+    indexes: [...shared, ...own, ...(searched ? [['search']] : [])],
   }
 }
 

@@ -1,34 +1,37 @@
 import { NO_TAKING, summariseByMethod, unbackedCash, withCashTaken } from '@sales/domain/rules/cash'
 import type { Day } from '@sales/domain/rules/calendar'
-import { sumMoney, type Money } from '@sales/domain/rules/money'
+import type { Money } from '@sales/domain/rules/money'
+import { sql } from 'kysely'
 
-import { inTransaction, type Workspace } from '../workspace'
+import type { Workspace } from '../workspace'
 
 const SETTLEMENTS_SHOWN = 30
 
-/** Cash of this phone's payments that the server's balance does not count yet. */
-async function uncountedCash({ db }: Workspace): Promise<Money> {
-  const rows = await db
-    .selectFrom('postedCash')
-    .leftJoin('cashTakings', 'cashTakings.id', 'postedCash.id')
-    .select(['amount', 'taken', 'held'])
-    .execute()
-  return sumMoney(
-    rows.map(({ amount, taken, held }) => {
-      const counted = { ...NO_TAKING, taken: taken ?? 0, held: held ?? 0 }
-      return withCashTaken(counted, amount).held - counted.held
-    }),
-  )
+/**
+ * The server's balances, and the cash of this phone's payments that they do not count yet. It is
+ * one statement, or a pull between two would count a payment twice or not at all.
+ */
+async function readCash({ db }: Workspace) {
+  const { rows } = await sql<{ userId: string | null; amount: Money; taken: Money; held: Money }>`
+    select id as userId, onHand as amount, 0 as taken, 0 as held from ${sql.table('cashBalances')}
+    union all
+    select null, amount, coalesce(taken, 0), coalesce(held, 0)
+    from ${sql.table('postedCash')} left join ${sql.table('cashTakings')} using (id)
+  `.execute(db)
+  const balances = new Map<string, Money>()
+  let uncounted = 0
+  for (const { userId, amount, taken, held } of rows) {
+    if (userId) balances.set(userId, amount)
+    else uncounted += withCashTaken({ ...NO_TAKING, taken, held }, amount).held - held
+  }
+  return { balances, uncounted }
 }
 
 /** Everyone in sight who has ever held cash. One's own includes what is not sent yet. */
-export function cashOnHandByUser(workspace: Workspace): Promise<Map<string, Money>> {
-  // One transaction, or a pull between the two reads would count a payment twice or not at all.
-  return inTransaction(workspace, async (inner) => {
-    const balances = await inner.db.selectFrom('cashBalances').select(['id', 'onHand']).execute()
-    const byUser = new Map(balances.map(({ id, onHand }) => [id, onHand]))
-    return byUser.set(inner.me.id, (byUser.get(inner.me.id) ?? 0) + (await uncountedCash(inner)))
-  })
+export async function cashOnHandByUser(workspace: Workspace): Promise<Map<string, Money>> {
+  const { id } = workspace.me
+  const { balances, uncounted } = await readCash(workspace)
+  return balances.set(id, (balances.get(id) ?? 0) + uncounted)
 }
 
 export async function cashOnHand(workspace: Workspace, userId = workspace.me.id): Promise<Money> {
@@ -77,7 +80,7 @@ export async function cashAccount(workspace: Workspace, userId: string) {
   return {
     name: user?.name,
     onHand: await cashOnHand(workspace, userId),
-    unsent: userId === me.id ? await uncountedCash(workspace) : 0,
+    unsent: userId === me.id ? (await readCash(workspace)).uncounted : 0,
     unbacked: takings
       .map((taking) => ({ ...taking, amount: unbackedCash(taking, balance) }))
       .filter(({ amount }) => amount > 0),

@@ -5,6 +5,7 @@ import { buyingHabitsOf } from '@sales/domain/rules/habits'
 import { ACCEPTED_STATUSES, PENDING_STATUSES } from '@sales/domain/rules/lifecycle'
 import { creditStandingOf, creditUnder, validityOf } from '@sales/domain/rules/standing'
 import { statementOf, STATEMENT_DAYS } from '@sales/domain/rules/statement'
+import { sql } from 'kysely'
 
 import { todayIn, type Workspace } from '../workspace'
 import { findCustomer } from './customers'
@@ -20,29 +21,35 @@ const postedOrders = ({ db }: Workspace, customerId: string) =>
 export async function findCustomerCard(workspace: Workspace, id: string) {
   const { db } = workspace
   const today = todayIn(workspace)
-  const customer = await findCustomer(workspace, id)
+  const [customer, account, invoices, contracts, specials, agents, anOrder] = await Promise.all([
+    findCustomer(workspace, id),
+    findAccount(workspace, id),
+    db.selectFrom('debts').selectAll().where('customerId', '=', id).execute(),
+    db
+      .selectFrom('contracts')
+      .leftJoin('priceTypes', 'priceTypes.id', 'contracts.priceTypeId')
+      .selectAll('contracts')
+      .select('priceTypes.name as priceTypeName')
+      .where('customerId', '=', id)
+      .orderBy('number')
+      .execute(),
+    db
+      .selectFrom('specialPrices')
+      .select(['contractId', 'validFrom', 'validTo'])
+      .where('customerId', '=', id)
+      .execute(),
+    db
+      .selectFrom('users')
+      .select('name')
+      .where(
+        'id',
+        'in',
+        sql<string>`(select value from ${sql.table('customers')} c, json_each(agentIds) where c.id = ${id})`,
+      )
+      .execute(),
+    postedOrders(workspace, id).select('id').limit(1).executeTakeFirst(),
+  ])
   if (!customer) return null
-  const account = await findAccount(workspace, id)
-  const invoices = await db.selectFrom('debts').selectAll().where('customerId', '=', id).execute()
-  const contracts = await db
-    .selectFrom('contracts')
-    .leftJoin('priceTypes', 'priceTypes.id', 'contracts.priceTypeId')
-    .selectAll('contracts')
-    .select('priceTypes.name as priceTypeName')
-    .where('customerId', '=', id)
-    .orderBy('number')
-    .execute()
-  const specials = await db
-    .selectFrom('specialPrices')
-    .select(['contractId', 'validFrom', 'validTo'])
-    .where('customerId', '=', id)
-    .execute()
-  const agents = await db
-    .selectFrom('users')
-    .select('name')
-    .where('id', 'in', customer.agentIds)
-    .execute()
-  const anOrder = await postedOrders(workspace, id).select('id').limit(1).executeTakeFirst()
 
   return {
     customer,

@@ -4,9 +4,11 @@ import { addDays, weekdayOf, type Day } from '@sales/domain/rules/calendar'
 import { groupBy } from '@sales/domain/rules/grouping'
 import { ACCEPTED_STATUSES, PENDING_STATUSES } from '@sales/domain/rules/lifecycle'
 import type { Money } from '@sales/domain/rules/money'
-import { ungroupedDigits } from '@sales/domain/rules/search'
+import { searchWords, ungroupedDigits } from '@sales/domain/rules/search'
 import {
   creditStandingOf,
+  EXPIRY_WARNING_DAYS,
+  NEAR_LIMIT_SHARE,
   QUIET_DAYS,
   validityOf,
   type CreditStanding,
@@ -15,7 +17,7 @@ import { sql } from 'kysely'
 
 import { todayIn, type Workspace } from '../workspace'
 import { exposuresOf } from './exposure'
-import { holds, matchesSearch } from './matching'
+import { holds, listed, matchesSearch } from './matching'
 
 export const CUSTOMER_FILTERS = ['route', 'overdue', 'nearLimit', 'expiring', 'quiet'] as const
 export const CUSTOMER_SORTS = ['name', 'debt', 'lastOrder'] as const
@@ -44,13 +46,39 @@ export interface CustomerSummary extends Listed {
   isExpiring: boolean
 }
 
-/** These follow from the rules, so they are judged here and not in SQL. */
+/** These follow from the rules, so they are judged here, and SQL at most narrows the field. */
 const JUDGED: Partial<Record<CustomerFilter, (customer: CustomerSummary) => boolean>> = {
   overdue: ({ overdue }) => overdue > 0,
   nearLimit: ({ credit }) => credit.state === 'near' || credit.state === 'over',
   expiring: ({ isExpiring }) => isExpiring,
 }
 const JUDGED_AT_ONCE = 500
+
+/** A condition: each word is in the customer's own text, or in a number of one of its contracts. */
+function isFoundBy(typed: string) {
+  const conditions = searchWords(typed).map(
+    (word) => sql`(${matchesSearch(word)}
+      or id in (select customerId from ${sql.table('contracts')} where ${matchesSearch(word)}))`,
+  )
+  return sql<boolean>`(${sql.join([sql`1`, ...conditions], sql` and `)})`
+}
+
+/** A subquery of the customers who may be overdue: the debt may have been paid since. */
+export const withLateInvoices = ({ db }: Workspace, today: Day) =>
+  db.selectFrom('debts').select('customerId').where('dueDate', '<', today)
+
+export const endingContracts = ({ db }: Workspace, today: Day) =>
+  db
+    .selectFrom('contracts')
+    .where('validTo', '>=', today)
+    .where('validTo', '<=', addDays(today, EXPIRY_WARNING_DAYS))
+
+/** A condition. Only an order that is not invoiced can take exposure above the debt. */
+const MAY_BE_NEAR_LIMIT = sql<boolean>`(
+  exists (select 1 from ${sql.table('contracts')}
+    where customerId = ${sql.ref('customers.id')} and creditLimit * ${NEAR_LIMIT_SHARE} <= debt)
+  or exists (select 1 from ${sql.table('orders')} where customerId = ${sql.ref('customers.id')} and not invoiced)
+)`
 
 function matching(workspace: Workspace, query: CustomerSearch) {
   const { search = '', filters = [], category, agentId, sort = 'name' } = query
@@ -66,11 +94,15 @@ function matching(workspace: Workspace, query: CustomerSearch) {
         .whereRef('orders.customerId', '=', 'customers.id')
         .where('status', 'in', [...PENDING_STATUSES, ...ACCEPTED_STATUSES])
         .as('lastOrderDay'),
-      sql<string>`search || ' ' || coalesce(${eb
-        .selectFrom('contracts')
-        .select(sql`group_concat(search, ' ')`.as('numbers'))
-        .whereRef('contracts.customerId', '=', 'customers.id')}, '')`.as('words'),
     ])
+    .where((eb) => eb.or([search, ...(digits ? [digits] : [])].map(isFoundBy)))
+    .$if(filters.includes('overdue'), (all) =>
+      all.where('id', 'in', withLateInvoices(workspace, today)),
+    )
+    .$if(filters.includes('nearLimit'), (all) => all.where(MAY_BE_NEAR_LIMIT))
+    .$if(filters.includes('expiring'), (all) =>
+      all.where('id', 'in', endingContracts(workspace, today).select('customerId')),
+    )
     .$if(filters.includes('route'), (all) => all.where(holds('visitDays', weekdayOf(today))))
     .$if(Boolean(category), (all) => all.where('category', '=', category ?? ''))
     .$if(Boolean(agentId), (all) => all.where(holds('agentIds', agentId ?? '')))
@@ -78,9 +110,6 @@ function matching(workspace: Workspace, query: CustomerSearch) {
   return workspace.db
     .selectFrom(customers.as('found'))
     .select(['id', 'name', 'address', 'category', 'blocked', 'debt', 'lastOrderDay'])
-    .where((eb) =>
-      eb.or([search, ...(digits ? [digits] : [])].map((typed) => matchesSearch(typed, 'words'))),
-    )
     .$if(filters.includes('quiet'), (found) =>
       found.where(sql`coalesce(lastOrderDay, '')`, '<', addDays(today, -QUIET_DAYS)),
     )
@@ -98,14 +127,17 @@ function byCustomer<Item extends { customerId: string }>(items: readonly Item[])
 async function summarise(workspace: Workspace, customers: Listed[]): Promise<CustomerSummary[]> {
   const { db } = workspace
   const today = todayIn(workspace)
-  const ids = customers.map(({ id }) => id)
-  const contractsOf = byCustomer(
-    await db.selectFrom('contracts').selectAll().where('customerId', 'in', ids).execute(),
-  )
-  const invoicesOf = byCustomer(
-    await db.selectFrom('debts').selectAll().where('customerId', 'in', ids).execute(),
-  )
-  const exposures = await exposuresOf(workspace, customers)
+  const ids = listed(customers.map(({ id }) => id))
+  const [contractsOf, invoicesOf, exposures] = await Promise.all([
+    db
+      .selectFrom('contracts')
+      .select(['customerId', 'creditLimit', 'validFrom', 'validTo'])
+      .where('customerId', 'in', ids)
+      .execute()
+      .then(byCustomer),
+    db.selectFrom('debts').selectAll().where('customerId', 'in', ids).execute().then(byCustomer),
+    exposuresOf(workspace, customers),
+  ])
   return customers.map((customer) => {
     const { id, debt } = customer
     return {

@@ -1,13 +1,13 @@
 import { DOCUMENT_TYPES, DOCUMENTS } from '@sales/domain/protocol/documents'
 import { ageingOf } from '@sales/domain/rules/ageing'
-import { addDays, type Day } from '@sales/domain/rules/calendar'
+import type { Day } from '@sales/domain/rules/calendar'
 import { stands } from '@sales/domain/rules/cash'
 import { orderValue } from '@sales/domain/rules/credit'
 import { sumMoney } from '@sales/domain/rules/money'
-import { EXPIRY_WARNING_DAYS } from '@sales/domain/rules/standing'
 import { sql } from 'kysely'
 
 import type { Workspace } from '../workspace'
+import { endingContracts, withLateInvoices } from './customers'
 
 /** The user's own documents that have not reached the server. A visit under way is no draft to them. */
 export async function countOwnUnsent({ db, me }: Workspace) {
@@ -35,19 +35,18 @@ export async function ordersOfDay({ db, me }: Workspace, day: Day) {
 }
 
 /** The largest overdue sum first. */
-export async function overdueCustomers({ db }: Workspace, today: Day) {
-  const lateIds = db.selectFrom('debts').select('customerId').where('dueDate', '<', today)
-  const customers = await db
-    .selectFrom('customers')
-    .select(['id', 'name', 'debt'])
-    .where('id', 'in', lateIds)
-    .where('debt', '>', 0)
-    .execute()
-  const invoices = await db
-    .selectFrom('debts')
-    .selectAll()
-    .where('customerId', 'in', lateIds)
-    .execute()
+export async function overdueCustomers(workspace: Workspace, today: Day) {
+  const { db } = workspace
+  const lateIds = withLateInvoices(workspace, today)
+  const [customers, invoices] = await Promise.all([
+    db
+      .selectFrom('customers')
+      .select(['id', 'name', 'debt'])
+      .where('id', 'in', lateIds)
+      .where('debt', '>', 0)
+      .execute(),
+    db.selectFrom('debts').selectAll().where('customerId', 'in', lateIds).execute(),
+  ])
   const byCustomer = new Map(customers.map(({ id }) => [id, [] as typeof invoices]))
   for (const invoice of invoices) byCustomer.get(invoice.customerId)?.push(invoice)
   return customers
@@ -59,13 +58,10 @@ export async function overdueCustomers({ db }: Workspace, today: Day) {
     .sort((a, b) => b.overdue - a.overdue)
 }
 
-export function expiringContracts({ db }: Workspace, today: Day) {
-  return db
-    .selectFrom('contracts')
+export function expiringContracts(workspace: Workspace, today: Day) {
+  return endingContracts(workspace, today)
     .innerJoin('customers', 'customers.id', 'contracts.customerId')
     .select(['contracts.id', 'customerId', 'name', 'number', 'validTo'])
-    .where('validTo', '>=', today)
-    .where('validTo', '<=', addDays(today, EXPIRY_WARNING_DAYS))
     .$narrowType<{ validTo: Day }>()
     .orderBy('validTo')
     .execute()

@@ -58,11 +58,11 @@ export async function callOf(workspace: Workspace, type: DocumentType, id: strin
 
 /** Oldest first. */
 async function listCalledDocuments(workspace: Workspace, withFlagged: boolean) {
-  const found: CalledDocument[] = []
-  for (const type of DOCUMENT_TYPES) {
-    for (const row of await calling(workspace, type, withFlagged).execute())
-      found.push({ ...row, type })
-  }
+  const byType = DOCUMENT_TYPES.map(async (type): Promise<CalledDocument[]> => {
+    const rows = await calling(workspace, type, withFlagged).execute()
+    return rows.map((row) => ({ ...row, type }))
+  })
+  const found = (await Promise.all(byType)).flat()
   return found.sort((a, b) => Date.parse(a.postedAt ?? '') - Date.parse(b.postedAt ?? ''))
 }
 

@@ -2,7 +2,7 @@ import type { DocumentRow } from '@sales/domain/entities/entity'
 import type { Row } from '@sales/domain/entities/registry'
 import { DOCUMENT_TYPES, DOCUMENTS, type DocumentType } from '@sales/domain/protocol/documents'
 import type { Day, Instant } from '@sales/domain/rules/calendar'
-import type { Status } from '@sales/domain/rules/lifecycle'
+import { isAccepted, type Status } from '@sales/domain/rules/lifecycle'
 import type { Money } from '@sales/domain/rules/money'
 import { searchWords } from '@sales/domain/rules/search'
 import { sql, type RawBuilder } from 'kysely'
@@ -50,19 +50,29 @@ const AMOUNTS: Partial<Record<DocumentType, RawBuilder<unknown>>> = {
   return: sql`total`,
 }
 
-/** Documents keep no folded text, and SQLite folds only Latin letters: so both cases are spelt out. */
-function inAnyCase(word: string): string {
-  const letters = [...word].map((letter) =>
-    letter !== letter.toUpperCase() || '*?['.includes(letter)
-      ? `[${letter}${letter.toUpperCase()}]`
-      : letter,
+const inEitherCase = (letter: string) =>
+  letter !== letter.toUpperCase() || '*?['.includes(letter)
+    ? `[${letter}${letter.toUpperCase()}]`
+    : letter
+
+/** A condition. Documents keep no folded text, and SQLite folds only Latin letters. */
+function holdsWord(column: string, word: string) {
+  if (/^[\da-z-]+$/.test(word)) return sql`${sql.ref(column)} like ${`%${word}%`}`
+  const [first = '', ...rest] = word
+  // A pattern that begins with a plain letter is several times quicker than one with a choice.
+  const starts =
+    first === first.toUpperCase() ? [inEitherCase(first)] : [first, first.toUpperCase()]
+  const tail = rest.map(inEitherCase).join('')
+  return sql.join(
+    starts.map((start) => sql`${sql.ref(column)} glob ${`*${start}${tail}*`}`),
+    sql` or `,
   )
-  return `*${letters.join('')}*`
 }
 
 const mentions = (word: string) => sql`(
   customerId in (select id from ${sql.table('customers')} where ${matchesSearch(word)})
-  or (customerName || ' ' || authorName || ' ' || coalesce(backOfficeNumber, '')) glob ${inAnyCase(word)}
+  or ${holdsWord('customerName', word)} or ${holdsWord('authorName', word)}
+  or ${holdsWord('backOfficeNumber', word)}
 )`
 
 const NEWEST_FIRST = sql`order by postedDay desc nulls first, at desc`
@@ -77,7 +87,10 @@ export async function listDocuments(
   const conditions = [
     sql`deletedAt is null`,
     ...equal.flatMap(([column, value]) => (value ? [sql`${sql.ref(column)} = ${value}`] : [])),
-    ...(statuses ? [sql`status in (${sql.join(statuses)})`] : []),
+    // Most documents are accepted, so a plus keeps SQLite from fetching them all by status.
+    ...(statuses
+      ? [sql`${sql.raw(statuses.some(isAccepted) ? '+' : '')}status in (${sql.join(statuses)})`]
+      : []),
     ...searchWords(filter.search ?? '').map(mentions),
   ]
   const pages = types.map(

@@ -3,40 +3,43 @@ import { PENDING_STATUSES } from '@sales/domain/rules/lifecycle'
 import type { Money } from '@sales/domain/rules/money'
 
 import type { Workspace } from '../workspace'
+import { listed } from './matching'
 
-/** Only the documents that can count towards exposure, for one customer or for all. */
-async function openDocuments({ db, organisation }: Workspace, customerId?: string) {
-  const orders = await db
-    .selectFrom('orders')
-    .select(['id', 'customerId', 'type', 'backOfficeNumber', 'postedAt', 'status', 'invoiced'])
-    .select(['total', 'confirmedTotal', 'shortfall'])
-    .$if(customerId !== undefined, (query) => query.where('customerId', '=', customerId ?? ''))
-    .where('status', 'not in', ['draft', 'rejected'])
-    .where('invoiced', '=', false)
-    .execute()
-  const payments = organisation.cashFreesCredit
-    ? await db
-        .selectFrom('payments')
-        .select(['id', 'customerId', 'postedAt', 'status', 'method', 'amount'])
-        .$if(customerId !== undefined, (query) => query.where('customerId', '=', customerId ?? ''))
-        .where('status', 'in', PENDING_STATUSES)
-        .where('method', '=', 'cashRegister')
-        .execute()
-    : []
-  return { orders, payments }
+/** Only the documents that can count towards these customers' exposure. */
+async function openDocuments({ db, organisation }: Workspace, customerIds: readonly string[]) {
+  const [orders, payments] = await Promise.all([
+    db
+      .selectFrom('orders')
+      .select(['id', 'customerId', 'type', 'backOfficeNumber', 'postedAt', 'status', 'invoiced'])
+      .select(['total', 'confirmedTotal', 'shortfall'])
+      .where('customerId', 'in', listed(customerIds))
+      .where('status', 'not in', ['draft', 'rejected'])
+      .where('invoiced', '=', false)
+      .orderBy('postedAt')
+      .execute(),
+    organisation.cashFreesCredit
+      ? db
+          .selectFrom('payments')
+          .select(['id', 'customerId', 'postedAt', 'status', 'method', 'amount'])
+          .where('customerId', 'in', listed(customerIds))
+          .where('status', 'in', PENDING_STATUSES)
+          .where('method', '=', 'cashRegister')
+          .execute()
+      : undefined,
+  ])
+  return { orders, payments: payments ?? [] }
 }
 
 /** A customer's debt and exposure, with the orders and cash payments that lie between the two. */
 export async function findAccount(workspace: Workspace, customerId: string) {
   const { db, organisation } = workspace
-  const customer = await db
-    .selectFrom('customers')
-    .select('debt')
-    .where('id', '=', customerId)
-    .executeTakeFirst()
+  const [customer, open] = await Promise.all([
+    db.selectFrom('customers').select('debt').where('id', '=', customerId).executeTakeFirst(),
+    openDocuments(workspace, [customerId]),
+  ])
   const account = {
     debt: customer?.debt ?? 0,
-    ...(await openDocuments(workspace, customerId)),
+    ...open,
     cashFreesCredit: organisation.cashFreesCredit,
   } satisfies Account
   return { ...account, exposure: exposureOf(account) }
@@ -48,7 +51,10 @@ export async function exposuresOf(
   customers: readonly { id: string; debt: Money }[],
 ): Promise<Map<string, Money>> {
   const { cashFreesCredit } = workspace.organisation
-  const open = await openDocuments(workspace)
+  const open = await openDocuments(
+    workspace,
+    customers.map(({ id }) => id),
+  )
   const accounts = new Map<string, typeof open & Account>(
     customers.map(({ id, debt }) => [id, { debt, orders: [], payments: [], cashFreesCredit }]),
   )

@@ -122,7 +122,7 @@ export async function searchMessages({ db }: Workspace, typed: string, threadId:
     ])
     .where(matchesSearch(typed))
     .$if(threadId !== null, (query) => query.where('threadId', '=', threadId))
-    .orderBy('sentAt', 'desc')
+    .orderBy(threadId === null ? 'sentAt' : 'seq', 'desc')
     .limit(MATCHES_SHOWN)
     .execute()
 }

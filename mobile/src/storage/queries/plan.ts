@@ -27,19 +27,20 @@ async function readPlan(
 ) {
   const scope = { agentIds, ...daysOfMonth(month) }
   const key = kind === 'total' ? 'agentId' : 'refId'
-  const rows = await workspace.db
-    .selectFrom('planTargets')
-    .select([`${key} as key`, sql<number>`sum(targetAmount)`.as('amount')])
-    .where('month', '=', month)
-    .where('kind', '=', kind)
-    .where('agentId', 'in', agentIds)
-    .groupBy(key)
-    .execute()
-  const targets = new Map(rows.map((row) => [row.key ?? '', row.amount]))
-  const sold =
+  const [rows, sold] = await Promise.all([
+    workspace.db
+      .selectFrom('planTargets')
+      .select([`${key} as key`, sql<number>`sum(targetAmount)`.as('amount')])
+      .where('month', '=', month)
+      .where('kind', '=', kind)
+      .where('agentId', 'in', listed(agentIds))
+      .groupBy(key)
+      .execute(),
     kind === 'product'
-      ? await salesByProduct(workspace, scope)
-      : await salesBy(workspace, kind === 'total' ? 'agentId' : 'customerId', scope)
+      ? salesByProduct(workspace, scope)
+      : salesBy(workspace, kind === 'total' ? 'agentId' : 'customerId', scope),
+  ])
+  const targets = new Map(rows.map((row) => [row.key ?? '', row.amount]))
   const progress = (id: string) => progressOf(targets.get(id) ?? null, sold.get(id)?.sales ?? [])
   return { targets, sold, progress }
 }
@@ -73,10 +74,11 @@ async function planLines(
 ): Promise<PlanLine[]> {
   const { targets, sold, progress } = await readPlan(workspace, kind, agentIds, month)
   const ids = kind === 'total' ? agentIds : [...new Set([...targets.keys(), ...sold.keys()])]
+  // A team sells thousands of products, which keep the names that their lines give.
   const named = await workspace.db
     .selectFrom(SUBJECTS[kind])
     .select(['id', 'name'])
-    .where('id', 'in', listed(ids))
+    .where('id', 'in', listed(kind === 'product' ? [...targets.keys()] : ids))
     .execute()
   const names = new Map(named.map(({ id, name }) => [id, name]))
   const rank = ({ percent }: Progress) => percent ?? Number.MAX_SAFE_INTEGER
@@ -93,11 +95,14 @@ export async function readPlanPage(
   const agents = await listTeam(workspace, 'takeOrders')
   const agentIds = agentId ? [agentId] : agents.map(({ id }) => id)
   const left = new Set(agents.filter(({ active }) => !active).map(({ id }) => id))
-  const lines = await planLines(workspace, kind, agentIds, month)
+  const [lines, { total }] = await Promise.all([
+    planLines(workspace, kind, agentIds, month),
+    teamPlan(workspace, agentIds, month),
+  ])
   return {
     kind,
     agents,
-    total: (await teamPlan(workspace, agentIds, month)).total,
+    total,
     lines: lines.filter(
       ({ id, target, actual, pending }) =>
         target !== null || actual || pending || (kind === 'total' && !left.has(id)),

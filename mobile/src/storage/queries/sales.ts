@@ -4,6 +4,7 @@ import { lineValue, type Sale } from '@sales/domain/rules/plan'
 import { sql } from 'kysely'
 
 import type { Workspace } from '../workspace'
+import { listed } from './matching'
 
 export interface SalesScope {
   agentIds: readonly string[]
@@ -32,7 +33,7 @@ function postedIn({ db }: Workspace, table: 'orders' | 'returns', scope: SalesSc
     .selectFrom(table as 'orders')
     .where('postedDay', '>=', scope.first)
     .where('postedDay', '<=', scope.last)
-    .where(SELLERS[table], 'in', scope.agentIds)
+    .where(SELLERS[table], 'in', listed(scope.agentIds))
 }
 
 function add(found: SalesByKey, { key, name }: { key: string | null; name: string }, sale: Sale) {

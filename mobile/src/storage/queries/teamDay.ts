@@ -50,18 +50,23 @@ async function daysOf(workspace: Workspace, people: readonly TeamMember[]) {
   const { db, organisation, now } = workspace
   const today = todayIn(workspace)
   const agentIds = people.map(({ id }) => id)
-  const shifts = new Map((await shiftsOn(workspace, today)).map((shift) => [shift.userId, shift]))
-  const known = await db.selectFrom('teamContacts').selectAll().execute()
-  const contacts = new Map(known.map((contact) => [contact.userId, contact]))
-  const visits = await visitCountsByUser(workspace, today)
-  const loads = await forwarderLoads(workspace)
-  const delivered = await deliveredByUser(workspace, today)
-  const cash = await cashOnHandByUser(workspace)
-  const sales = await salesBy(workspace, 'agentId', { agentIds, first: today, last: today })
-  const plan = await teamPlan(workspace, agentIds)
   const anyoneLeft = people.some(({ active }) => !active)
-  const customers = anyoneLeft ? await countCustomersByAgent(workspace) : undefined
-  const { waiting, creditRequests } = await listDecisions(workspace, { withFlagged: false })
+  const [worked, known, visits, loads, delivered, cash, sales, plan, customers, decisions] =
+    await Promise.all([
+      shiftsOn(workspace, today),
+      db.selectFrom('teamContacts').selectAll().execute(),
+      visitCountsByUser(workspace, today),
+      forwarderLoads(workspace),
+      deliveredByUser(workspace, today),
+      cashOnHandByUser(workspace),
+      salesBy(workspace, 'agentId', { agentIds, first: today, last: today }),
+      teamPlan(workspace, agentIds),
+      anyoneLeft ? countCustomersByAgent(workspace) : undefined,
+      listDecisions(workspace, { withFlagged: false }),
+    ])
+  const shifts = new Map(worked.map((shift) => [shift.userId, shift]))
+  const contacts = new Map(known.map((contact) => [contact.userId, contact]))
+  const { waiting, creditRequests } = decisions
   const askers = [
     ...waiting.map((one) => one.authorId),
     ...creditRequests.map((one) => one.agentId),

@@ -9,7 +9,7 @@ export function usePagedLimit(filter: object) {
   const limit = grown.pageKey === pageKey ? grown.limit : PAGE_SIZE
   return {
     limit,
-    /** As a list's `key`, it puts each new filter's rows at the top. */
+    /** Given to a list, it puts each new filter's rows at the top. */
     pageKey,
     showMore(shown: readonly unknown[] | undefined) {
       if (shown?.length === limit) setGrown({ pageKey, limit: limit * 2 })

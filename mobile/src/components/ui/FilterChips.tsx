@@ -1,3 +1,4 @@
+import * as React from 'react'
 import { Pressable, ScrollView, View } from 'react-native'
 
 import { useWideLayout } from '../../hooks/useWideLayout'
@@ -12,11 +13,15 @@ type Props<Value extends string> = {
   onChange: (pressed: Value) => void
 }
 
+const CHIPS_AT_FIRST = 8
+
 /** Scrolls from edge to edge, through its parent's gutter. At a desk it wraps: a mouse cannot swipe. */
 export function FilterChips<Value extends string>({ options, value, onChange }: Props<Value>) {
   const chosen: readonly string[] = typeof value === 'string' ? [value] : (value ?? [])
   const several = Array.isArray(value)
   const wraps = useWideLayout()
+  // Those out of sight are drawn after the list that they filter.
+  const drawn = React.useDeferredValue(Infinity, wraps ? Infinity : CHIPS_AT_FIRST)
   return (
     <ScrollView
       horizontal={!wraps}
@@ -31,7 +36,7 @@ export function FilterChips<Value extends string>({ options, value, onChange }: 
         paddingHorizontal: GUTTER,
       }}
     >
-      {options.map((option) => {
+      {options.slice(0, drawn).map((option) => {
         const active = chosen.includes(option.value)
         return (
           <Pressable

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list'
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list'
 import * as React from 'react'
 import { useTranslation } from 'react-i18next'
 import { Platform, View } from 'react-native'
@@ -29,6 +29,8 @@ type Props<Item> = Pick<
   header?: React.ReactNode
   footer?: React.ReactNode
   gap?: number
+  /** A new one scrolls back to the top. Unlike a new `key`, it keeps the rows that are built. */
+  pageKey?: string
 }
 
 export function RecordList<Item>({
@@ -44,6 +46,7 @@ export function RecordList<Item>({
   header,
   footer,
   gap = 12,
+  pageKey,
   ...list
 }: Props<Item>) {
   const { t } = useTranslation()
@@ -51,6 +54,13 @@ export function RecordList<Item>({
   const errorText = typeof error === 'string' ? error : undefined
   const retry = onRetry ?? onRefresh
   const showsStaleRows = Boolean(error) && Boolean(items?.length)
+  const view = React.useRef<FlashListRef<Item>>(null)
+  const shownKey = React.useRef(pageKey)
+
+  React.useEffect(() => {
+    if (shownKey.current !== pageKey) view.current?.scrollToTop()
+    shownKey.current = pageKey
+  }, [pageKey])
 
   function placeholder() {
     if (error) return <FailureView text={errorText} onRetry={retry} />
@@ -68,6 +78,7 @@ export function RecordList<Item>({
 
   return (
     <FlashList
+      ref={view}
       // A keyboard can then scroll a list whose rows are not buttons.
       tabIndex={Platform.OS === 'web' ? 0 : undefined}
       data={items}

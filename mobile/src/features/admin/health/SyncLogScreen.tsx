@@ -86,7 +86,7 @@ export function SyncLogScreen({ userId }: { userId?: string }) {
       }
     >
       <RecordList
-        key={pageKey}
+        pageKey={pageKey}
         items={data}
         error={error && describeError(error)}
         onRefresh={reload}

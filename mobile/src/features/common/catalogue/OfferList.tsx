@@ -49,7 +49,7 @@ export function OfferList({ contractId, renderOffer, actions, header }: Props) {
         )}
       </SearchBand>
       <RecordList
-        key={pageKey}
+        pageKey={pageKey}
         items={offers}
         error={error}
         keyOf={({ id }) => id}

@@ -17,7 +17,7 @@ function Choices({ onPick }: Pick<Props, 'onPick'>) {
     <>
       <SearchBand value={search} onChangeText={setSearch} placeholder={t('searchHint')} />
       <RecordList
-        key={pageKey}
+        pageKey={pageKey}
         items={items}
         error={error}
         keyOf={({ id }) => id}

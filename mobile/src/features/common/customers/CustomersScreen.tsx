@@ -91,7 +91,7 @@ export function CustomersScreen() {
       }
     >
       <RecordList
-        key={pageKey}
+        pageKey={pageKey}
         {...useRefresh()}
         items={items}
         error={error}

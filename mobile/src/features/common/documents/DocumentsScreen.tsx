@@ -92,7 +92,7 @@ export function DocumentsScreen() {
   return (
     <Page scroll={false} bar={<ScreenBar title={t('title')} />} band={band}>
       <RecordList
-        key={pageKey}
+        pageKey={pageKey}
         items={documents}
         error={error}
         keyOf={({ id }) => id}

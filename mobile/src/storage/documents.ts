@@ -91,6 +91,19 @@ export function updateDraft<Type extends DocumentType>(
   })
 }
 
+/** For an editor whose draft comes to be with its first change. */
+export function saveDraft<Type extends DocumentType>(
+  workspace: Workspace,
+  type: Type,
+  id: string,
+  fields: DraftFields<Type> & DraftChanges<Type>,
+): Promise<void> {
+  return inTransaction(workspace, async (inner) => {
+    if (await findDocument(inner, type, id)) await updateDraft(inner, type, id, fields)
+    else await createDraft(inner, type, { ...fields, id })
+  })
+}
+
 const ID_ANYWHERE = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/gi
 
 /** The body is frozen here, so that every try sends the very same one. */

@@ -7,7 +7,6 @@ import {
   weighDelivery,
   type Attempt,
 } from '@sales/domain/rules/delivery'
-import { isEditable } from '@sales/domain/rules/lifecycle'
 
 import { createDraft, deleteDocument, postDocument, updateDraft } from '../documents'
 import { findStop, type Stop } from '../queries/stops'

@@ -4,7 +4,7 @@ import { totalOf } from '@sales/domain/rules/money'
 import { findReturnGaps } from '@sales/domain/rules/returning'
 import { findAnswerProblems, photoIdsOf } from '@sales/domain/rules/survey'
 
-import { createDraft, findDocument, postDocument, updateDraft } from '../documents'
+import { postDocument, saveDraft } from '../documents'
 import { findPresentPrice, listBoughtGoods } from '../queries/returns'
 import { inTransaction, type Workspace } from '../workspace'
 import { queuePhotos } from './photos'
@@ -46,10 +46,7 @@ export async function setReturnedQty(
 export function saveReturn(workspace: Workspace, draft: ReturnDraft) {
   const { id, customerId, orderId, lines, reason, photoIds } = draft
   const fields = { customerId, orderId, lines, reason, photoIds, total: totalOf(lines) }
-  return inTransaction(workspace, async (inner) => {
-    if (await findDocument(inner, 'return', id)) await updateDraft(inner, 'return', id, fields)
-    else await createDraft(inner, 'return', { id, ...fields })
-  })
+  return saveDraft(workspace, 'return', id, fields)
 }
 
 export function postReturn(workspace: Workspace, draft: ReturnDraft) {
@@ -65,11 +62,7 @@ export function saveReport(workspace: Workspace, draft: ReportDraft) {
   const { id, customerId, templateId, templateEdition, templateName, questions, answers } = draft
   const template = { templateId, templateEdition, templateName, questions }
   const fields = { ...template, customerId, answers, photoIds: photoIdsOf(questions, answers) }
-  return inTransaction(workspace, async (inner) => {
-    if (await findDocument(inner, 'outlet-report', id))
-      await updateDraft(inner, 'outlet-report', id, fields)
-    else await createDraft(inner, 'outlet-report', { id, ...fields })
-  })
+  return saveDraft(workspace, 'outlet-report', id, fields)
 }
 
 export function postReport(workspace: Workspace, draft: ReportDraft) {

@@ -2,7 +2,7 @@ import type { Row } from '@sales/domain/entities/registry'
 import { cashIn } from '@sales/domain/rules/cash'
 import { sql } from 'kysely'
 
-import { createDraft, findDocument, postDocument, updateDraft } from '../documents'
+import { findDocument, postDocument, saveDraft } from '../documents'
 import { inTransaction, type Workspace } from '../workspace'
 
 export type PaymentFields = Pick<
@@ -11,11 +11,7 @@ export type PaymentFields = Pick<
 >
 
 export function savePayment(workspace: Workspace, fields: PaymentFields): Promise<void> {
-  return inTransaction(workspace, async (inner) => {
-    if (await findDocument(inner, 'payment', fields.id))
-      await updateDraft(inner, 'payment', fields.id, fields)
-    else await createDraft(inner, 'payment', fields)
-  })
+  return saveDraft(workspace, 'payment', fields.id, fields)
 }
 
 /** Cash is noted apart from the payment, so that it stays counted whatever becomes of that. */

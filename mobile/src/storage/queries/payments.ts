@@ -8,9 +8,6 @@ import { loadLinkedDocuments } from './linkedDocuments'
 
 const ORDERS_OFFERED = 20
 
-export const findPayment = async (workspace: Workspace, id: string) =>
-  (await findDocument(workspace, 'payment', id)) ?? null
-
 export const findLinkedOrder = async (workspace: Workspace, id: string | null) =>
   (id && (await findDocument(workspace, 'order', id))) || null
 

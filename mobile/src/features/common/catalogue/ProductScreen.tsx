@@ -1,4 +1,3 @@
-import { tiersOf } from '@sales/domain/rules/pricing'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
@@ -20,12 +19,13 @@ import { findOffer, type Offer } from '../../../storage/queries/catalogue'
 import { useAskManagerAction } from '../chat/useAskManagerAction'
 import { PriceReason } from './PriceReason'
 import { ProductGallery } from './ProductGallery'
+import { volumeTiers } from './volumeTiers'
 
 function CustomerPrices({ offer }: { offer: Offer }) {
   const { t } = useTranslation('catalogue')
   const format = useFormat()
   if (!offer.terms) return null
-  const tiers = tiersOf(offer, offer.terms).filter(({ minQty }) => minQty > 1)
+  const tiers = volumeTiers(offer)
   return (
     <Card className="gap-3">
       <SectionTitle icon="pricetag-outline" title={t('customerPrice')} />

@@ -7,17 +7,17 @@ import { Divider } from '../../../components/ui/Divider'
 import { LabelValue } from '../../../components/ui/LabelValue'
 import { ListRow } from '../../../components/ui/ListRow'
 import { Notice } from '../../../components/ui/Notice'
-import { toast } from '../../../components/ui/toast'
 import { goTo } from '../../../navigation/navigator'
 import { canOpenMaps, dialPhone, openInMaps } from '../../../services/device/outsideApps'
 import { useCan } from '../../../state/session'
 import type { CustomerCard } from '../../../storage/queries/customerCard'
 import { AssignAgentsSheet } from '../team/AssignAgentsSheet'
+import { leaveFor } from '../visits/leaveFor'
 import { NotesCard } from './NotesCard'
 import { useCustomerWords } from './useCustomerWords'
 
 export function DetailsSection({ card: { customer, agentNames } }: { card: CustomerCard }) {
-  const { t } = useTranslation(['customers', 'day'])
+  const { t } = useTranslation('customers')
   const words = useCustomerWords()
   const proposes = useCan('proposeCustomers')
   const administers = useCan('administer')
@@ -27,10 +27,6 @@ export function DetailsSection({ card: { customer, agentNames } }: { card: Custo
   const place = customer.address || words.detail('geo', customer)
   const unseen = agentIds.length - agentNames.length
   const agents = [...agentNames, ...(unseen > 0 ? [t('otherAgents', { count: unseen })] : [])]
-
-  async function leaveFor(opening: Promise<boolean>) {
-    if (!(await opening)) toast(t('day:noApp'), { tone: 'error' })
-  }
 
   return (
     <>

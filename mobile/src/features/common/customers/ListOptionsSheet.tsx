@@ -15,7 +15,7 @@ import {
   type CustomerSearch,
 } from '../../../storage/queries/customers'
 
-export type ListOptions = Required<Pick<CustomerSearch, 'sort' | 'category' | 'agentId'>>
+type ListOptions = Required<Pick<CustomerSearch, 'sort' | 'category' | 'agentId'>>
 export const DEFAULT_OPTIONS: ListOptions = { sort: 'name', category: '', agentId: '' }
 
 type Props = { options: ListOptions; onChange: (options: ListOptions) => void; onClose: () => void }

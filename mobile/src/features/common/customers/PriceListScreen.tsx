@@ -1,4 +1,3 @@
-import { tiersOf } from '@sales/domain/rules/pricing'
 import { useTranslation } from 'react-i18next'
 
 import { LabelValue } from '../../../components/ui/LabelValue'
@@ -17,6 +16,7 @@ import { findCustomerCard } from '../../../storage/queries/customerCard'
 import { OfferList } from '../catalogue/OfferList'
 import { OfferRow } from '../catalogue/OfferRow'
 import { usePriceReason } from '../catalogue/PriceReason'
+import { volumeTiers } from '../catalogue/volumeTiers'
 import { priceListFile } from './customerFiles'
 import { PendingPage } from './PendingPage'
 import { useCustomerWords } from './useCustomerWords'
@@ -24,7 +24,7 @@ import { useCustomerWords } from './useCustomerWords'
 function PriceRow({ offer, contractId }: { offer: Offer; contractId: string }) {
   const format = useFormat()
   const reasonOf = usePriceReason()
-  const tiers = offer.terms ? tiersOf(offer, offer.terms).filter(({ minQty }) => minQty > 1) : []
+  const tiers = volumeTiers(offer)
   return (
     <OfferRow offer={offer} onPress={() => goTo('Product', { id: offer.id, contractId })}>
       {tiers.map(({ minQty, quote }) => (

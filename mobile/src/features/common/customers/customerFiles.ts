@@ -1,6 +1,6 @@
 import { AGEING_BANDS } from '@sales/domain/rules/ageing'
 import { moneyToWire, type Money } from '@sales/domain/rules/money'
-import { tiersOf, type Quote } from '@sales/domain/rules/pricing'
+import { type Quote } from '@sales/domain/rules/pricing'
 import Papa from 'papaparse'
 
 import type { Format } from '../../../i18n/format'
@@ -8,6 +8,7 @@ import { i18n } from '../../../i18n/i18n'
 import { listOffers, type Offer } from '../../../storage/queries/catalogue'
 import { findStatement, type CustomerCard } from '../../../storage/queries/customerCard'
 import type { Workspace } from '../../../storage/workspace'
+import { volumeTiers } from '../catalogue/volumeTiers'
 
 type Cell = string | null | undefined
 
@@ -48,7 +49,7 @@ export async function priceListFile(
 ) {
   const { amount, file } = sheetFor(workspace, card, format)
   const rows = (await listOffers(workspace, { contractId })).flatMap((offer) => {
-    const tiers = offer.terms ? tiersOf(offer, offer.terms).filter(({ minQty }) => minQty > 1) : []
+    const tiers = volumeTiers(offer)
     return [...(offer.quote ? [{ minQty: 1, quote: offer.quote }] : []), ...tiers].map(
       ({ minQty, quote }) => [
         ...[offer.sku, offer.name, offer.unit, format.editable(minQty)],

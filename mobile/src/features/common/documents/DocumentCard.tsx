@@ -10,7 +10,8 @@ import { goTo } from '../../../navigation/navigator'
 import { useWorkspace } from '../../../state/session'
 import type { DocumentSummary } from '../../../storage/queries/documents'
 import { ListedCard } from '../ListedCard'
-import { describeRejection, DOCUMENT_LOOKS } from './documentLooks'
+import { describeRejection } from './describeRejection'
+import { DOCUMENT_LOOKS } from './documentLooks'
 
 type Props = { document: DocumentSummary }
 

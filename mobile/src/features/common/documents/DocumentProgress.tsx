@@ -5,7 +5,7 @@ import { AppText } from '../../../components/ui/AppText'
 import { Notice } from '../../../components/ui/Notice'
 import { useFormat } from '../../../hooks/useFormat'
 import type { OutboxEntry } from '../../../storage/outbox'
-import { describeRejection } from './documentLooks'
+import { describeRejection } from './describeRejection'
 import { SendNowButton } from './SendNowButton'
 
 type Props = {

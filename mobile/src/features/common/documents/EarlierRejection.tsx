@@ -2,7 +2,7 @@ import type { DocumentRow } from '@sales/domain/entities/entity'
 import { useTranslation } from 'react-i18next'
 
 import { Notice } from '../../../components/ui/Notice'
-import { describeRejection } from './documentLooks'
+import { describeRejection } from './describeRejection'
 
 type Props = { draft: Pick<DocumentRow, 'id'> & Partial<DocumentRow> }
 

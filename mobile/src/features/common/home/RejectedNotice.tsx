@@ -5,7 +5,7 @@ import { useLiveQuery } from '../../../hooks/useLiveQuery'
 import { goTo } from '../../../navigation/navigator'
 import { useWorkspace } from '../../../state/session'
 import { listDocuments } from '../../../storage/queries/documents'
-import { describeRejection } from '../documents/documentLooks'
+import { describeRejection } from '../documents/describeRejection'
 
 export function useRejectedDocuments() {
   const authorId = useWorkspace().me.id

@@ -1,4 +1,3 @@
-import type { Row } from '@sales/domain/entities/registry'
 import { PAYMENT_METHODS } from '@sales/domain/entities/workday'
 import { parseTypedMoney, type Money } from '@sales/domain/rules/money'
 import * as React from 'react'
@@ -39,9 +38,7 @@ function owedBy(
   return payer?.orders.find(({ id }) => id === orderId)?.unpaid ?? payer?.customer?.debt ?? 0
 }
 
-type Props = { initial: PaymentFields; stored?: Row<'payments'> }
-
-export function PaymentForm({ initial, stored }: Props) {
+export function PaymentForm({ initial }: { initial: PaymentFields }) {
   const { t } = useTranslation(['payments', 'common'])
   const format = useFormat()
   const workspace = useWorkspace()
@@ -114,8 +111,8 @@ export function PaymentForm({ initial, stored }: Props) {
         </TotalBar>
       }
     >
-      <EarlierRejection draft={stored ?? initial} />
-      <CustomerHeading draft={stored ?? initial} note={debtText} />
+      <EarlierRejection draft={initial} />
+      <CustomerHeading draft={initial} note={debtText} />
       <NumberInput
         label={t('common:amount')}
         suffix={format.currencySign}

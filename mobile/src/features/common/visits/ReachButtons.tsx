@@ -2,8 +2,8 @@ import type { Row } from '@sales/domain/entities/registry'
 import { useTranslation } from 'react-i18next'
 
 import { IconButton } from '../../../components/ui/IconButton'
-import { toast } from '../../../components/ui/toast'
 import { canOpenMaps, dialPhone, openInMaps } from '../../../services/device/outsideApps'
+import { leaveFor } from './leaveFor'
 
 type Props = { customer: Pick<Row<'customers'>, 'name' | 'address' | 'geo' | 'contacts'> }
 
@@ -12,7 +12,6 @@ export function ReachButtons({ customer }: Props) {
   const { t } = useTranslation('day')
   const { name, address, geo } = customer
   const contact = customer.contacts.find(({ phone }) => phone)
-  const report = (opened: boolean) => opened || toast(t('noApp'), { tone: 'error' })
   return (
     <>
       {contact && (
@@ -21,7 +20,7 @@ export function ReachButtons({ customer }: Props) {
           hue="success"
           icon="call-outline"
           label={t('call', { name })}
-          onPress={() => dialPhone(contact.phone).then(report)}
+          onPress={() => leaveFor(dialPhone(contact.phone))}
         />
       )}
       {canOpenMaps && !!(geo ?? address) && (
@@ -30,7 +29,7 @@ export function ReachButtons({ customer }: Props) {
           hue="progress"
           icon="navigate-outline"
           label={t('wayTo', { name })}
-          onPress={() => openInMaps(customer).then(report)}
+          onPress={() => leaveFor(openInMaps(customer))}
         />
       )}
     </>

@@ -8,6 +8,7 @@ import { LabelValue } from '../../../components/ui/LabelValue'
 import { useFormat } from '../../../hooks/useFormat'
 import { canOpenMaps, openInMaps } from '../../../services/device/outsideApps'
 import { positionText } from '../customers/useCustomerWords'
+import { leaveFor } from './leaveFor'
 import { VisitControls } from './VisitControls'
 
 export function VisitDetails({ document }: { document: Row<'visits'> }) {
@@ -36,7 +37,7 @@ export function VisitDetails({ document }: { document: Row<'visits'> }) {
           kind="secondary"
           icon="map-outline"
           label={t('openInMaps')}
-          onPress={() => openInMaps({ name: document.customerName, geo })}
+          onPress={() => leaveFor(openInMaps({ name: document.customerName, geo }))}
         />
       )}
     </Card>

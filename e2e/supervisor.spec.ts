@@ -84,3 +84,19 @@ test('at a desk, documents are decided and a day of orders goes to a forwarder',
   await expect(page.getByText('Every order has a forwarder')).toBeVisible()
   expect(await forwarder.rows('orders')).toHaveLength(2)
 })
+
+test('at a desk an admin syncs from home, reaches every filter and uploads plans', async ({
+  company: _,
+  openApp,
+}) => {
+  const page = await openApp('admin', DESK)
+  await expect(button(page, 'Notifications')).toBeInViewport()
+  await Promise.all([page.waitForResponse(/\/sync$/), button(page, 'Sync now').click()])
+
+  await openSection(page, 'Users')
+  await expect(page.getByRole('radio').last()).toBeInViewport({ ratio: 1 })
+
+  await openSection(page, 'Plan')
+  await button(page, 'Upload plans').click()
+  await expect(page.getByRole('heading', { name: 'Sales plans' })).toBeVisible()
+})

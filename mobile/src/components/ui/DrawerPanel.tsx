@@ -1,4 +1,3 @@
-import * as React from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -15,10 +14,9 @@ type Props = {
   /** Groups of rows, with a hairline between groups. */
   sections: readonly (readonly MenuItem[])[]
   activeKey?: string
-  footer?: React.ReactNode
 }
 
-export function DrawerPanel({ title, subtitle, sections, activeKey, footer }: Props) {
+export function DrawerPanel({ title, subtitle, sections, activeKey }: Props) {
   const insets = useSafeAreaInsets()
   return (
     <View role="navigation" className="flex-1 bg-white" style={{ paddingBottom: insets.bottom }}>
@@ -49,7 +47,6 @@ export function DrawerPanel({ title, subtitle, sections, activeKey, footer }: Pr
             </View>
           ))}
       </ScrollView>
-      {footer && <View className="gap-2 border-t border-line-soft p-4">{footer}</View>}
     </View>
   )
 }

@@ -9,7 +9,7 @@ export const shell = defineTexts({
     syncFailed: 'Sync failed: {{reason}}',
     switchOrganisation: 'Switch organisation',
     greeting: 'Hello, {{name}}',
-    pickFromList: 'Choose something from the list',
+    pickFromList: 'What you open in the list appears here',
     startFailed: {
       title: 'Your data could not be opened',
       phone: 'Nothing is lost. Unlock the phone, check its free space and try again.',
@@ -50,7 +50,7 @@ export const shell = defineTexts({
     syncFailed: 'Обмен не удался: {{reason}}',
     switchOrganisation: 'Сменить организацию',
     greeting: 'Привет, {{name}}',
-    pickFromList: 'Выберите что-нибудь в списке',
+    pickFromList: 'Здесь откроется то, что вы выберете в списке',
     startFailed: {
       title: 'Не удалось открыть ваши данные',
       phone: 'Ничего не потеряно. Разблокируйте телефон, проверьте свободное место и повторите.',

@@ -1,4 +1,5 @@
 import { linkTo } from '@sales/domain/notifications/links'
+import { z } from 'zod'
 
 import { describeNotification, previewOf } from '../../i18n/describeNews'
 import { formatFor } from '../../i18n/format'
@@ -95,6 +96,15 @@ export const alertsDeviceFeature: PhoneFeature = {
   start(connected) {
     void quietly(lastSyncTime(connected).then((at) => (awaitsFirstSync = at === null)))
     void quietly(prepareNotifications(i18n.t('inbox:channel')))
-    return () => void quietly(setAppBadge(0))
+    // No pull follows a message, and the app may be running with no screens to notice it.
+    const stop = connected.socket.on(
+      'message:new',
+      z.unknown(),
+      () => void quietly(raiseAlerts(connected)),
+    )
+    return () => {
+      stop()
+      void quietly(setAppBadge(0))
+    }
   },
 }

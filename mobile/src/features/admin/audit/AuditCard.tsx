@@ -18,7 +18,7 @@ export function AuditCard({ entry, names }: Props) {
     <Card className="gap-1.5">
       <ListRow
         title={title}
-        subtitle={`${entry.actorName ?? t('audit.operator')} · ${format.dateTime(entry.at)}`}
+        subtitle={`${format.dateTime(entry.at)} · ${entry.actorName ?? t('audit.operator')}`}
       />
       {lines.length > 0 && <Divider />}
       {lines.map(({ label, value }, index) => (

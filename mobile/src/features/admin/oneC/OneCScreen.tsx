@@ -11,7 +11,7 @@ import { useServerQuery } from '../../../hooks/useServerQuery'
 import { ScreenBar } from '../../../navigation/ScreenBar'
 import { fetchOneC } from '../../../services/api/oneC'
 import { useWorkspace } from '../../../state/session'
-import { AwaitingServer } from '../AwaitingServer'
+import { PendingPage } from '../../common/customers/PendingPage'
 import { AccessFields } from './AccessFields'
 import { ConnectionState } from './ConnectionState'
 import { DefaultFields } from './DefaultFields'
@@ -75,6 +75,6 @@ export function OneCScreen() {
     const timer = setInterval(reload, REFRESH_MS)
     return () => clearInterval(timer)
   }, [isWatched, reload])
-  if (!data) return <AwaitingServer title={t('screen.OneC')} query={query} />
+  if (!data) return <PendingPage title={t('screen.OneC')} {...query} />
   return <ConnectionPage state={data} reload={reload} />
 }

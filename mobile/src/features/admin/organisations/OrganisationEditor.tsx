@@ -25,7 +25,7 @@ import {
 import { useSession, useWorkspace } from '../../../state/session'
 import { CopyableValue } from '../../common/profile/CopyableValue'
 import { problemOf, showAtField } from '../../common/profile/fieldProblems'
-import { AwaitingServer } from '../AwaitingServer'
+import { PendingPage } from '../../common/customers/PendingPage'
 import { useLeaveGuard } from '../../common/customers/useLeaveGuard'
 import { ExchangeKeyCard } from './ExchangeKeyCard'
 
@@ -143,7 +143,7 @@ function ExistingOrganisation({ id }: { id: string }) {
   const { t } = useTranslation('shell')
   const query = useServerQuery(fetchOrganisations)
   const organisation = query.data?.find((each) => each.id === id)
-  if (!organisation) return <AwaitingServer title={t('screen.Organisations')} query={query} />
+  if (!organisation) return <PendingPage title={t('screen.Organisations')} {...query} />
   if (organisation.subscriptionActive) return <OrganisationForm organisation={organisation} />
   return (
     <Page bar={<ScreenBar title={organisation.name} />}>

@@ -12,10 +12,8 @@ import { View } from 'react-native'
 import { AppButton } from '../../../components/ui/AppButton'
 import { Card } from '../../../components/ui/Card'
 import { confirm } from '../../../components/ui/confirm'
-import { FailureView } from '../../../components/ui/FailureView'
 import { IconButton } from '../../../components/ui/IconButton'
 import { Input } from '../../../components/ui/Input'
-import { LoadingView } from '../../../components/ui/LoadingView'
 import { Page } from '../../../components/ui/Page'
 import { SelectField } from '../../../components/ui/SelectField'
 import { SwitchRow } from '../../../components/ui/SwitchRow'
@@ -28,17 +26,14 @@ import type { ScreenProps } from '../../../navigation/types'
 import { deleteTemplate, saveTemplate } from '../../../services/api/reports'
 import { useEngine } from '../../../state/session'
 import { findTemplate } from '../../../storage/queries/reports'
+import { PendingPage } from '../../common/customers/PendingPage'
 import { useLeaveGuard } from '../../common/customers/useLeaveGuard'
 
 export function TemplateEditorScreen({ id }: ScreenProps<'TemplateEditor'>) {
   const { t } = useTranslation('shell')
   const { data, error } = useLiveQuery(findTemplate, id)
   if (data !== undefined) return <TemplateFields id={id} stored={data} />
-  return (
-    <Page bar={<ScreenBar title={t('screen.Templates')} />}>
-      {error ? <FailureView /> : <LoadingView />}
-    </Page>
-  )
+  return <PendingPage title={t('screen.Templates')} data={data} error={error} />
 }
 
 function TemplateFields({ id, stored }: { id: string; stored: TemplateForm | null }) {

@@ -19,7 +19,7 @@ import { fetchAccount } from '../../../services/api/admin'
 import { useSessionState } from '../../../state/session'
 import { listPossibleManagers } from '../../../storage/queries/users'
 import { problemOf } from '../../common/profile/fieldProblems'
-import { AwaitingServer } from '../AwaitingServer'
+import { PendingPage } from '../../common/customers/PendingPage'
 import { useUserForm } from './useUserForm'
 
 const ROLE_ICONS = {
@@ -140,7 +140,7 @@ function ExistingUser({ id }: { id: string }) {
   const { t } = useTranslation('admin')
   const query = useServerQuery(fetchAccount, id)
   const user = query.data
-  return user ? <UserForm user={user} /> : <AwaitingServer title={t('editor.edit')} query={query} />
+  return user ? <UserForm user={user} /> : <PendingPage title={t('editor.edit')} {...query} />
 }
 
 export function UserEditor({ id }: { id?: string }) {

@@ -19,7 +19,7 @@ import type { ScreenProps } from '../../../navigation/types'
 import { changeUser, fetchAccount } from '../../../services/api/admin'
 import { useSessionState, useWorkspace } from '../../../state/session'
 import { findManagerName } from '../../../storage/queries/users'
-import { AwaitingServer } from '../AwaitingServer'
+import { PendingPage } from '../../common/customers/PendingPage'
 import { DeviceCard } from './DeviceCard'
 import { EntryCard } from './EntryCard'
 
@@ -47,7 +47,7 @@ export function UserScreen({ id }: ScreenProps<'User'>) {
     query.reload()
   })
 
-  if (user?.id !== id) return <AwaitingServer title={t('user.title')} query={query} />
+  if (user?.id !== id) return <PendingPage title={t('user.title')} {...query} />
   const edit = {
     icon: 'create-outline',
     label: t('common:edit'),

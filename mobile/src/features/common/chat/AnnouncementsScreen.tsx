@@ -25,6 +25,7 @@ import {
   listThreads,
   type AnnouncementSummary,
 } from '../../../storage/queries/threads'
+import { useLeaveGuard } from '../customers/useLeaveGuard'
 
 function AnnouncementCard({ announcement }: { announcement: AnnouncementSummary }) {
   const { t } = useTranslation('chat')
@@ -68,6 +69,7 @@ export function AnnouncementsScreen() {
   const { data: threads = [] } = useLiveQuery(listThreads)
   const [text, setText] = React.useState('')
   const [chosenIds, setChosenIds] = React.useState<string[] | null>(null)
+  useLeaveGuard(text.trim() !== '')
   const team = threads
     .filter(({ closed, isWithManager }) => !closed && !isWithManager)
     .sort((a, b) => a.partner.name.localeCompare(b.partner.name))

@@ -6,7 +6,6 @@ import { View } from 'react-native'
 import { AppButton } from '../../../components/ui/AppButton'
 import { AppText } from '../../../components/ui/AppText'
 import { Avatar } from '../../../components/ui/Avatar'
-import { Card } from '../../../components/ui/Card'
 import { CountBubble } from '../../../components/ui/CountBubble'
 import type { IconAction } from '../../../components/ui/IconButton'
 import { Page } from '../../../components/ui/Page'
@@ -20,6 +19,7 @@ import { ScreenBar } from '../../../navigation/ScreenBar'
 import { useCan, useWorkspace } from '../../../state/session'
 import { listThreads, type ThreadSummary } from '../../../storage/queries/threads'
 import { todayIn } from '../../../storage/workspace'
+import { ListedCard } from '../ListedCard'
 import { MessageSearch } from './MessageSearch'
 import { ThreadScreen } from './ThreadScreen'
 import { useOnlineUsers } from './useLiveSigns'
@@ -32,7 +32,8 @@ function ThreadRow({ thread, online }: { thread: ThreadSummary; online: boolean 
   const isToday = last && dayIn(workspace.organisation.timeZone, last.at) === todayIn(workspace)
   const preview = last && (last.isMine ? t('youSaid', { text: previewOf(last) }) : previewOf(last))
   return (
-    <Card
+    <ListedCard
+      id={id}
       className="flex-row items-center gap-3"
       onPress={() => goTo('Thread', { id })}
       testID="thread"
@@ -65,7 +66,7 @@ function ThreadRow({ thread, online }: { thread: ThreadSummary; online: boolean 
           </AppText>
         )}
       </View>
-    </Card>
+    </ListedCard>
   )
 }
 

@@ -1,8 +1,5 @@
 import { MAX_NOTE_LENGTH, type CreditDecision } from '@sales/domain/protocol/creditRequest'
-import { AGEING_BANDS } from '@sales/domain/rules/ageing'
 import { isEditable } from '@sales/domain/rules/lifecycle'
-import { lineAmount } from '@sales/domain/rules/money'
-import { findCreditBlock } from '@sales/domain/rules/ordering'
 import * as React from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -15,7 +12,6 @@ import { LabelValue } from '../../../components/ui/LabelValue'
 import { ListRow } from '../../../components/ui/ListRow'
 import { StatusPill } from '../../../components/ui/StatusPill'
 import { useAction } from '../../../hooks/useAction'
-import { useFormat } from '../../../hooks/useFormat'
 import { useLiveQuery } from '../../../hooks/useLiveQuery'
 import { describeCode } from '../../../i18n/describeError'
 import { goTo } from '../../../navigation/navigator'
@@ -23,67 +19,9 @@ import { decideCredit } from '../../../services/api/chat'
 import { useCan, useEngine, useWorkspace } from '../../../state/session'
 import { postOrder } from '../../../storage/commands/postOrder'
 import { findCreditCase, type CreditCase } from '../../../storage/queries/creditRequests'
-import { AmountRow } from '../AmountRow'
+import { CreditFigures } from './CreditFigures'
 
 const STATUS_TONES = { pending: 'waiting', approved: 'success', declined: 'error' } as const
-
-function Figures({ request, ageing }: CreditCase) {
-  const { t } = useTranslation('chat')
-  const { money, quantity } = useFormat()
-  const [showsLines, setShowsLines] = React.useState(false)
-  const { total, debt, exposure, creditLimit, lines } = request
-  const excess = findCreditBlock(creditLimit, exposure, total)?.excess
-  return (
-    <>
-      <LabelValue inline label={t('credit.order')} value={money(total)} />
-      <LabelValue inline label={t('credit.debt')} value={money(debt)} />
-      {ageing &&
-        ageing.overdue > 0 &&
-        AGEING_BANDS.filter((band) => ageing.bands[band] > 0).map((band) => (
-          <LabelValue
-            key={band}
-            inline
-            className="pl-3"
-            tone={band === 'notDue' ? undefined : 'error'}
-            label={t(`credit.band.${band}`)}
-            value={money(ageing.bands[band])}
-          />
-        ))}
-      {ageing?.overdue === 0 && debt > 0 && (
-        <AppText variant="label" tone="success" className="pl-3">
-          {t('credit.nothingOverdue')}
-        </AppText>
-      )}
-      {exposure !== debt && (
-        <LabelValue inline label={t('credit.exposure')} value={money(exposure)} />
-      )}
-      {creditLimit !== null && (
-        <LabelValue inline label={t('credit.limit')} value={money(creditLimit)} />
-      )}
-      {!!excess && (
-        <LabelValue inline tone="error" label={t('credit.excess')} value={money(excess)} />
-      )}
-      {lines.length > 0 && (
-        <AppButton
-          small
-          kind="link"
-          icon={showsLines ? 'chevron-up' : 'chevron-down'}
-          label={t('credit.lines', { number: lines.length })}
-          onPress={() => setShowsLines(!showsLines)}
-        />
-      )}
-      {showsLines &&
-        lines.map((line, index) => (
-          <AmountRow
-            key={index}
-            title={line.name}
-            subtitle={`${quantity(line.qty, line.unit)} × ${money(line.price)}`}
-            amount={money(lineAmount(line))}
-          />
-        ))}
-    </>
-  )
-}
 
 function Decision({ id }: { id: string }) {
   const { t } = useTranslation('chat')
@@ -203,7 +141,7 @@ export function CreditRequestCard({ request: { id }, inThread = false, brief = f
             subtitle={isManager ? request.agentName : null}
             onPress={found.ageing && (() => goTo('Customer', { id: request.customerId }))}
           />
-          <Figures {...found} />
+          <CreditFigures {...found} />
         </>
       )}
       {!inThread && !!note && <LabelValue label={request.agentName} value={note} />}

@@ -39,11 +39,8 @@ export function documentToWire(type: DocumentType, source: object): Record<strin
 /** The reason of a conflict that ends once the revision before this one is rejected. */
 export const EARLIER_REVISION_WAITS = 'earlier_revision_waits'
 
-/**
- * The reason of a refusal for a customer or order that the author never held. The app offers no
- * such thing, so to it this means that a restored server has yet to get it back.
- */
-export const NEVER_HELD = 'never_held'
+/** The reason of a refusal that ends once a restored server has the customer or order back. */
+export const NOT_BACK_YET = 'not_back_yet'
 
 export const uploadReply = z.object({
   status: z.enum(STATUSES),

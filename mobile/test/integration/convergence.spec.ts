@@ -1,3 +1,4 @@
+import { RESTORE_WAIT_MS } from '@sales/domain/rules/lifecycle'
 import { voidAllCursors } from '@sales/server/storage/feed/counters'
 import { ok, startCompany } from '@sales/server/test/company'
 import fc from 'fast-check'
@@ -187,6 +188,8 @@ test.each([11, 22, 33, 44])('phones converge on exactly their scope (seed %i)', 
     ok(await change(login, { orgIds: [orgId, elsewhere] }))
     model.people.get(login).belongs = true
   }
+  // After a reset, an order for a customer that was never held waits that long to be refused.
+  installation.advanceClock(RESTORE_WAIT_MS)
   await expectConvergence()
 
   const onPhone = (id, login) => findDocument(phones[login].workspace, 'order', id)

@@ -31,7 +31,7 @@ async function start(options = {}) {
         rmSync(data, { recursive: true })
         cpSync(copy, data, { recursive: true })
       })
-      await voidAllCursors(installation.context.db)
+      await voidAllCursors(installation.context.db, installation.now())
       await phone.engine.pull()
       await phone.engine?.syncNow()
     },

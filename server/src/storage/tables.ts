@@ -21,7 +21,13 @@ export const coreTables = {
    * order and a cursor never passes a change that is yet to commit. A new `epoch` voids all cursors.
    */
   counters: defineTable({
-    fields: { orgId: f.id, lane: f.oneOf(['main', 'chat']), head: f.integer, epoch: f.text() },
+    fields: {
+      orgId: f.id,
+      lane: f.oneOf(['main', 'chat']),
+      head: f.integer,
+      epoch: f.text(),
+      restoredAt: f.optional(f.instant),
+    },
     key: ['orgId', 'lane'],
   }),
 

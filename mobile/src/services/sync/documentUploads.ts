@@ -2,12 +2,10 @@ import type { DocumentRow } from '@sales/domain/entities/entity'
 import {
   DOCUMENTS,
   EARLIER_REVISION_WAITS,
-  NEVER_HELD,
+  NOT_BACK_YET,
   uploadReply,
 } from '@sales/domain/protocol/documents'
 import { Refusal } from '@sales/domain/protocol/refusal'
-import { addMs } from '@sales/domain/rules/calendar'
-import { RESTORE_WAIT_MS } from '@sales/domain/rules/lifecycle'
 
 import type { QueuedDocument } from '../../storage/documents'
 import type { OutboxEntry, QueuedRequest } from '../../storage/outbox'
@@ -32,17 +30,18 @@ async function settle(
     .execute()
 }
 
-/** What a restored server lacks, and may soon have again. Null if the refusal is final. */
-function reasonToWait({ now }: Workspace, { createdAt }: OutboxEntry, error: unknown) {
-  const reason = error instanceof Refusal ? error.details?.reason : undefined
-  // Shown as rejected, it would be posted once more, though the back office may have accepted it.
-  if (reason === EARLIER_REVISION_WAITS) {
-    return 'The earlier version of this document still waits for its answer'
-  }
-  if (reason === NEVER_HELD && createdAt > addMs(now(), -RESTORE_WAIT_MS)) {
-    return 'It waits for its customer or order to be assigned to you again'
-  }
-  return null
+/**
+ * By their reasons, the refusals of a restored server that lacks what came before. Shown as rejected,
+ * the document would be posted once more, though the back office may have accepted it already.
+ */
+const WAITS = new Map<unknown, string>([
+  [EARLIER_REVISION_WAITS, 'The earlier version of this document still waits for its answer'],
+  [NOT_BACK_YET, 'It waits for its customer or order to be assigned to you again'],
+])
+
+function waitIfAhead(error: unknown): never {
+  const wait = error instanceof Refusal && WAITS.get(error.details?.reason)
+  throw wait ? new Error(wait) : error
 }
 
 export const documentUploads: PhoneFeature = {
@@ -52,10 +51,7 @@ export const documentUploads: PhoneFeature = {
         const { type, body } = entry.payload as QueuedDocument
         const { status, error } = await connected.api
           .post(`/documents/${type}`, body, uploadReply)
-          .catch((refusal: unknown) => {
-            const reason = reasonToWait(connected, entry, refusal)
-            throw reason ? new Error(reason) : refusal
-          })
+          .catch(waitIfAhead)
         // An acceptance is left to the pull, which brings the customer's new debt along with it.
         const outcome = status === 'rejected' ? { status, error } : ({ status: 'sent' } as const)
         await settle(connected, entry, { ...outcome, origin: 'server' })

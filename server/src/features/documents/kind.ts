@@ -1,13 +1,14 @@
 import type { Row } from '@sales/domain/entities/registry'
 import {
-  NEVER_HELD,
+  NOT_BACK_YET,
   type DocumentBody,
   type DocumentEntity,
   type DocumentType,
 } from '@sales/domain/protocol/documents'
 import type { DocumentResult } from '@sales/domain/protocol/exchange'
 import { invalidAt, Refusal } from '@sales/domain/protocol/refusal'
-import type { Day, Instant } from '@sales/domain/rules/calendar'
+import { addMs, type Day, type Instant } from '@sales/domain/rules/calendar'
+import { RESTORE_WAIT_MS } from '@sales/domain/rules/lifecycle'
 import type { Money } from '@sales/domain/rules/money'
 import type { ServerContext } from '../../context'
 import { hasEverHeld } from '../../storage/feed/holdings'
@@ -58,6 +59,16 @@ export function kindOf(server: ServerContext, type: DocumentType): DocumentKind 
   return kinds.find(Boolean) as DocumentKind | undefined
 }
 
+async function wasLatelyRestored({ db, orgId, now }: OrgWriter): Promise<boolean> {
+  const counter = await db
+    .selectFrom('counters')
+    .select('lane')
+    .where('orgId', '=', orgId)
+    .where('restoredAt', '>', addMs(now, -RESTORE_WAIT_MS))
+    .executeTakeFirst()
+  return counter !== undefined
+}
+
 /** Work already done is never refused because its subject has since moved to someone else. */
 export async function requireEverHeld(
   org: OrgWriter,
@@ -65,12 +76,10 @@ export async function requireEverHeld(
   entity: 'customers' | 'orders',
   id: string,
 ) {
-  if (!(await hasEverHeld(org.db, author, entity, id))) {
-    const subject = entity === 'customers' ? 'customer' : 'order'
-    throw new Refusal('forbidden', `That ${subject} was never assigned to you`, {
-      reason: NEVER_HELD,
-    })
-  }
+  if (await hasEverHeld(org.db, author, entity, id)) return
+  const subject = entity === 'customers' ? 'customer' : 'order'
+  const details = (await wasLatelyRestored(org)) ? { reason: NOT_BACK_YET } : undefined
+  throw new Refusal('forbidden', `That ${subject} was never assigned to you`, details)
 }
 
 /**

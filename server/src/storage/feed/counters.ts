@@ -68,10 +68,10 @@ export async function createCounters(db: Database, orgId: string) {
 }
 
 /** Makes every phone drop what it has synced and pull it afresh, as it must after a restore. */
-export async function voidAllCursors(db: Database) {
+export async function voidAllCursors(db: Database, now = new Date()) {
   await db
     .updateTable('counters')
-    .set({ epoch: randomToken(9) })
+    .set({ epoch: randomToken(9), restoredAt: now.toISOString() })
     .execute()
 }
 

@@ -4,6 +4,11 @@ import { readFileSync } from 'node:fs'
 import { request as httpRequest } from 'node:http'
 import { get } from 'node:https'
 import { join } from 'node:path'
+import {
+  OLDEST_PROTOCOL_VERSION,
+  PROTOCOL_HEADER,
+  PROTOCOL_VERSION,
+} from '@sales/domain/protocol/version'
 import { expect, onTestFinished, test } from 'vitest'
 import { readSettings } from '../../../src/config/settings'
 import { startServer } from '../../../src/server'
@@ -125,3 +130,12 @@ test('a command that fails says why in one line', async () => {
     expect(stderr).toContain(cause)
   }
 }, 90_000)
+
+test('an app that is too old is told so, and one of this version is served', async () => {
+  const { url } = await startInstallation()
+  const askAs = (version) =>
+    fetch(`${url}/health`, { headers: { [PROTOCOL_HEADER]: String(version) } })
+  const refused = await askAs(OLDEST_PROTOCOL_VERSION - 1)
+  expect([refused.status, (await refused.json()).error.code]).toEqual([426, 'app_too_old'])
+  expect((await askAs(PROTOCOL_VERSION)).status).toBe(200)
+})

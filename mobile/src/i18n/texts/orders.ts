@@ -112,8 +112,8 @@ export const orders = defineTexts({
     deliveredQty: 'Доставлено: {{quantity}}',
     belowRule: 'Ниже положенной цены {{price}}',
     fill: {
-      usual: 'Обычный заказ',
-      last: 'Повторить последний',
+      usual: 'Как обычно',
+      last: 'Повтор заказа',
       nothing: 'У клиента нет недавних заказов.',
       notOnSale: 'Больше не продаётся и не добавлено:',
       toScan: 'Маркированные товары нужно отсканировать:',

@@ -110,7 +110,7 @@ export function OrderEditor({ order, exposure, approved, leftOut: leftOutAtFirst
       )}
     </>
   )
-  const addProducts = { label: t('addProducts'), onPress: () => setTab('catalogue') }
+  const openCatalogue = () => setTab('catalogue')
 
   return (
     <Page
@@ -124,6 +124,7 @@ export function OrderEditor({ order, exposure, approved, leftOut: leftOutAtFirst
           exposure={exposure}
           approved={approved}
           onRefused={() => setTab('lines')}
+          onAddProducts={tab === 'lines' ? openCatalogue : undefined}
         />
       }
     >
@@ -138,10 +139,17 @@ export function OrderEditor({ order, exposure, approved, leftOut: leftOutAtFirst
           )}
           gap={8}
           header={header}
-          empty={{ icon: 'cart-outline', title: t('noLines'), action: addProducts }}
+          empty={{ icon: 'cart-outline', title: t('noLines') }}
           footer={
             <>
-              {lines.length > 0 && <AppButton kind="secondary" icon="add" {...addProducts} />}
+              {lines.length > 0 && (
+                <AppButton
+                  kind="secondary"
+                  icon="add"
+                  label={t('addProducts')}
+                  onPress={openCatalogue}
+                />
+              )}
               <OrderComment order={order} />
               {lines.length > 0 && (
                 <AppButton

@@ -25,10 +25,12 @@ type Props = {
   approved: boolean
   /** Something in the order itself needs a look. */
   onRefused: () => void
+  /** Takes the place of Post while there is nothing to post. */
+  onAddProducts?: () => void
 }
 
 /** The running total, the credit that it leaves, and Post. */
-export function PostBar({ order, limit, exposure, approved, onRefused }: Props) {
+export function PostBar({ order, limit, exposure, approved, onRefused, onAddProducts }: Props) {
   const { t } = useTranslation(['orders', 'common'])
   const { money } = useFormat()
   const workspace = useWorkspace()
@@ -56,12 +58,16 @@ export function PostBar({ order, limit, exposure, approved, onRefused }: Props) 
   return (
     <>
       <TotalBar label={t('common:total')} total={money(order.total)} {...creditNote()}>
-        <AppButton
-          label={t('common:post')}
-          disabled={order.lines.length === 0}
-          busy={post.busy}
-          onPress={post.run}
-        />
+        {order.lines.length === 0 && onAddProducts ? (
+          <AppButton label={t('addProducts')} onPress={onAddProducts} />
+        ) : (
+          <AppButton
+            label={t('common:post')}
+            disabled={order.lines.length === 0}
+            busy={post.busy}
+            onPress={post.run}
+          />
+        )}
       </TotalBar>
       {block && (
         <Sheet visible={explaining} title={t('credit.title')} onClose={() => setExplaining(false)}>

@@ -65,6 +65,7 @@ export function DeliveryScreen({ orderId }: ScreenProps<'Delivery'>) {
       <Card className="gap-2.5">
         <SectionTitle title={t(delivery ? 'handedOver' : 'goods')} icon="cube-outline" />
         <GoodsList lines={delivery?.lines ?? goodsDue(order.lines)} />
+        {!!delivery?.reason && <LabelValue label={t('common:reason')} value={delivery.reason} />}
         <Divider />
         <LabelValue
           inline
@@ -82,7 +83,6 @@ export function DeliveryScreen({ orderId }: ScreenProps<'Delivery'>) {
         {stop.paid > 0 && (
           <LabelValue inline label={t('paid')} value={format.money(stop.paid)} tone="success" />
         )}
-        {!!delivery?.reason && <LabelValue label={t('common:reason')} value={delivery.reason} />}
       </Card>
       <StopDocuments stop={stop} />
     </Page>

@@ -54,6 +54,11 @@ test('search folds case, ё and apostrophes, and takes words in any order from a
     expect(await found({ search }), search).toEqual(ids)
 })
 
+test('a debt alone brings a customer near the limit', async () => {
+  const { found } = await start(() => ({ customers: [{ id: 'shop', debt: '800' }] }))
+  expect(await found({ filters: ['nearLimit'] })).toEqual(['shop'])
+})
+
 test('filters, sorts and row figures follow the rules', async () => {
   const invoice = (customerId, dueDate) => ({
     id: customerId,

@@ -69,8 +69,13 @@ function holdsWord(column: string, word: string) {
   )
 }
 
-const mentions = (word: string) => sql`(
-  customerId in (select id from ${sql.table('customers')} where ${matchesSearch(word)})
+/** A table of the customers who hold the word, made once for all types of document. */
+const customersWith = (word: string, index: number) =>
+  sql`${sql.id(`holders${index}`)} as materialized
+    (select id from ${sql.table('customers')} where ${matchesSearch(word)})`
+
+const mentions = (word: string, index: number) => sql`(
+  customerId in ${sql.id(`holders${index}`)}
   or ${holdsWord('customerName', word)} or ${holdsWord('authorName', word)}
   or ${holdsWord('backOfficeNumber', word)}
 )`
@@ -84,6 +89,7 @@ export async function listDocuments(
 ): Promise<DocumentSummary[]> {
   const { types = DOCUMENT_TYPES, customerId, authorId, day, statuses, limit = 50 } = filter
   const equal = Object.entries({ customerId, authorId, postedDay: day })
+  const words = searchWords(filter.search ?? '')
   const conditions = [
     sql`deletedAt is null`,
     ...equal.flatMap(([column, value]) => (value ? [sql`${sql.ref(column)} = ${value}`] : [])),
@@ -91,10 +97,11 @@ export async function listDocuments(
     ...(statuses
       ? [sql`${sql.raw(statuses.some(isAccepted) ? '+' : '')}status in (${sql.join(statuses)})`]
       : []),
-    ...searchWords(filter.search ?? '').map(mentions),
+    ...words.map(mentions),
   ]
-  const pages = types.map(
-    (type) => sql`select * from (
+  // SQLite merges these as each streams from its index, and so stops once it has enough in all.
+  const ofEachType = types.map(
+    (type) => sql`
       select ${sql.join(SHARED_COLUMNS.map((column) => sql.ref(column)))},
         ${type} as type,
         ${type === 'order' ? sql`type` : sql`null`} as orderType,
@@ -103,13 +110,13 @@ export async function listDocuments(
         ${type === 'visit' ? sql`noOrderReason` : sql`null`} as noOrderReason,
         coalesce(postedAt, createdAt) as at
       from ${sql.table(DOCUMENTS[type].entity)}
-      where ${sql.join(conditions, sql` and `)} ${NEWEST_FIRST} limit ${limit}
-    )`,
+      where ${sql.join(conditions, sql` and `)}`,
   )
   const { rows } = await sql<DocumentSummary>`
+    ${words.length > 0 ? sql`with ${sql.join(words.map(customersWith))}` : sql``}
     select page.*,
       (select lastError from ${sql.table('outbox')} where refId = page.id and kind = 'document') as sendError
-    from (select * from (${sql.join(pages, sql` union all `)}) ${NEWEST_FIRST} limit ${limit}) page
+    from (${sql.join(ofEachType, sql` union all `)} ${NEWEST_FIRST} limit ${limit}) page
     ${NEWEST_FIRST}
   `.execute(db)
   return rows

@@ -195,7 +195,12 @@ test('documents list drafts first, and are found by status, customer and number'
   expect(await found({ limit: 1, search: 'берез' })).toEqual([drafted])
   expect(await found({ search: 'зк-7 БЕРЕЗ' })).toEqual([posted])
   expect(await found({ statuses: ['accepted'] })).toEqual([posted])
-  expect(await found({ search: '*' })).toEqual([])
+  for (const search of ['*', '%', '_']) expect(await found({ search })).toEqual([])
+
+  await backOffice.send({ customers: [{ id: 'shop', name: 'Under new owners' }] })
+  await phone.sync()
+  for (const search of ['бер', 'ЗКА', 'AGENT', 'owners'])
+    expect(await found({ search, statuses: ['accepted'] }), search).toEqual([posted])
 })
 
 test.each([

@@ -15,8 +15,9 @@ export const digitsOf = (text: string) => text.replace(/\D/g, '')
 
 /** The bare digits of a number that is written in groups, as phones are; else null. */
 export function ungroupedDigits(text: string): string | null {
+  if (!/^[\d\s+()-]+$/.test(text)) return null
   const digits = digitsOf(text)
-  return /^[\d\s+()-]+$/.test(text) && digits.length >= 5 && digits !== text ? digits : null
+  return digits.length >= 5 && digits !== text ? digits : null
 }
 
 function wordsIn(value: unknown): string {

@@ -17,7 +17,8 @@ import type { ServerContext } from '../../context'
 import { readHeads, type Heads, type Lane } from '../../storage/feed/counters'
 import type { Member } from '../access/callers'
 import { recordContact } from './contacts'
-import { narrowing, priceTypesHeldBy, stirredInFeed, Stream } from './streams'
+import { priceTypesHeldBy } from './heldPriceTypes'
+import { narrowing, stirredInFeed, Stream } from './streams'
 
 const PLAIN_LIMIT = { usual: 1000, most: 5000 }
 const BATCH_LIMIT = { usual: 5000, most: 50_000 }
@@ -38,7 +39,7 @@ export async function pullEntity(
   const { fields, priceType } = entityOf(entity)
   const reply = await server.store.read(async (db) => {
     const heads = await readHeads(db, member.orgId)
-    const held = priceType ? await priceTypesHeldBy(db, member) : []
+    const held = priceType ? await priceTypesHeldBy(db, member, heads.epoch) : []
     const stream = new Stream(db, member, heads, entity, narrowing(member, entity, held), 'plain')
     const { position, reset } = stream.resume(query.cursor)
     const page = await stream.read(position, clamp(query.limit, PLAIN_LIMIT))
@@ -96,7 +97,7 @@ export async function pullAll(
       // Rows go out as they are stored, since the phone stores them the same way.
       const db = snapshot.withoutPlugins()
       const heads = await readHeads(db, member.orgId)
-      const held = await priceTypesHeldBy(db, member)
+      const held = await priceTypesHeldBy(db, member, heads.epoch)
       const streams = new Map<string, Stream>()
       for (const entity of ENTITY_NAMES) {
         const add = (key: string, priceTypeIds: readonly string[] | null) =>

@@ -10,30 +10,6 @@ import { sha256 } from '../../storage/secrets'
 import { precompiled } from '../../storage/statements'
 import type { Member } from '../access/callers'
 
-/** The price types that the contracts on this user's phone use. */
-export async function priceTypesHeldBy(db: Database, member: Member): Promise<string[]> {
-  const rows = await db
-    .selectFrom('priceTypes')
-    .select('id')
-    .where('orgId', '=', member.orgId)
-    .$if(!reaches(member.role, 'prices', 'all'), (query) =>
-      query.where('id', 'in', (eb) =>
-        eb
-          .selectFrom('feed')
-          .innerJoin('contracts', (join) =>
-            join.onRef('contracts.orgId', '=', 'feed.orgId').onRef('contracts.id', '=', 'feed.id'),
-          )
-          .select('contracts.priceTypeId')
-          .where('feed.orgId', '=', member.orgId)
-          .where('audience', '=', member.id)
-          .where('entity', '=', 'contracts')
-          .where('gone', '=', false),
-      ),
-    )
-    .execute()
-  return can(member.role, 'seePrices') ? rows.map(({ id }) => id).sort() : []
-}
-
 const entitiesInFeed = precompiled((db, orgId: string, userId: string, positionsJson: string) => {
   const entries = sql.raw(isPostgres(db) ? 'json_each_text' : 'json_each')
   const query = sql<{ entity: string }>`

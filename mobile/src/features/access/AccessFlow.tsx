@@ -20,17 +20,16 @@ type Step =
 function SignIn() {
   const serverUrl = useSessionState((state) => state.serverUrl)
   const endedBy = useSessionState((state) => state.endedBy)
-  const [step, setStep] = React.useState<Step>({
-    name: 'password',
-    login: '',
-    setback: endedBy ? failureOf(new Refusal(endedBy, endedBy)) : null,
-  })
+  const setback = endedBy ? failureOf(new Refusal(endedBy, endedBy)) : null
+  const [step, setStep] = React.useState<Step>(
+    serverUrl ? { name: 'password', login: '', setback } : { name: 'server' },
+  )
   const [invitation, setInvitation] = React.useState<Invitation | null>(null)
   const [takenToken, setTakenToken] = React.useState<string>()
   const opened = readInviteLink(useLinkingURL() ?? '')
   const invite = !presetServerUrl && opened?.token !== takenToken ? opened : null
 
-  if (!serverUrl || invite || step.name === 'server') {
+  if (invite || step.name === 'server') {
     return (
       <ServerStep
         key={invite?.token}

@@ -190,3 +190,32 @@ test('a denied camera switches scanning and photos off', async ({ company, openA
   await expect(notice).toBeVisible()
   await expect(button(page, 'Camera')).toBeDisabled()
 })
+
+test('marked goods are returned in whole units, and a rejection stays in view', async ({
+  company,
+  openApp,
+}) => {
+  const { backOffice } = company
+  await markMilk(company)
+  const page = await openApp('agent', WITH_CAMERA)
+  await openCard(page)
+  await tap(page, 'Return')
+  await tap(page, 'Add product')
+  await page.getByRole('dialog').getByText('Milk', { exact: true }).click()
+  const quantity = page.getByRole('textbox', { name: 'Milk', exact: true })
+  await expect(quantity).toHaveAttribute('inputmode', 'numeric')
+  await quantity.fill('2,5')
+  await page.getByLabel('Reason', { exact: true }).selectOption('Expired')
+  await tap(page, 'Camera')
+  await tap(page, 'Take photo')
+  await expectPicture(page, 'Photo 1')
+  await tap(page, 'Post')
+  await expect.poll(backOffice.waiting).toMatchObject([{ lines: [{ qty: 2 }] }])
+
+  await backOffice.reject((await backOffice.waiting())[0], 'The photo is blurred')
+  await tap(page, 'Edit and post again')
+  await expect(shown(page, 'Rejected last time')).toBeVisible()
+  await expect(shown(page, 'The photo is blurred')).toBeVisible()
+  await tap(page, 'Post')
+  await expect.poll(backOffice.waiting).toMatchObject([{ revision: 2 }])
+})

@@ -1,4 +1,4 @@
-import { button, draftOrder, shown, totalOn } from './fixtures/ordering'
+import { button, draftOrder, shown, totalOn, typeQuantity } from './fixtures/ordering'
 import { expect, openSection, test } from './fixtures/test'
 
 test('a screen that throws shows a way back, and its draft is still there', async ({
@@ -55,4 +55,19 @@ test('the page stays put when something beyond its edge is scrolled to', async (
   })
   expect(shift).toBe(0)
   expect(await page.evaluate(() => document.body.scrollWidth - innerWidth)).toBe(0)
+})
+
+test('a zero that is still being typed counts when Post is tapped', async ({
+  company,
+  openApp,
+}) => {
+  const page = await openApp('agent')
+  await draftOrder(page, { Milk: 3, Творог: 2 })
+  await expect(totalOn(page)).toContainText('304.20')
+  await typeQuantity(page, 'Творог', 0)
+  // As on a phone, the tap does not take the focus from the field.
+  await button(page, 'Post').dispatchEvent('click')
+  await expect
+    .poll(company.backOffice.waiting)
+    .toMatchObject([{ total: '285.00', lines: [{ productId: 'milk' }] }])
 })

@@ -16,10 +16,17 @@ type Props = {
   min?: number
   max?: number
   whole?: boolean
+  /** Zero is a quantity like any other and removes nothing, so it counts as soon as it is typed. */
+  keepsZero?: boolean
   disabled?: boolean
 }
 
 const upToThreeDecimals = /^\d{0,7}([.,]\d{0,3})?$/
+
+const typingEnds = new Set<() => void>()
+
+/** Call it before posting: on a phone, a tap on a button leaves the field focused and its zero unsaid. */
+export const finishTyping = () => typingEnds.forEach((end) => end())
 
 export function QuantityStepper(props: Props) {
   // A recycled list row must not carry typing over to another product.
@@ -33,6 +40,7 @@ function Stepper({
   min = 0,
   max = 9_999_999,
   whole = false,
+  keepsZero = false,
   disabled = false,
 }: Props) {
   const { t } = useTranslation()
@@ -57,13 +65,19 @@ function Stepper({
     const next = whole ? Math.trunc(exact) : exact
     setTyped(next > max ? null : text)
     // Zero waits for the end of typing: it may begin "0,5", and it can remove the line.
-    if (next > 0) change(next)
+    if (next > 0 || keepsZero) change(next)
   }
 
   function handleBlur() {
     if (typed !== null && !/[1-9]/.test(typed)) change(0)
     setTyped(null)
   }
+
+  React.useEffect(() => {
+    if (typed === null) return
+    typingEnds.add(handleBlur)
+    return () => void typingEnds.delete(handleBlur)
+  })
 
   return (
     <View className="flex-row items-center">

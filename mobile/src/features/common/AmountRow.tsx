@@ -2,7 +2,8 @@ import * as React from 'react'
 import { View } from 'react-native'
 
 import { AppText } from '../../components/ui/AppText'
-import { Icon, type IconName } from '../../components/ui/Icon'
+import type { IconName } from '../../components/ui/Icon'
+import { RowText } from '../../components/ui/RowText'
 import { TintedIcon } from '../../components/ui/TintedIcon'
 import { Touchable, type TouchProps } from '../../components/ui/Touchable'
 import type { Hue } from '../../theme/palette'
@@ -13,34 +14,28 @@ type Props = TouchProps & {
   amount?: string | null
   icon?: IconName
   hue?: Hue
-  /** Tags, under the text. */
-  children?: React.ReactNode
+  /** Goes under the sum. */
+  status?: React.ReactNode
 }
 
-/** A row with a sum. The sum sits under the title, so that a large one never squeezes a name. */
-export function AmountRow({ title, subtitle, amount, icon, hue, children, ...touch }: Props) {
+const LONG_TITLE = 32
+
+/** A row with a sum, which drops to a line of its own rather than squeeze the title. */
+export function AmountRow({ title, subtitle, amount, icon, hue, status, ...touch }: Props) {
   return (
     <Touchable {...touch} className="min-h-11 flex-row items-center gap-3">
       {icon && <TintedIcon name={icon} hue={hue} />}
-      <View className="flex-1 gap-0.5">
-        <AppText variant="strong" numberOfLines={4}>
-          {title}
-        </AppText>
-        <View className="flex-row flex-wrap items-baseline gap-x-3">
-          {!!subtitle && (
-            <AppText variant="label" className="shrink">
-              {subtitle}
-            </AppText>
-          )}
-          {!!amount && (
-            <AppText variant="strong" className="ml-auto">
-              {amount}
-            </AppText>
-          )}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
+        <View
+          className={`shrink grow flex-row ${title.length > LONG_TITLE ? 'basis-60' : 'basis-32'}`}
+        >
+          <RowText title={title} note={subtitle} lines={4} />
         </View>
-        {children}
+        <View className="ml-auto items-end gap-1">
+          {!!amount && <AppText variant="strong">{amount}</AppText>}
+          {status}
+        </View>
       </View>
-      {touch.onPress && <Icon name="chevron-forward" size={18} hue="idle" />}
     </Touchable>
   )
 }

@@ -7,7 +7,7 @@ export const customers = defineTexts({
     ...customerAccount.en,
     ...customerForms.en,
     title: 'Customers',
-    searchHint: 'Name, phone, tax id…',
+    searchHint: 'Name, phone…',
     pick: 'Choose a customer',
     options: 'Sort and filter',
     sortBy: 'Sort by',

@@ -51,3 +51,9 @@ test('steps leave no floating-point dust and stop at the limits', () => {
   }
   expect(values).toEqual([0.1, 1.1, 2])
 })
+
+test('where zero removes nothing, it counts without leaving the field', () => {
+  const values = showStepper({ keepsZero: true })
+  type('0')
+  expect(values).toEqual([0])
+})

@@ -100,7 +100,7 @@ export function OrderEditor({ order, exposure, approved, leftOut: leftOutAtFirst
               key={pattern}
               small
               kind="secondary"
-              className="flex-1"
+              className="shrink grow"
               icon={pattern === 'usual' ? 'sparkles-outline' : 'repeat'}
               label={t(`fill.${pattern}`)}
               onPress={() => fill.run(pattern)}

@@ -10,6 +10,7 @@ import { AppButton } from '../../../components/ui/AppButton'
 import { Card } from '../../../components/ui/Card'
 import { Divider } from '../../../components/ui/Divider'
 import { LabelValue } from '../../../components/ui/LabelValue'
+import { finishTyping } from '../../../components/ui/QuantityStepper'
 import { Sheet } from '../../../components/ui/Sheet'
 import { TotalBar } from '../../../components/ui/TotalBar'
 import { useAction } from '../../../hooks/useAction'
@@ -38,15 +39,16 @@ export function PostBar({ order, limit, exposure, approved, onRefused, onAddProd
   const block = findCreditBlock(limit, exposure, order.total)
   const left = availableCredit(limit, exposure + order.total)
 
-  const post = useAction(() =>
-    postOrder(workspace, order.id).catch((error: unknown) => {
+  const post = useAction(() => {
+    finishTyping()
+    return postOrder(workspace, order.id).catch((error: unknown) => {
       const isOverLimit = error instanceof Refusal && error.code === 'credit_limit'
       setExplaining(isOverLimit)
       if (isOverLimit) return
       onRefused()
       throw error
-    }),
-  )
+    })
+  })
 
   function creditNote() {
     if (block && approved) return { note: t('credit.approved'), noteTone: 'success' } as const

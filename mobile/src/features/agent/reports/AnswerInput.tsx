@@ -46,7 +46,7 @@ function StockCount({ lines, onChange }: CountProps) {
           name={line.name ?? line.productId}
           note={line.unit}
           qty={line.qty}
-          min={0}
+          keepsZero
           onChange={(qty) =>
             onChange(lines.map((each) => (each === line ? { ...line, qty } : each)))
           }

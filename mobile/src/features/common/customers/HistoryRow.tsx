@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 
-import { AppText } from '../../../components/ui/AppText'
 import { StatusPill } from '../../../components/ui/StatusPill'
 import { useFormat } from '../../../hooks/useFormat'
 import { goTo } from '../../../navigation/navigator'
+import { useWorkspace } from '../../../state/session'
 import type { DocumentSummary } from '../../../storage/queries/documents'
 import { AmountRow } from '../AmountRow'
 import { DOCUMENT_LOOKS } from '../documents/documentLooks'
@@ -15,24 +14,20 @@ export function HistoryRow({ document }: { document: DocumentSummary }) {
   const format = useFormat()
   const { id, type, orderType, status, amount, backOfficeNumber, at, authorName, noOrderReason } =
     document
+  const isMine = document.authorId === useWorkspace().me.id
+  const notes = [
+    format.date(at),
+    !isMine && authorName,
+    noOrderReason && t('customers:history.noOrder', { reason: noOrderReason }),
+  ]
   return (
     <AmountRow
       {...DOCUMENT_LOOKS[type]}
       title={[t(`documentType.${orderType ?? type}`), backOfficeNumber].filter(Boolean).join(' ')}
-      subtitle={`${format.date(at)} · ${authorName}`}
+      subtitle={notes.filter(Boolean).join(' · ')}
       amount={amount === null ? null : format.money(amount)}
+      status={status !== 'accepted' && <StatusPill status={status} />}
       onPress={() => goTo('Document', { type, id })}
-    >
-      {!!noOrderReason && (
-        <AppText variant="label" tone="waiting" numberOfLines={2}>
-          {t('customers:history.noOrder', { reason: noOrderReason })}
-        </AppText>
-      )}
-      {status !== 'accepted' && (
-        <View className="flex-row">
-          <StatusPill status={status} />
-        </View>
-      )}
-    </AmountRow>
+    />
   )
 }

@@ -12,12 +12,13 @@ type Props = {
   name: string
   note?: string | null
   qty: number
-  min: number
+  /** A count keeps a line of zero, and a return drops it. */
+  keepsZero?: boolean
   onChange: (qty: number) => void
   onRemove: () => void
 }
 
-export function QuantityRow({ productId, name, note, qty, min, onChange, onRemove }: Props) {
+export function QuantityRow({ productId, name, note, qty, keepsZero, onChange, onRemove }: Props) {
   const { t } = useTranslation('fieldwork')
   const { data: product } = useLiveQuery(findOffer, productId, null)
   return (
@@ -30,7 +31,8 @@ export function QuantityRow({ productId, name, note, qty, min, onChange, onRemov
           label={name}
           value={qty}
           whole={product?.isMarked}
-          onChange={(next) => (next < min ? onRemove() : onChange(next))}
+          keepsZero={keepsZero}
+          onChange={(next) => (next > 0 || keepsZero ? onChange(next) : onRemove())}
         />
         <IconButton
           kind="destructive"

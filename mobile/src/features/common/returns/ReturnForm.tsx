@@ -8,6 +8,7 @@ import { AppText } from '../../../components/ui/AppText'
 import { Card } from '../../../components/ui/Card'
 import { Input } from '../../../components/ui/Input'
 import { Page } from '../../../components/ui/Page'
+import { finishTyping } from '../../../components/ui/QuantityStepper'
 import { SectionTitle } from '../../../components/ui/SectionTitle'
 import { SelectField } from '../../../components/ui/SelectField'
 import { TotalBar } from '../../../components/ui/TotalBar'
@@ -58,6 +59,7 @@ export function ReturnForm({ start }: { start: () => ReturnDraft }) {
   }
 
   const post = useAction(async () => {
+    finishTyping()
     const ready = await settled()
     setTried(true)
     const [gap] = findReturnGaps(ready)
@@ -91,7 +93,7 @@ export function ReturnForm({ start }: { start: () => ReturnDraft }) {
             name={name}
             note={format.money(price)}
             qty={qty}
-            min={0.001}
+
             onChange={(next) => setQty(productId, next)}
             onRemove={() =>
               changeLater(async ({ lines }) => ({

@@ -68,6 +68,7 @@ export function PartialDeliverySheet({ stop: { order, unfinished }, onClose }: P
               label={name}
               value={qty}
               max={dueQty}
+              keepsZero
               whole={isMarked(productId)}
               onChange={(value) =>
                 change(({ lowered }) => ({ lowered: new Map(lowered).set(productId, value) }))

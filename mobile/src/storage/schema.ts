@@ -63,20 +63,22 @@ const DOCUMENT_LIST_INDEX = [
   'postedDay', 'status', 'authorId', 'customerId', 'customerName', 'authorName', 'backOfficeNumber',
 ]
 
-/** Indexes that only screens need. One that begins with a usual index takes its place. */
+/** Indexes that only screens need. One that begins with a shared index takes its place. */
 const SCREEN_INDEXES: Partial<Record<EntityName, string[][]>> = {
   ...Object.fromEntries(
     Object.values(DOCUMENTS).map(({ entity }) => [entity, [DOCUMENT_LIST_INDEX]]),
   ),
   orders: [DOCUMENT_LIST_INDEX, ['customerId', 'status', 'invoiced', 'postedDay']],
   products: [['ordinal'], ['search', 'ordinal']],
-  messages: [['sentAt']],
+  customers: [['search']],
+  users: [['search']],
+  messages: [['sentAt', 'search']],
 }
 
 function entityTable(name: EntityName): Table {
   const { fields, searched } = entityOf(name)
   const own = SCREEN_INDEXES[name] ?? []
-  const usual = [...indexesOf(name), ...(searched ? [['search']] : [])].filter(
+  const shared = indexesOf(name).filter(
     (columns) => !own.some((wider) => columns.every((column, at) => wider[at] === column)),
   )
   return {
@@ -87,7 +89,7 @@ function entityTable(name: EntityName): Table {
       ...(hasOrigin(name) ? { origin: addedColumns.origin } : {}),
     },
     key: ['id'],
-    indexes: [...usual, ...own],
+    indexes: [...shared, ...own],
   }
 }
 

@@ -21,7 +21,9 @@ export const embeddedDatabaseFile = (dataDir: string) => join(dataDir, 'sales.db
 export const isPostgres = (db: Database) => db.getExecutor().adapter instanceof PostgresAdapter
 
 const PAGE_CACHE_KIB = 128 * 1024
-const CHECKPOINT_PAGES = 8000
+/** Only a new file takes it. Large pages make far fewer writes of a bulk change. */
+const PAGE_BYTES = 16 * 1024
+const CHECKPOINT_PAGES = (32 * 1024 * 1024) / PAGE_BYTES
 const PREPARED_STATEMENTS_KEPT = 500
 
 /** Rows that are built here from arrays are quicker to make and to read than the driver's own. */
@@ -50,6 +52,7 @@ function embeddedDialect(dataDir: string): Dialect {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 })
   closeSync(openSync(file, 'a', 0o600))
   const sqlite = new Sqlite(file, { timeout: 15_000 })
+  sqlite.pragma(`page_size = ${PAGE_BYTES}`)
   sqlite.pragma('journal_mode = WAL')
   sqlite.pragma('synchronous = FULL')
   sqlite.pragma(`cache_size = -${PAGE_CACHE_KIB}`)

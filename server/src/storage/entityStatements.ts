@@ -7,11 +7,11 @@ function prepare(table: EntityName) {
   const finders = new Map<string, ReturnType<typeof finderOf>>()
   return {
     columns,
-    /** Takes a row's `columns`, then its version, whether it is retired, its ordinal and `orgId`. */
+    /** Takes a row's `columns`, then its version, whether it is retired, and its ordinal. */
     upsert: insertOf({
       table,
-      columns: [...updated, 'ordinal', 'orgId'],
-      key: ['orgId', 'id'],
+      columns: [...updated, 'ordinal'],
+      key: ['id'],
       updated: updated.filter((column) => column !== 'id'),
     }),
     finderBy(column: string, selected?: readonly string[]) {

@@ -130,10 +130,11 @@ export class OrgWriter {
     const changes = [...merged.values()]
     await upsert(
       this.db,
+      this.orgId,
       changes.map(({ after }) => {
         const version = counter.next()
         const values = columns.map((column) => after[column])
-        values.push(version, false, version, this.orgId)
+        values.push(version, false, version)
         return values
       }),
     )

@@ -62,8 +62,8 @@ export function finderOf(table: string, columns: readonly string[], column: stri
 }
 
 /**
- * Each row holds a value for each of `columns`. Given a `key`, a row that is there already changes
- * only in `updated`.
+ * Each row holds a value for each of `columns`; the organisation is given once for all. With a
+ * `key`, a row that is there already changes only in `updated`.
  */
 export function insertOf(shape: {
   table: string
@@ -72,20 +72,32 @@ export function insertOf(shape: {
   updated?: readonly string[]
 }) {
   const { table, columns, key, updated = [] } = shape
-  const row = `(?${', ?'.repeat(columns.length - 1)})`
   const changes = updated.map((column) => `"${column}" = excluded."${column}"`).join(', ')
-  const start = `insert into "${table}" (${quoted(columns)}) values ${row}`
+  const start = `insert into "${table}" ("orgId", ${quoted(columns)})`
   const end = key
-    ? ` on conflict (${quoted(key)}) do ${changes ? `update set ${changes}` : 'nothing'}`
+    ? `on conflict ("orgId", ${quoted(key)}) do ${changes ? `update set ${changes}` : 'nothing'}`
     : ''
 
-  return async (db: Database, rows: readonly unknown[][]) => {
+  const row = `(?${', ?'.repeat(columns.length - 1)})`
+  const sqliteOne = `${start} values (?, ${row.slice(1)} ${end}`
+  const sqlite = (count: number) =>
+    count === 1
+      ? sqliteOne
+      : `${start} select ?, * from (values ${row}${`, ${row}`.repeat(count - 1)}) where true ${end}`
+  function postgres(count: number) {
+    let last = 1
+    const rows = Array.from(
+      { length: count },
+      () => `($1, ${columns.map(() => `$${++last}`).join()})`,
+    )
+    return `${start} values ${rows.join()} ${end}`
+  }
+
+  return async (db: Database, orgId: string, rows: readonly unknown[][]) => {
     await inSlices(rows, (slice) => {
-      const parameters = []
+      const parameters: unknown[] = [orgId]
       for (const values of slice) for (const value of values) parameters.push(toStored(value))
-      const text = start + `, ${row}`.repeat(slice.length - 1) + end
-      let count = 0
-      return run(db, isPostgres(db) ? text.replace(/\?/g, () => `$${++count}`) : text, parameters)
+      return run(db, (isPostgres(db) ? postgres : sqlite)(slice.length), parameters)
     })
   }
 }

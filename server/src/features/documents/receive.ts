@@ -100,7 +100,6 @@ async function storeRevision(
   await org.put(entity, [row])
 
   await addRevision(org, {
-    orgId: org.orgId,
     id,
     revision,
     type,

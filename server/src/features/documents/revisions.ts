@@ -18,12 +18,13 @@ const revisionsIn = precompiled((db, orgId: string, documentId: string) =>
 export const revisionsOf = (org: OrgWriter, documentId: string) =>
   revisionsIn(org.db, org.orgId, documentId)
 
-const { fields } = documentTables.revisions
-const columns = Object.keys(fields) as (keyof typeof fields)[]
+type Revision = Omit<NewRowOf<typeof documentTables.revisions.fields>, 'orgId'>
+
+const columns = Object.keys(documentTables.revisions.fields).filter((column) => column !== 'orgId')
 const addRevisions = insertOf({ table: 'revisions', columns })
 
-export function addRevision(org: OrgWriter, revision: NewRowOf<typeof fields>) {
-  return addRevisions(org.db, [columns.map((column) => revision[column] ?? null)])
+export function addRevision({ db, orgId }: OrgWriter, revision: Revision) {
+  return addRevisions(db, orgId, [columns.map((key) => revision[key as keyof Revision] ?? null)])
 }
 
 const isBlank = (value: unknown) => value === null || (Array.isArray(value) && value.length === 0)

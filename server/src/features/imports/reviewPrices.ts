@@ -5,22 +5,26 @@ import type { ImportPlan, PlannedPrice } from './plan'
 /** A price is a narrow row that nobody holds personally, so a slice takes more of them. */
 const PRICE_SLICE_ROWS = 8000
 
+/** Its first three characters, as a small number that sorts as they do if they are ASCII. */
+const startOf = (id: string) =>
+  (id.charCodeAt(0) << 14) | (id.charCodeAt(1) << 7) | id.charCodeAt(2)
+
 /**
  * Grouped by how their ids start, so that a slice rewrites a few pages of the table and not all of
  * them. A full sort would hold up the server.
  */
 async function inKeyOrder(plan: ImportPlan): Promise<PlannedPrice[]> {
-  const groups = new Map<string, PlannedPrice[]>()
+  const groups = new Map<number, PlannedPrice[]>()
   for (const ofType of plan.prices.values()) {
     for await (const prices of inTurns([...ofType.values()], 50_000)) {
       for (const price of prices) {
-        const start = price.productId.slice(0, 3)
+        const start = startOf(price.productId)
         if (!groups.get(start)?.push(price)) groups.set(start, [price])
       }
     }
   }
   const ordered: PlannedPrice[] = []
-  for (const start of [...groups.keys()].sort()) {
+  for (const start of [...groups.keys()].sort((a, b) => a - b)) {
     for (const price of groups.get(start) ?? []) ordered.push(price)
   }
   return ordered
@@ -29,8 +33,24 @@ async function inKeyOrder(plan: ImportPlan): Promise<PlannedPrice[]> {
 /** Slices up the prices that change something. Such a price takes its product out of `unchanged`. */
 export async function reviewPrices(plan: ImportPlan, unchangedProducts: Set<string>) {
   const { org, tally } = plan
+  const pricedTypes = await org.db
+    .selectFrom('priceTypes')
+    .select('id')
+    .where('orgId', '=', org.orgId)
+    .where(({ exists, selectFrom }) =>
+      exists(
+        selectFrom('prices')
+          .select('version')
+          .where('prices.orgId', '=', org.orgId)
+          .whereRef('priceTypeId', '=', 'priceTypes.id'),
+      ),
+    )
+    .execute()
+  const pricedTypeIds = new Set(pricedTypes.map(({ id }) => id))
+  const mayBeStored = ({ priceTypeId }: PlannedPrice) => pricedTypeIds.has(priceTypeId)
+
   for await (const planned of inTurns(await inKeyOrder(plan), PRICE_SLICE_ROWS)) {
-    const stored = await org.pickBy('prices', 'id', planned.map(priceId), [
+    const stored = await org.pickBy('prices', 'id', planned.filter(mayBeStored).map(priceId), [
       'productId',
       'priceTypeId',
       'price',

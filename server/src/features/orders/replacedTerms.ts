@@ -11,7 +11,7 @@ export type ReplacedTerm = Omit<Selectable<Schema['replacedTerms']>, 'orgId'>
 
 export const oldestKept = (now: Date | Instant): Instant => addMs(now, -30 * DAY_MS)
 
-const KEY = ['orgId', 'subjectId', 'entity', 'id', 'replacedAt']
+const KEY = ['subjectId', 'entity', 'id', 'replacedAt']
 const addTerms = insertOf({
   table: 'replacedTerms',
   columns: [...KEY, 'replacedRow'],
@@ -21,7 +21,8 @@ const addTerms = insertOf({
 function keep(org: OrgWriter, rows: Omit<ReplacedTerm, 'replacedAt'>[]) {
   return addTerms(
     org.db,
-    rows.map((row) => [org.orgId, row.subjectId, row.entity, row.id, org.now, row.replacedRow]),
+    org.orgId,
+    rows.map((row) => [row.subjectId, row.entity, row.id, org.now, row.replacedRow]),
   )
 }
 

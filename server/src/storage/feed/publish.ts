@@ -28,8 +28,8 @@ const SCOPED = ENTITY_NAMES.filter((name) => isPersonallyScoped(entityOf(name).v
 
 const upsertFeed = insertOf({
   table: 'feed',
-  columns: ['orgId', 'entity', 'id', 'audience', 'seq', 'gone', 'priceTypeId'],
-  key: ['orgId', 'entity', 'id', 'audience'],
+  columns: ['entity', 'id', 'audience', 'seq', 'gone', 'priceTypeId'],
+  key: ['entity', 'id', 'audience'],
   updated: ['seq', 'gone'],
 })
 
@@ -59,8 +59,8 @@ export async function publishChanges(org: OrgWriter, changes: Changes): Promise<
     const counter = await org.counters.lock(entityOf(entity).lane)
     await upsertFeed(
       org.db,
+      orgId,
       entries.map(({ id, audience, gone, priceTypeId = null }) => [
-        orgId,
         entity,
         id,
         audience,

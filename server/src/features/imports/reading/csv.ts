@@ -18,7 +18,8 @@ const OPTIONS = {
 /** The delimiter is the one under which the file's opening shows the most telling header. */
 function chooseDelimiter(opening: string, rate: (cells: string[]) => number): string {
   const lines = opening.split(/[\r\n]+/, HEADER_DEPTH * 4).join('\n')
-  const rated = DELIMITERS.map((delimiter) => {
+  const present = DELIMITERS.filter((delimiter) => delimiter === ',' || lines.includes(delimiter))
+  const rated = present.map((delimiter) => {
     const options = { ...OPTIONS, delimiter, to: HEADER_DEPTH * 2, skip_records_with_error: true }
     return { delimiter, rating: Math.max(0, ...parseAtOnce(lines, options).map(rate)) }
   })

@@ -18,14 +18,6 @@ export class Directory<Entry extends { id: string }> {
   readonly byId = new Map<string, Entry>()
   /** By folded value. Each is made when it is first searched, as most files search only one. */
   private readonly indexes = new Map<keyof Entry, Map<string, Entry[]>>()
-  private readonly folded = new Map<string, string>()
-
-  /** A price list names the same product or price type in row after row. */
-  private fold(value: string) {
-    let folded = this.folded.get(value)
-    if (folded === undefined) this.folded.set(value, (folded = foldName(value)))
-    return folded
-  }
 
   add(entry: Entry) {
     this.byId.set(entry.id, entry)
@@ -41,7 +33,7 @@ export class Directory<Entry extends { id: string }> {
   }
 
   matching(key: keyof Entry, value: string): Entry[] {
-    if (key !== 'id') return this.indexBy(key).get(this.fold(value)) ?? []
+    if (key !== 'id') return this.indexBy(key).get(foldName(value)) ?? []
     const entry = this.byId.get(value)
     return entry ? [entry] : []
   }

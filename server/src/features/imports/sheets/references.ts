@@ -14,15 +14,34 @@ interface RowWith<Field extends string> {
 export const isNamed = (name: string | null | undefined) => (entry: { name: string }) =>
   foldName(entry.name) === foldName(name ?? '')
 
+/** A price list names the same product or price type in row after row. */
+function remembering<Value>(find: (cell: Cell) => Value) {
+  const found = new Map<Cell, Value>()
+  return (cell: Cell) => {
+    const known = found.get(cell)
+    if (known !== undefined) return known
+    const value = find(cell)
+    found.set(cell, value)
+    return value
+  }
+}
+
 /** Finds a row's product by its id, SKU or name. */
 export async function productFinder(org: OrgReader) {
   const products = await loadDirectory(org, 'products', ['sku', 'name'])
-  const byAny = (cell: Cell) => products.require(['id', 'sku', 'name'], readCode(cell)).id
+  const byAny = remembering((cell) => products.require(['id', 'sku', 'name'], readCode(cell)).id)
+  const soleWithSku = remembering((cell) => {
+    const matches = products.matching('sku', readCode(cell))
+    return matches.length === 1 ? matches[0]?.id : undefined
+  })
   function inRow(row: RowWith<'productId' | 'sku' | 'product'>) {
     if (row.isFilled('productId')) return row.read('productId', byAny)
     if (!row.isFilled('sku')) return row.read('product', byAny)
     const narrow = (entry: { name: string }) => isNamed(row.text('product'))(entry)
-    return row.read('sku', (cell) => products.require(['sku'], readCode(cell), narrow).id)
+    return row.read(
+      'sku',
+      (cell) => soleWithSku(cell) ?? products.require(['sku'], readCode(cell), narrow).id,
+    )
   }
   return { byAny, inRow }
 }
@@ -43,7 +62,7 @@ export async function customerFinder(org: OrgReader) {
 /** Finds a group or a price type by its id or name. These have no file of their own. */
 export async function labelFinder(plan: ImportPlan, list: 'productGroups' | 'priceTypes') {
   const labels = await loadDirectory(plan.org, list, ['name'])
-  const find = (name: string) => labels.find(['id', 'name'], name)?.id
+  const find = remembering((name) => labels.find(['id', 'name'], String(name))?.id)
   const require = (cell: Cell) => labels.require(['id', 'name'], String(cell)).id
   function findOrAdd(name: string, rowNumber: number): string {
     const known = find(name)

@@ -27,14 +27,18 @@ async function tellOfPriceLists(org: OrgWriter, priceTypeIds: readonly (string |
         .onRef('customers.orgId', '=', 'contracts.orgId')
         .onRef('customers.id', '=', 'contracts.customerId'),
     )
-    .select(['contracts.priceTypeId', 'customers.agentIds'])
+    .select('customers.agentIds')
     .distinct()
     .where('contracts.orgId', '=', org.orgId)
+    .where((eb) =>
+      eb(
+        eb.fn.coalesce('priceTypeId', eb.val('')),
+        'in',
+        [...fresh].map((id) => id ?? ''),
+      ),
+    )
     .execute()
-  await tellOfPrices(
-    org,
-    users.filter(({ priceTypeId }) => fresh.has(priceTypeId)),
-  )
+  await tellOfPrices(org, users)
   org.afterCommit(() =>
     toldLists.set(org.orgId, { changeId, priceTypeIds: new Set([...told, ...fresh]) }),
   )

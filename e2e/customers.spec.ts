@@ -45,7 +45,7 @@ test('with no signal, the card says what is paid and why, owed, and left to orde
   await page.getByTestId('customer').click()
 
   const card = page.getByTestId('customer-card')
-  await expect(card).toContainText(/credit215\.00.*285\.00.*Wholesale − 5%.*1 special price/)
+  await expect(card).toContainText(/credit215\.00.*285\.00.*Wholesale −\s5%.*1 special price/)
   await expect(card).toContainText('Contract D-17 ends on')
   await field(page, 'New note').fill('Back door only')
   await openTab(page, 'Terms')

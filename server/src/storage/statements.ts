@@ -9,6 +9,16 @@ import { inSlices } from './slices'
 type Argument = string | number | boolean | readonly string[]
 const MARKER = '\0argument'
 
+async function rowsOf<Row>(
+  db: Database,
+  like: CompiledQuery<Row>,
+  text: string,
+  parameters: unknown[],
+) {
+  const { query, queryId } = like
+  return (await db.executeQuery<Row>({ query, queryId, sql: text, parameters })).rows
+}
+
 /** A query whose text is the same for any arguments. `build` may only pass them on as values. */
 export function precompiled<Arguments extends Argument[], Row>(
   build: (db: Database, ...values: Arguments) => Compilable<Row>,
@@ -23,13 +33,12 @@ export function precompiled<Arguments extends Argument[], Row>(
     return compiled
   }
 
-  return async (db: Database, ...values: Arguments): Promise<Row[]> => {
+  return (db: Database, ...values: Arguments): Promise<Row[]> => {
     const { query, places } = byDialect.get(isPostgres(db)) ?? compile(db)
     const parameters = places.map((place, index) =>
       place < 0 ? query.parameters[index] : toStored(values[place]),
     )
-    const compiled = { sql: query.sql, query: query.query, queryId: query.queryId, parameters }
-    return (await db.executeQuery<Row>(compiled)).rows
+    return rowsOf(db, query, query.sql, parameters)
   }
 }
 
@@ -42,8 +51,8 @@ export function isAmong(db: Database, column: string, values: readonly string[])
 // Names come only from the tables' declarations.
 const quoted = (names: readonly string[]) => names.map((name) => `"${name}"`).join(', ')
 
-const run = async (db: Database, text: string, parameters: unknown[]) =>
-  (await db.executeQuery(CompiledQuery.raw(text, parameters))).rows
+const RAW = CompiledQuery.raw('')
+const run = (db: Database, text: string, parameters: unknown[]) => rowsOf(db, RAW, text, parameters)
 
 /** Finds an organisation's rows by any number of distinct values of one column. */
 export function finderOf(table: string, columns: readonly string[], column: string) {

@@ -117,7 +117,7 @@ test('through any hiring, moving, leaving and rejoining, the feed is what the ru
         const held = await org.db
           .selectFrom('feed')
           .selectAll()
-          .where(({ and }) => and({ orgId, entity, gone: false }))
+          .where(({ and }) => and({ orgId, entity, gone: 0 }))
           .execute()
         expect(held.map(({ id, audience }) => `${entity} ${id} ${audience}`).sort()).toEqual(
           [...viewers]

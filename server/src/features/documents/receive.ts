@@ -66,7 +66,8 @@ export async function receiveDocument(
 function itemOf(type: DocumentType, body: Record<string, unknown>, added: object) {
   const item: Record<string, unknown> = {}
   for (const [field, schema] of Object.entries<z.ZodType>(DOCUMENTS[type].body.shape)) {
-    if (!(field in added)) item[field] = z.encode(schema, body[field])
+    const value = body[field]
+    if (!(field in added)) item[field] = typeof value === 'string' ? value : z.encode(schema, value)
   }
   return Object.assign(item, added)
 }

@@ -71,6 +71,10 @@ export async function reviewPrices(plan: ImportPlan, unchangedProducts: Set<stri
       tally.unchanged--
       tally.updated++
     }
-    if (prices.length > 0) plan.slices.push({ changes: { prices } })
+    // Replacing a price takes twice as long as adding one, since the old one is kept.
+    const sliceRows = stored.length > same.size ? PRICE_SLICE_ROWS / 2 : PRICE_SLICE_ROWS
+    for (let start = 0; start < prices.length; start += sliceRows) {
+      plan.slices.push({ changes: { prices: prices.slice(start, start + sliceRows) } })
+    }
   }
 }

@@ -61,8 +61,8 @@ test('live chat with read ticks, typing, an offline queue and a card', async ({
 test('a thread opens where its unread messages begin', async ({ company, openApp }) => {
   const { agent, orgId } = company
   const threadId = await threadOf(agent)
-  const write = (text) =>
-    agent.post('/chat/messages', { id: randomUUID(), orgId, threadId, text }).then(ok)
+  const write = (text, sender = agent) =>
+    sender.post('/chat/messages', { id: randomUUID(), orgId, threadId, text }).then(ok)
   for (let number = 1; number <= 130; number++) await write(`Message ${number}.`)
   ok(await company.supervisor.post('/chat/read', { orgId, threadId, upToSeq: 10 }))
 
@@ -72,6 +72,16 @@ test('a thread opens where its unread messages begin', async ({ company, openApp
   await expect(bubble(manager, 'Message 11.')).toBeInViewport()
   await button(manager, 'To the latest messages').click()
   await expect(bubble(manager, 'Message 130.')).toBeInViewport()
+
+  // An agent's thread is a tab, which stays mounted while they are elsewhere.
+  const phone = await openApp('agent')
+  await openSection(phone, 'Chat')
+  await expect(bubble(phone, 'Message 130.')).toBeInViewport()
+  await openSection(phone, 'Home')
+  for (let number = 1; number <= 20; number++) await write(`Answer ${number}.`, company.supervisor)
+  await phone.getByRole('tab', { name: 'Chat (20)' }).click()
+  await expect(shown(phone, 'Unread messages')).toBeInViewport()
+  await expect(bubble(phone, 'Answer 20.')).not.toBeInViewport()
 })
 
 test('an announcement shows who has read it', async ({ company: _, openApp }) => {
@@ -128,6 +138,7 @@ test('a long thread opens at its end and pages back in place; search, reply and 
       }),
     )
   }
+  ok(await company.agent.post('/chat/read', { orgId, threadId, upToSeq: 120 }))
   const agent = await openApp('agent')
   await openSection(agent, 'Chat')
   await expect(bubble(agent, 'Note 120.')).toBeInViewport()

@@ -1,4 +1,4 @@
-import { draftOrder } from './fixtures/ordering'
+import { button, draftOrder } from './fixtures/ordering'
 import {
   chatIdOf,
   enterCode,
@@ -10,8 +10,6 @@ import {
   test,
   waitForData,
 } from './fixtures/test'
-
-const button = (page, name) => page.getByRole('button', { name, exact: true })
 
 test('a second device is refused with its id, and loads nothing', async ({
   company,

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto'
 
+import { button } from './fixtures/ordering'
 import { DESK, expect, goOffline, ok, openSection, test } from './fixtures/test'
 
-const button = (page, name) => page.getByRole('button', { name, exact: true })
 const sheetOf = (page) => page.getByRole('dialog')
 
 test("the home shows the team's day, and a sick agent's customers go to a colleague", async ({

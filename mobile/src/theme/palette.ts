@@ -47,8 +47,6 @@ export const accents = {
   red: '#EF4444',
 } as const
 
-export type Accent = keyof typeof accents
-
 /** What an icon, stripe or bar may be painted with. */
 export const hues = {
   ...accents,

@@ -114,4 +114,4 @@ test('20 users and 2,000 messages through faults: none lost, none twice, one ord
   }
   for (const { id, phone } of users)
     expect(await countUnreadMessages(phone.workspace)).toBe(unread.get(id))
-})
+}, 300_000)

@@ -46,8 +46,13 @@ function Conversation({ thread, about, atSeq }: Props) {
 
   // The divider stays where the unread began when the thread came into view.
   const isFocused = useIsFocused()
-  const [visit, setVisit] = React.useState({ isFocused, dividerSeq: thread.firstUnreadSeq })
-  if (visit.isFocused !== isFocused) setVisit({ isFocused, dividerSeq: thread.firstUnreadSeq })
+  const { firstUnreadSeq } = thread
+  const [visit, setVisit] = React.useState({ isFocused, dividerSeq: firstUnreadSeq, listKey: 0 })
+  if (visit.isFocused !== isFocused) {
+    // A browser's list does not know where rows that came while it was hidden lie, so it starts anew.
+    const listKey = (isFocused && firstUnreadSeq) || visit.listKey
+    setVisit({ isFocused, dividerSeq: firstUnreadSeq, listKey })
+  }
 
   const { dividerSeq } = visit
   const unloaded = (messages?.at(-1)?.seq ?? 0) - (dividerSeq ?? Infinity)
@@ -101,6 +106,7 @@ function Conversation({ thread, about, atSeq }: Props) {
       {messages?.length ? (
         // Upside down, so that it opens at the end and earlier pages are added out of sight.
         <FlatList
+          key={visit.listKey}
           {...listProps}
           ref={list}
           inverted

@@ -119,6 +119,9 @@ export function matchesBarcodes(scanned: string, barcodes: readonly string[]): b
   return barcodes.some((barcode) => barcodeKeys(barcode).some((key) => keys.includes(key)))
 }
 
+export const splitsMarkedUnit = (product: { isMarked: boolean } | undefined, qty: number) =>
+  !!product?.isMarked && !Number.isInteger(qty)
+
 export type MarkedLine = {
   product: { isMarked: boolean; barcodes: readonly string[] }
   qty: number

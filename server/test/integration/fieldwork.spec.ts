@@ -81,6 +81,10 @@ test("a return needs 1 to 10 of its author's own photos, and known goods", async
   expect(await refusalOf({ lines: [{ productId: 'never', qty: 1, price: '1.00' }] })).toBe(
     'invalid',
   )
+  await backOffice.send({ products: [{ id: 'milk', isMarked: true }] })
+  expect(await refusalOf({ lines: [{ productId: 'milk', qty: 1.5, price: '1.00' }] })).toBe(
+    'invalid',
+  )
   expect(await backOffice.waiting()).toEqual([])
   await backOffice.send({ deleted: { products: ['milk'] } })
   expect(await refusalOf({})).toBeUndefined()

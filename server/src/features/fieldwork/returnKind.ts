@@ -4,6 +4,7 @@ import { invalidAt, Refusal } from '@sales/domain/protocol/refusal'
 import { can } from '@sales/domain/rules/access'
 import { isValidOn } from '@sales/domain/rules/calendar'
 import { ACCEPTED_STATUSES } from '@sales/domain/rules/lifecycle'
+import { splitsMarkedUnit } from '@sales/domain/rules/marking'
 import { MAX_MONEY, moneyToWire, totalOf } from '@sales/domain/rules/money'
 import {
   findReturnGaps,
@@ -62,6 +63,10 @@ async function highestOnPhone(org: OrgWriter, upload: Upload<'return'>, terms: P
 async function examineLines(org: OrgWriter, upload: Upload<'return'>) {
   const { author, body } = upload
   const products = await requireKnownProducts(org, body.lines, ['lines'])
+  const split = body.lines.findIndex((line) =>
+    splitsMarkedUnit(products.get(line.productId), line.qty),
+  )
+  if (split >= 0) throw invalidAt(['lines', split, 'qty'], 'Marked goods come back in whole units')
   const sales = await loadSales(org, upload)
   const sold = lastSoldLines(sales, body.orderId)
   const carried = lastSoldLines(

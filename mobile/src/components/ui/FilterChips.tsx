@@ -1,5 +1,5 @@
 import * as React from 'react'
-import { Pressable, ScrollView, View } from 'react-native'
+import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native'
 
 import { useWideLayout } from '../../hooks/useWideLayout'
 import { AppText } from './AppText'
@@ -13,18 +13,22 @@ type Props<Value extends string> = {
   onChange: (pressed: Value) => void
 }
 
-const CHIPS_AT_FIRST = 8
+const NARROWEST_CHIP = 44
 
 /** Scrolls from edge to edge, through its parent's gutter. At a desk it wraps: a mouse cannot swipe. */
 export function FilterChips<Value extends string>({ options, value, onChange }: Props<Value>) {
   const chosen: readonly string[] = typeof value === 'string' ? [value] : (value ?? [])
   const several = Array.isArray(value)
   const wraps = useWideLayout()
-  // Those out of sight are drawn after the list that they filter.
-  const drawn = React.useDeferredValue(Infinity, wraps ? Infinity : CHIPS_AT_FIRST)
+  // A catalogue has dozens of groups. Until the row is scrolled, enough to overflow it will do.
+  const [hasScrolled, setScrolled] = React.useState(false)
+  const overflowing = Math.ceil(useWindowDimensions().width / NARROWEST_CHIP) + 1
+  const drawn = wraps || hasScrolled ? options : options.slice(0, overflowing)
   return (
     <ScrollView
       horizontal={!wraps}
+      onScroll={() => setScrolled(true)}
+      scrollEventThrottle={100}
       role={several ? 'group' : 'radiogroup'}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -36,7 +40,7 @@ export function FilterChips<Value extends string>({ options, value, onChange }: 
         paddingHorizontal: GUTTER,
       }}
     >
-      {options.slice(0, drawn).map((option) => {
+      {drawn.map((option) => {
         const active = chosen.includes(option.value)
         return (
           <Pressable

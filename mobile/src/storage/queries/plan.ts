@@ -45,18 +45,24 @@ async function readPlan(
   return { targets, sold, progress }
 }
 
+type Plan = Awaited<ReturnType<typeof readPlan>>
+
+function progressInAll({ targets, sold }: Plan): Progress {
+  const target = targets.size > 0 ? sumMoney([...targets.values()]) : null
+  const sales = [...sold.values()].flatMap((entry) => entry.sales)
+  return progressOf(target, sales)
+}
+
 /** The agents' month together, and each one's own. */
 export async function teamPlan(
   workspace: Workspace,
   agentIds: readonly string[],
   month: Month = monthOf(todayIn(workspace)),
 ) {
-  const { targets, sold, progress } = await readPlan(workspace, 'total', agentIds, month)
-  const target = targets.size > 0 ? sumMoney([...targets.values()]) : null
-  const sales = [...sold.values()].flatMap((entry) => entry.sales)
+  const plan = await readPlan(workspace, 'total', agentIds, month)
   return {
-    total: progressOf(target, sales),
-    byAgent: new Map(agentIds.map((id) => [id, progress(id)])),
+    total: progressInAll(plan),
+    byAgent: new Map(agentIds.map((id) => [id, plan.progress(id)])),
   }
 }
 
@@ -70,9 +76,8 @@ async function planLines(
   workspace: Workspace,
   kind: TargetKind,
   agentIds: readonly string[],
-  month: Month,
+  { targets, sold, progress }: Plan,
 ): Promise<PlanLine[]> {
-  const { targets, sold, progress } = await readPlan(workspace, kind, agentIds, month)
   const ids = kind === 'total' ? agentIds : [...new Set([...targets.keys(), ...sold.keys()])]
   // A team sells thousands of products, which keep the names that their lines give.
   const named = await workspace.db
@@ -95,14 +100,15 @@ export async function readPlanPage(
   const agents = await listTeam(workspace, 'takeOrders')
   const agentIds = agentId ? [agentId] : agents.map(({ id }) => id)
   const left = new Set(agents.filter(({ active }) => !active).map(({ id }) => id))
-  const [lines, { total }] = await Promise.all([
-    planLines(workspace, kind, agentIds, month),
-    teamPlan(workspace, agentIds, month),
+  const [totals, detailed] = await Promise.all([
+    readPlan(workspace, 'total', agentIds, month),
+    kind === 'total' ? null : readPlan(workspace, kind, agentIds, month),
   ])
+  const lines = await planLines(workspace, kind, agentIds, detailed ?? totals)
   return {
     kind,
     agents,
-    total,
+    total: progressInAll(totals),
     lines: lines.filter(
       ({ id, target, actual, pending }) =>
         target !== null || actual || pending || (kind === 'total' && !left.has(id)),

@@ -3,6 +3,7 @@ import { expect, test } from 'vitest'
 import { Random } from '../../src/demo/random'
 import { Audiences } from '../../src/storage/feed/audiences'
 import { ok, startCompany } from '../setup/company'
+import { signIn } from '../setup/people'
 
 /** Follows one entity by its cursor, as any client of the plain API would. */
 function follow(user, entity, limit = 1000) {
@@ -145,4 +146,21 @@ test('through any hiring, moving, leaving and rejoining, the feed is what the ru
     await expectFeedToFollowRules()
   }
   expect(taken).toBeGreaterThan(45)
+})
+
+test("a supervisor who joins an organisation after their team gets that team's rows", async () => {
+  const { admin, agent, addUser, orgId, installation } = await startCompany()
+  const order = agent.order()
+  ok(await agent.upload('order', order))
+  const elsewhere = { name: 'Elsewhere', timeZone: 'UTC', currency: 'USD' }
+  const otherOrgId = ok(await admin.post('/admin/organisations', elsewhere)).id
+  const orgIds = [orgId, otherOrgId]
+  const supervisorId = await addUser('latecomer', 'supervisor', { orgIds: [otherOrgId] })
+  ok(await admin.patch(`/admin/users/${agent.id}`, { orgIds, supervisorId }))
+
+  ok(await admin.patch(`/admin/users/${supervisorId}`, { orgIds }))
+
+  const latecomer = await signIn(installation, 'latecomer', orgId)
+  expect(await latecomer.ids('customers')).toEqual(['shop'])
+  expect(await latecomer.ids('orders')).toEqual([order.id])
 })

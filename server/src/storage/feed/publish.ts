@@ -146,10 +146,14 @@ export async function publishChanges(org: OrgWriter, changes: Changes): Promise<
     )
   }
 
+  /** Earlier rows can name a newcomer only as a former member, or as a manager from elsewhere. */
+  const isAlreadyNamed = async (id: string) =>
+    (await wasEverDeleted(org, 'users', id)) ||
+    (await scopeRows('users').by('supervisorId', [id])).length > 0
+
   const movedUserIds: string[] = []
   for (const { id, before } of changedIn('users', 'role', 'supervisorId')) {
-    // No earlier row can name someone who joins for the first time.
-    if (before || (await wasEverDeleted(org, 'users', id))) movedUserIds.push(id)
+    if (before || (await isAlreadyNamed(id))) movedUserIds.push(id)
   }
   const theirTeams = await scopeRows('users').by('supervisorId', movedUserIds)
   const movedPeople = new Set([...movedUserIds, ...theirTeams.map(({ id }) => id)])

@@ -37,7 +37,7 @@ function completeInTurn(fields: Fields, rows: readonly AnyRow[], known: Known): 
 }
 
 /** Where ids hold colons, `a:b` with `c` and `a` with `b:c` would be one price. */
-function findSharedPriceIds(prices: readonly AnyRow[], known: Known): RowProblem[] {
+export function findSharedPriceIds(prices: readonly AnyRow[], known: Known): RowProblem[] {
   const hasColon = ({ productId, priceTypeId }: AnyRow) =>
     String(productId).includes(':') || String(priceTypeId).includes(':')
   const holders = new Map<string, AnyRow>()

@@ -1,4 +1,5 @@
-import { priceId } from '@sales/domain/entities/catalogue'
+import { priceId, priceRow } from '@sales/domain/entities/catalogue'
+import { findSharedPriceIds } from '../exchange/checkRows'
 import { inTurns } from './pacing'
 import type { ImportPlan, PlannedPrice } from './plan'
 
@@ -30,6 +31,16 @@ async function inKeyOrder(plan: ImportPlan): Promise<PlannedPrice[]> {
   return ordered
 }
 
+async function checkSharedIds(plan: ImportPlan) {
+  const planned = [...plan.prices.values()].flatMap((ofType) => [...ofType.values()])
+  const rows = planned.map(priceRow)
+  const known = await plan.org.findMany('prices', rows.map(priceId))
+  for (const { index, field, problem } of findSharedPriceIds(rows, known)) {
+    const place = { row: planned[index]?.number, column: plan.columnOf(field) }
+    plan.errors.add('bad_value', place, { detail: problem })
+  }
+}
+
 /** Slices up the prices that change something. Such a price takes its product out of `unchanged`. */
 export async function reviewPrices(plan: ImportPlan, unchangedProducts: Set<string>) {
   const { org, tally } = plan
@@ -48,6 +59,9 @@ export async function reviewPrices(plan: ImportPlan, unchangedProducts: Set<stri
     .execute()
   const pricedTypeIds = new Set(pricedTypes.map(({ id }) => id))
   const mayBeStored = ({ priceTypeId }: PlannedPrice) => pricedTypeIds.has(priceTypeId)
+  // Two prices can share an id only where a price type's own holds a colon.
+  const typeIds = [...pricedTypeIds, ...plan.prices.keys()]
+  if (typeIds.some((id) => id.includes(':'))) await checkSharedIds(plan)
 
   for await (const planned of inTurns(await inKeyOrder(plan), PRICE_SLICE_ROWS)) {
     const stored = await org.pickBy('prices', 'id', planned.filter(mayBeStored).map(priceId), [

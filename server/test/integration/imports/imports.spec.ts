@@ -124,3 +124,19 @@ test("the export holds an order's lines, with users' text as text", async () => 
   const template = ok(await admin.get('/admin/imports/debts/template?language=ru'))
   expect((await readSheet(template))[0]).toContain('Срок оплаты')
 })
+
+test('prices whose ids would be one are refused before anything is stored', async () => {
+  const { send, admin, backOffice } = await startImporting()
+  const named = (ids) => ids.map((id) => ({ id, name: `Name ${id}` }))
+  await backOffice.send({ products: named(['a', 'a:b']), priceTypes: named(['c', 'b:c']) })
+  const header = 'productId,priceTypeId,price'
+  const before = await admin.ids('prices')
+
+  const both = await send('prices', `${header}\na:b,c,1\na,b:c,2`)
+  expect(both.body.errors).toMatchObject([{ row: 3, code: 'bad_value' }])
+  expect(await admin.ids('prices')).toEqual(before)
+
+  ok(await send('prices', `${header}\na,b:c,2`))
+  const second = await send('prices', `${header}\na:b,c,1`, '&dryRun=true')
+  expect(second.body.errors).toMatchObject([{ row: 2, code: 'bad_value' }])
+})

@@ -20,8 +20,9 @@ const config: ExpoConfig = {
   scheme: 'salesagent',
   version: '0.1.0',
   orientation: 'portrait',
+  userInterfaceStyle: 'light',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: applicationId, userInterfaceStyle: 'light' },
+  ios: { bundleIdentifier: applicationId },
   android: {
     package: applicationId,
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: brandRed },

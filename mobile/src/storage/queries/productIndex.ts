@@ -25,6 +25,11 @@ async function currentIndex({ db }: Workspace): Promise<ProductIndex> {
   return latest ?? { cursor, text: '' }
 }
 
+/** So that the first keystroke does not wait for it. A search reports any failure itself. */
+export function prepareProductSearch(workspace: Workspace) {
+  currentIndex(workspace).catch(() => {})
+}
+
 /**
  * The ordinals of the first products, by name, that hold every typed word. A browser's SQLite has no
  * text index, and one `indexOf` through all the names is several times quicker than its scan.

@@ -8,7 +8,9 @@ import { SearchBand } from '../../../components/ui/SearchBand'
 import { useLiveQuery } from '../../../hooks/useLiveQuery'
 import { usePagedLimit } from '../../../hooks/usePagedLimit'
 import { useRefresh } from '../../../hooks/useRefresh'
+import { useWorkspace } from '../../../state/session'
 import { listOffers, listProductGroups, type Offer } from '../../../storage/queries/catalogue'
+import { prepareProductSearch } from '../../../storage/queries/productIndex'
 
 type Props = {
   contractId?: string | null
@@ -28,6 +30,12 @@ export function OfferList({ contractId, renderOffer, actions, header }: Props) {
   const { limit, pageKey, showMore } = usePagedLimit(filter)
   const { data: groups = [] } = useLiveQuery(listProductGroups)
   const { data: offers, error } = useLiveQuery(listOffers, { ...filter, contractId, limit })
+  const workspace = useWorkspace()
+  const hasLoaded = offers !== undefined
+
+  React.useEffect(() => {
+    if (hasLoaded) prepareProductSearch(workspace)
+  }, [workspace, hasLoaded])
 
   return (
     <>

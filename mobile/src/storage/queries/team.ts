@@ -57,10 +57,9 @@ export interface HandOverFilter {
   onlyToday?: boolean
 }
 
-export function listCustomersToHandOver(workspace: Workspace, filter: HandOverFilter) {
+function customersToHandOver(workspace: Workspace, filter: HandOverFilter) {
   return workspace.db
     .selectFrom('customers')
-    .select(['id', 'name', 'address', 'agentIds'])
     .where(matchesSearch(filter.search ?? ''))
     .$if(filter.agentId === null, (query) => query.where(sql<boolean>`agentIds = '[]'`))
     .$if(Boolean(filter.agentId), (query) => query.where(holds('agentIds', filter.agentId ?? '')))
@@ -69,5 +68,16 @@ export function listCustomersToHandOver(workspace: Workspace, filter: HandOverFi
     )
     .orderBy('search')
     .limit(MAX_ASSIGNED)
-    .execute()
+}
+
+export const listCustomersToHandOver = (workspace: Workspace, filter: HandOverFilter) =>
+  customersToHandOver(workspace, filter).select(['id', 'name', 'address', 'agentIds']).execute()
+
+/** As one row, since each row that leaves SQLite costs more than finding it. */
+export async function listIdsToHandOver(workspace: Workspace, filter: HandOverFilter) {
+  const { ids } = await workspace.db
+    .selectFrom(customersToHandOver(workspace, filter).select('id').as('found'))
+    .select(sql<string>`json_group_array(id)`.as('ids'))
+    .executeTakeFirstOrThrow()
+  return JSON.parse(ids) as string[]
 }

@@ -13,7 +13,7 @@ import { useLiveQuery } from '../../../hooks/useLiveQuery'
 import { ScreenBar } from '../../../navigation/ScreenBar'
 import type { ScreenProps } from '../../../navigation/types'
 import { useCan } from '../../../state/session'
-import { listCustomersToHandOver, listTeam } from '../../../storage/queries/team'
+import { listCustomersToHandOver, listIdsToHandOver, listTeam } from '../../../storage/queries/team'
 import { AssignAgentsSheet } from './AssignAgentsSheet'
 import { useSelection } from './useSelection'
 
@@ -30,7 +30,7 @@ export function ReassignScreen({ agentId: firstAgentId }: ScreenProps<'Reassign'
   const agentId = whose === EVERYONE ? undefined : whose === NOBODY ? null : whose
   const typed = React.useDeferredValue(search)
   const { data: agents = [] } = useLiveQuery(listTeam, 'takeOrders')
-  const { data: all = [] } = useLiveQuery(listCustomersToHandOver, { agentId })
+  const { data: allIds = [] } = useLiveQuery(listIdsToHandOver, { agentId })
   const { data: shown, error } = useLiveQuery(listCustomersToHandOver, {
     agentId,
     search: typed,
@@ -38,7 +38,7 @@ export function ReassignScreen({ agentId: firstAgentId }: ScreenProps<'Reassign'
   })
   const shownIds = shown?.map(({ id }) => id) ?? []
   // Ticks outlast a search, so that customers can be gathered one search at a time.
-  const selection = useSelection([...new Set([...all.map(({ id }) => id), ...shownIds])])
+  const selection = useSelection([...new Set([...allIds, ...shownIds])])
   const names = new Map(agents.map(({ id, name }) => [id, name]))
 
   function noteOf({ address, agentIds }: { address: string | null; agentIds: string[] }) {

@@ -17,8 +17,13 @@ export const textValue = (max: number) =>
 export const nameValue = (max = 300) =>
   textValue(max).refine((text) => text.trim() !== '', 'Cannot be empty')
 
+// A database stores half of a surrogate pair as another character, and never finds it again.
+const HALF_CHARACTER = /[\ud800-\udfff]/u
+
 /** Back offices choose their own ids, which need not be UUIDs. */
-export const idValue = textValue(100).min(1)
+export const idValue = textValue(100)
+  .min(1)
+  .refine((id) => !HALF_CHARACTER.test(id), 'An id cannot hold half of a character')
 export const clientIdValue = z.guid()
 
 export const dayValue = z.iso.date()

@@ -206,3 +206,15 @@ describe('revisions', () => {
     expect((await agent.upload('order', foreign)).code).toBe('forbidden')
   })
 })
+
+test('an id cut in the middle of a character is refused, and a whole one is kept', async () => {
+  const { agent, backOffice } = await startCompany()
+  const order = agent.order()
+  ok(await agent.upload('order', order))
+  await backOffice.accept(order, { forwarderLogin: 'forwarder' })
+  const customers = (id) => ({ customers: [{ id, name: 'Dairy', agentLogins: ['agent'] }] })
+
+  expect((await backOffice.exchange('POST', 'changes', customers('a\ud83e'))).status).toBe(422)
+  await backOffice.send(customers('a🥛'))
+  expect(await agent.ids('customers')).toEqual(['a🥛', 'shop'])
+})

@@ -75,6 +75,7 @@ export const customerEntities = {
   specialPrices: defineEntity({
     visibility: 'customerTerms',
     customer: 'customerId',
+    indexes: [['contractId']],
     fields: {
       id: f.id,
       customerId: f.id,

@@ -21,8 +21,8 @@ export const embeddedDatabaseFile = (dataDir: string) => join(dataDir, 'sales.db
 export const isPostgres = (db: Database) => db.getExecutor().adapter instanceof PostgresAdapter
 
 const PAGE_CACHE_KIB = 128 * 1024
-/** Only a new file takes it. Large pages make far fewer writes of a bulk change. */
-const PAGE_BYTES = 16 * 1024
+/** Only a new file takes it. Smaller pages slow bulk changes, and larger ones slow chat. */
+const PAGE_BYTES = 8 * 1024
 const CHECKPOINT_PAGES = (32 * 1024 * 1024) / PAGE_BYTES
 const PREPARED_STATEMENTS_KEPT = 500
 

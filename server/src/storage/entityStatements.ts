@@ -3,16 +3,15 @@ import { finderOf, insertOf } from './statements'
 
 function prepare(table: EntityName) {
   const columns = Object.keys(entityOf(table).fields)
-  const updated = [...columns, 'version', 'retired']
   const finders = new Map<string, ReturnType<typeof finderOf>>()
   return {
     columns,
-    /** Takes a row's `columns`, then its version, whether it is retired, and its ordinal. */
+    /** Takes a row's version, whether it is retired, its ordinal, and then its `columns`. */
     upsert: insertOf({
       table,
-      columns: [...updated, 'ordinal'],
+      columns: ['version', 'retired', 'ordinal', ...columns],
       key: ['id'],
-      updated: updated.filter((column) => column !== 'id'),
+      updated: ['version', 'retired', ...columns.filter((column) => column !== 'id')],
     }),
     finderBy(column: string, selected?: readonly string[]) {
       const key = selected ? `${column} ${selected.join()}` : column

@@ -133,8 +133,8 @@ export class OrgWriter {
       this.orgId,
       changes.map(({ after }) => {
         const version = counter.next()
-        const values = columns.map((column) => after[column])
-        values.push(version, false, version)
+        const values: unknown[] = [version, false, version]
+        for (const column of columns) values.push(after[column])
         return values
       }),
     )

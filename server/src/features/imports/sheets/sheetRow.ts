@@ -17,7 +17,7 @@ interface Columns {
 }
 
 const FORMULA_ERROR = /^#(N\/A|Н\/Д|NAME\?|ИМЯ\?|[A-ZА-Я/0]+!|#+)$/
-const DASHES = new Set<Cell>(['-', '–', '—'])
+const isDash = (cell: Cell) => cell === '-' || cell === '–' || cell === '—'
 const UNIT = /\s*(%|days?|дн\p{L}*\.?|день)$/iu
 
 /**
@@ -51,7 +51,7 @@ export class SheetRow<Kind extends SheetKind> {
 
   isFilled(column: FieldOf<Kind> | number) {
     const cell = this.cell(column)
-    return cell !== '' && !DASHES.has(cell)
+    return cell !== '' && !isDash(cell)
   }
 
   /** A cell's text as it stands, unchecked; '' for none. */
@@ -61,15 +61,15 @@ export class SheetRow<Kind extends SheetKind> {
 
   /** At least one of these cells must be filled in. */
   needs(...fields: [FieldOf<Kind>, ...FieldOf<Kind>[]]) {
-    if (fields.some((field) => this.isFilled(field))) return
+    for (const field of fields) if (this.isFilled(field)) return
     this.fail(fields.find((field) => this.sheet.indexOf(field) >= 0) ?? fields[0], 'required')
   }
 
   read<Value>(column: FieldOf<Kind> | number, reader: (cell: Cell) => Value) {
     const cell = this.cell(column)
     if (cell === '') return undefined
-    if (DASHES.has(cell)) return null
-    if (typeof cell === 'string' && FORMULA_ERROR.test(cell)) {
+    if (isDash(cell)) return null
+    if (typeof cell === 'string' && cell[0] === '#' && FORMULA_ERROR.test(cell)) {
       return this.fail(column, 'formula_error', { value: cell })
     }
     try {

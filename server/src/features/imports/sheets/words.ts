@@ -4,7 +4,9 @@ import type { Cell } from '../reading/grid'
 
 /** Names match whatever their letter case and spacing. */
 export const foldName = (text: string) =>
-  foldForSearch(text.normalize()).replace(/\s+/g, ' ').trim()
+  /^[\w.-]*$/.test(text)
+    ? text.toLowerCase()
+    : foldForSearch(text.normalize()).replace(/\s+/g, ' ').trim()
 
 export const splitList = (text: string, separator = /[,;|\n]/) =>
   [...new Set(text.split(separator).map((item) => item.trim()))].filter(Boolean)

@@ -6,7 +6,7 @@ import { ROOT } from './lib/commands.js'
 import { listFiles } from './lib/files'
 
 const outdir = join(ROOT, 'dist/server')
-const workers = listFiles('server/src').filter((file) => file.endsWith('.worker.ts'))
+const workers = listFiles('server/src').filter((file) => file.endsWith('.worker.js'))
 
 rmSync(outdir, { recursive: true, force: true })
 await build({

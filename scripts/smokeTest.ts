@@ -3,7 +3,7 @@ import assert from 'node:assert/strict'
 import { execFileSync, spawn } from 'node:child_process'
 import { randomUUID } from 'node:crypto'
 import { once } from 'node:events'
-import { mkdtempSync, rmSync } from 'node:fs'
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join, resolve } from 'node:path'
 import { setTimeout as sleep } from 'node:timers/promises'
@@ -16,6 +16,14 @@ const bin = resolve(process.argv[2] ?? fail('Usage: smokeTest.ts PATH_TO_SALES_A
 const cwd = mkdtempSync(join(tmpdir(), 'sales-agent-smoke-'))
 // None of the caller's settings get through, so the defaults are what is tested.
 const env = { PATH: process.env.PATH }
+
+const run = (...args: string[]) =>
+  execFileSync(bin, args, {
+    cwd,
+    env: { ...env, ADMIN_PASSWORD: randomUUID() },
+    encoding: 'utf8',
+    timeout: RUN_LIMIT_MS,
+  })
 
 async function readText(url: URL): Promise<string> {
   const response = await fetch(url)
@@ -67,12 +75,11 @@ async function checkAppAndApi(origin: URL) {
 }
 
 try {
-  execFileSync(bin, ['init', '--org', 'Smoke test', '--login', 'admin', '--chat-id', '1001'], {
-    cwd,
-    env: { ...env, ADMIN_PASSWORD: randomUUID() },
-    stdio: 'inherit',
-    timeout: RUN_LIMIT_MS,
-  })
+  const created = run('init', '--org', 'Smoke test', '--login', 'admin', '--chat-id', '1001')
+  const orgId = /[\da-f-]{36}/.exec(created)?.[0] ?? fail(`init named no id: ${created}`)
+  // The parser is a file of its own in the package.
+  writeFileSync(join(cwd, 'products.csv'), 'Name,Price\nTea,13.75')
+  assert.match(run('import', 'products', 'products.csv', '--org', orgId), /Imported: 1 new/)
   await withServer('serve', checkAppAndApi)
   await withServer('demo', async (origin) => assert.match(await readText(origin), /<html/i))
 } finally {

@@ -38,7 +38,8 @@ function withQuickRows(statement: Sqlite.Statement): SqliteStatement {
   }
   return {
     reader,
-    run: (parameters) => statement.run(parameters),
+    // The driver reads arguments quicker than it reads an array.
+    run: (parameters) => statement.run(...parameters),
     all: (parameters) => statement.all(parameters).map(toRow),
     *iterate(parameters) {
       for (const values of statement.iterate(parameters)) yield toRow(values)

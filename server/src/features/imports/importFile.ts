@@ -47,7 +47,7 @@ async function fillPlan(
     case 'products':
       return planProducts(await openSheet(plan, kind, file))
     case 'prices':
-      return planPrices(await openSheet(plan, kind, file))
+      return planPrices(plan, openSheet(plan, kind, file))
     case 'customers':
       return planCustomers(await openSheet(plan, kind, file))
     case 'contracts':
@@ -82,7 +82,11 @@ export async function importFile(
     await fillPlan(server, plan, request)
     await reviewPlan(plan, { pricesCountAsProducts: kind === 'commerceml' })
   } catch (error) {
+    // What is wrong with the whole file must not be lost among the notes on its rows.
+    errors.clear()
     errors.addFault(error)
+  } finally {
+    plan.reading.abort()
   }
   if (errors.count === 0 && !dryRun) {
     const run = { orgId, actorId, id: randomUUID() }

@@ -53,6 +53,10 @@ export class Notes {
     this.add(error.code, { ...place, ...error.place }, error.values)
   }
 
+  clear() {
+    this.kept.length = this.count = 0
+  }
+
   inRowOrder() {
     return this.kept.toSorted((a, b) => (a.row ?? 0) - (b.row ?? 0))
   }

@@ -41,7 +41,7 @@ export class ImportPlan {
   readonly warnings = new Notes()
   readonly tally = { created: 0, updated: 0, unchanged: 0, deleted: 0 }
   private readonly lists = new Map<RowList, Map<string, PlannedRow>>()
-  /** By price type, then by product. */
+  /** By product, then by price type. */
   readonly prices = new Map<string, Map<string, PlannedPrice>>()
   /** The lists whose rows the tally counts; the others only come along, as a product's group does. */
   counted: ExchangeList[] = []
@@ -49,6 +49,8 @@ export class ImportPlan {
   readonly slices: Slice[] = []
   /** Runs once the file is known to be sound, and never in a dry run. */
   prepare?: () => Promise<void>
+  /** Stops whatever is still reading the file. */
+  readonly reading = new AbortController()
   columns: ColumnReading[] = []
   columnOf = (field: string) => field
 
@@ -101,10 +103,10 @@ export class ImportPlan {
 
   /** As `add`. */
   addPrice(given: PlannedPrice, keyField?: string) {
-    let ofType = this.prices.get(given.priceTypeId)
-    if (!ofType) this.prices.set(given.priceTypeId, (ofType = new Map<string, PlannedPrice>()))
-    const earlier = keyField && ofType.get(given.productId)
+    const ofProduct = this.prices.get(given.productId) ?? new Map<string, PlannedPrice>()
+    if (ofProduct.size === 0) this.prices.set(given.productId, ofProduct)
+    const earlier = keyField && ofProduct.get(given.priceTypeId)
     if (earlier) this.noteRepeat(earlier, given, earlier.price === given.price, keyField)
-    else ofType.set(given.productId, given)
+    else ofProduct.set(given.priceTypeId, given)
   }
 }

@@ -16,12 +16,11 @@ const startOf = (id: string) =>
  */
 async function inKeyOrder(plan: ImportPlan): Promise<PlannedPrice[]> {
   const groups = new Map<number, PlannedPrice[]>()
-  for (const ofType of plan.prices.values()) {
-    for await (const prices of inTurns([...ofType.values()], 50_000)) {
-      for (const price of prices) {
-        const start = startOf(price.productId)
-        if (!groups.get(start)?.push(price)) groups.set(start, [price])
-      }
+  for await (const products of inTurns([...plan.prices], 20_000)) {
+    for (const [productId, ofProduct] of products) {
+      const group = groups.get(startOf(productId)) ?? []
+      if (group.length === 0) groups.set(startOf(productId), group)
+      for (const price of ofProduct.values()) group.push(price)
     }
   }
   const ordered: PlannedPrice[] = []
@@ -31,8 +30,8 @@ async function inKeyOrder(plan: ImportPlan): Promise<PlannedPrice[]> {
   return ordered
 }
 
-async function checkSharedIds(plan: ImportPlan) {
-  const planned = [...plan.prices.values()].flatMap((ofType) => [...ofType.values()])
+async function checkSharedIds(plan: ImportPlan, prices: readonly PlannedPrice[]) {
+  const planned = prices.toSorted((a, b) => a.number - b.number)
   const rows = planned.map(priceRow)
   const known = await plan.org.findMany('prices', rows.map(priceId))
   for (const { index, field, problem } of findSharedPriceIds(rows, known)) {
@@ -59,11 +58,13 @@ export async function reviewPrices(plan: ImportPlan, unchangedProducts: Set<stri
     .execute()
   const pricedTypeIds = new Set(pricedTypes.map(({ id }) => id))
   const mayBeStored = ({ priceTypeId }: PlannedPrice) => pricedTypeIds.has(priceTypeId)
+  const ordered = await inKeyOrder(plan)
   // Two prices can share an id only where a price type's own holds a colon.
-  const typeIds = [...pricedTypeIds, ...plan.prices.keys()]
-  if (typeIds.some((id) => id.includes(':'))) await checkSharedIds(plan)
+  const typeIds = new Set(pricedTypeIds)
+  for (const { priceTypeId } of ordered) typeIds.add(priceTypeId)
+  if ([...typeIds].some((id) => id.includes(':'))) await checkSharedIds(plan, ordered)
 
-  for await (const planned of inTurns(await inKeyOrder(plan), PRICE_SLICE_ROWS)) {
+  for await (const planned of inTurns(ordered, PRICE_SLICE_ROWS)) {
     const stored = await org.pickBy('prices', 'id', planned.filter(mayBeStored).map(priceId), [
       'productId',
       'priceTypeId',
@@ -71,7 +72,7 @@ export async function reviewPrices(plan: ImportPlan, unchangedProducts: Set<stri
     ])
     const same = new Set<PlannedPrice>()
     for (const { productId, priceTypeId, price } of stored) {
-      const given = plan.prices.get(priceTypeId)?.get(productId)
+      const given = plan.prices.get(productId)?.get(priceTypeId)
       if (given?.price === price) same.add(given)
     }
     const prices = same.size > 0 ? planned.filter((price) => !same.has(price)) : planned

@@ -127,6 +127,33 @@ test('a bad file is refused with its cause', async () => {
   expect(await admin.ids('products')).toEqual(['curd', 'milk'])
 })
 
+test('a fault far down a long file is the only one named, and nothing is stored', async () => {
+  const { send, admin } = await startImporting()
+  const teas = Array.from({ length: 30_000 }, (_, index) => `Tea ${index},${index % 9 ? 1 : 'x'}`)
+  const long = Buffer.from(`name,price\n${teas.join('\n')}\n`)
+  for (const [ending, error] of [
+    [Buffer.from('"Rice,1'), { code: 'open_quote', row: 30_002 }],
+    [Buffer.from([0xcf, 0x2c, 0x31]), { code: 'wrong_encoding' }],
+    [Buffer.from('a,'.repeat(1001)), { code: 'too_many_columns' }],
+    [Buffer.alloc(5_000_000, ','), { code: 'too_many_columns' }],
+  ]) {
+    const reply = await send('products', Buffer.concat([long, ending]))
+    expect(reply.body.errors).toMatchObject([error])
+  }
+  expect(await admin.ids('products')).toEqual(['curd', 'milk'])
+})
+
+test('a file of too many rows is refused, and empty ones count for half', async () => {
+  const { send } = await startImporting()
+  const tooMany = async (kind, content) =>
+    expect((await send(kind, content)).body.errors).toMatchObject([{ code: 'too_many_rows' }])
+  await tooMany('products', `name\n${'a\n'.repeat(1_000_100)}`)
+  await tooMany('users', `login\n${'a\n'.repeat(2001)}`)
+  await tooMany('products', `name${'\n'.repeat(2_100_000)}Tea`)
+  const spaced = `name${'\n'.repeat(1_000_100)}Tea`
+  expect(ok(await send('products', spaced))).toMatchObject({ created: 1 })
+})
+
 test('outlets that share a tax id stay apart, and a renamed customer stays one', async () => {
   const { send } = await startImporting()
   const file = 'Name;Tax id;Address\nChain;1;North\nChain;1;South\nCafe;2;East'

@@ -80,9 +80,8 @@ export async function planCommerceMl(plan: ImportPlan, file: ImportFile) {
   }
 
   const isGone = (id: string) => [id, parentIdOf(id)].some((each) => newMarks.get(each)?.isDeleted)
-  for (const id of planned.keys()) if (isGone(id)) planned.delete(id)
-  for (const ofType of plan.prices.values()) {
-    for (const productId of ofType.keys()) if (isGone(productId)) ofType.delete(productId)
+  for (const byProduct of [planned, plan.prices]) {
+    for (const id of byProduct.keys()) if (isGone(id)) byProduct.delete(id)
   }
   for await (const ids of inTurns([...stored.keys()].filter(isGone), SLICE_ROWS / 5)) {
     plan.tally.deleted += ids.length

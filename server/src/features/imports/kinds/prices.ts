@@ -1,4 +1,5 @@
 import { PRICE_TYPE_COLUMN, SKIPPED_COLUMN } from '@sales/domain/protocol/importColumns'
+import type { ImportPlan } from '../plan'
 import { Headers, withoutUnit } from '../sheets/headers'
 import { labelFinder, productFinder } from '../sheets/references'
 import type { Sheet } from '../sheets/sheet'
@@ -36,10 +37,9 @@ function findPriceColumns(sheet: Sheet<'prices'>, priceTypes: PriceTypes) {
   })
 }
 
-export async function planPrices(sheet: Sheet<'prices'>) {
-  const { plan } = sheet
+export async function planPrices(plan: ImportPlan, opening: Promise<Sheet<'prices'>>) {
   plan.counted = ['prices', 'products']
-  const products = await productFinder(plan.org)
+  const [sheet, products] = await Promise.all([opening, productFinder(plan.org)])
   const priceTypes = await labelFinder(plan, 'priceTypes')
   const namesType = sheet.has('priceType') || sheet.has('priceTypeId')
   const priceColumns = namesType ? [] : findPriceColumns(sheet, priceTypes)

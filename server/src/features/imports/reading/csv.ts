@@ -1,11 +1,15 @@
-import { pipeline } from 'node:stream/promises'
-import { CsvError, parse } from 'csv-parse'
-import { parse as parseAtOnce } from 'csv-parse/sync'
+import { on } from 'node:events'
+import { Worker } from 'node:worker_threads'
+import { IMPORT_LIMITS } from '@sales/domain/protocol/imports'
+import { parse } from 'csv-parse/sync'
 import { Fault } from '../notes'
-import { addGridRow, HEADER_DEPTH, type GridRow } from './grid'
+import { checkRowCount, gridRowOf, HEADER_DEPTH, type GridRow } from './grid'
 import { decodeText, inChunks, tidy } from './text'
 
 const DELIMITERS = [',', ';', '\t', '|']
+
+/** Empty lines are no rows, but a file may not hold any number of them. */
+const LINES_PER_ROW = 2
 
 const OPTIONS = {
   record_delimiter: ['\r\n', '\n', '\r'],
@@ -16,44 +20,82 @@ const OPTIONS = {
 }
 
 /** The delimiter is the one under which the file's opening shows the most telling header. */
-function chooseDelimiter(opening: string, rate: (cells: string[]) => number): string {
+function findLayout(opening: string, rate: (cells: string[]) => number) {
   const lines = opening.split(/[\r\n]+/, HEADER_DEPTH * 4).join('\n')
   const present = DELIMITERS.filter((delimiter) => delimiter === ',' || lines.includes(delimiter))
-  const rated = present.map((delimiter) => {
+  let best = { delimiter: ',', width: 1, rating: 0 }
+  for (const delimiter of present) {
     const options = { ...OPTIONS, delimiter, to: HEADER_DEPTH * 2, skip_records_with_error: true }
-    return { delimiter, rating: Math.max(0, ...parseAtOnce(lines, options).map(rate)) }
-  })
-  return rated.reduce((best, next) => (next.rating > best.rating ? next : best)).delimiter
+    for (const cells of parse(lines, options)) {
+      const rating = rate(cells)
+      if (rating > best.rating) best = { delimiter, width: cells.length, rating }
+    }
+  }
+  return best
 }
 
+/** One text and its cuts cross between threads several times quicker than arrays of cells do. */
+export interface ParserReport {
+  state: 'reading' | 'ended' | 'openQuote' | 'tooWide'
+  /** How many records have been parsed so far. */
+  count: number
+  /** How many of those are not empty. */
+  filled: number
+  /** Every cell of a batch of records, end to end. */
+  text: string
+  lengths: number[]
+  /** How many cells each record has. */
+  widths: number[]
+}
+
+function refuseFaulty({ state, count, filled }: ParserReport) {
+  checkRowCount(Math.max(filled, count / LINES_PER_ROW))
+  if (state === 'openQuote') throw new Fault('open_quote', {}, { row: count + 1 })
+  if (state === 'tooWide') throw new Fault('too_many_columns', { limit: IMPORT_LIMITS.columns })
+}
+
+async function* rowsIn(reports: AsyncIterable<unknown[]>, checkAhead: () => void) {
+  let number = 0
+  for await (const [report] of reports) {
+    checkAhead()
+    const { state, text, lengths, widths } = report as ParserReport
+    let [start, first] = [0, 0]
+    const cells = lengths.map((length) => tidy(text.slice(start, (start += length))))
+    const rows: GridRow[] = []
+    for (const width of widths) {
+      const row = gridRowOf(++number, cells.slice(first, (first += width)))
+      if (row) rows.push(row)
+    }
+    yield rows
+    if (state === 'ended') return
+  }
+}
+
+/** Parses on another thread, until `signal` ends it, while the caller works on the first rows. */
 export async function readCsv(
-  bytes: Buffer,
-  encoding: string | undefined,
+  { bytes, encoding }: { bytes: Buffer; encoding?: string },
   rateHeader: (cells: string[]) => number,
+  signal: AbortSignal,
 ) {
   const text = decodeText(inChunks(bytes), encoding)
   const opening = (await text.next()).value ?? ''
   if (opening.includes('\0')) throw new Fault('wrong_encoding', { encoding: encoding ?? 'UTF-8' })
-  const delimiter = chooseDelimiter(opening, rateHeader)
+  const { delimiter, width } = findLayout(opening, rateHeader)
 
-  const rows: GridRow[] = []
-  let number = 0
-  const parser = parse({ ...OPTIONS, delimiter })
-  parser.on('data', (cells: string[]) => {
-    try {
-      addGridRow(rows, ++number, cells.map(tidy))
-    } catch (error) {
-      parser.destroy(error as Error)
-    }
+  signal.throwIfAborted()
+  const parser = new Worker(new URL('./csvParser.worker.js', import.meta.url), {
+    workerData: { ...OPTIONS, delimiter, from: 2 },
+    execArgv: [],
   })
-  try {
-    await pipeline(async function* () {
-      yield opening
-      yield* text
-    }, parser)
-  } catch (error) {
-    if (!(error instanceof CsvError)) throw error
-    throw new Fault('open_quote', {}, { row: parser.info.records + 1 })
-  }
-  return { rows, delimiter }
+  signal.addEventListener('abort', () => void parser.terminate())
+  let newest: ParserReport
+  parser.on('message', (report: ParserReport) => (newest = report))
+  // The parser runs ahead of the caller, so a file that is broken or too long is refused early.
+  const batches = rowsIn(on(parser, 'message'), () => refuseFaulty(newest))
+  // It is quick only on records as wide as its first, which in the file may be a title.
+  parser.postMessage(`${delimiter.repeat(width - 1)}\n`)
+  parser.postMessage(opening)
+  for await (const chunk of text) parser.postMessage(chunk)
+  parser.postMessage(null)
+  return { batches, delimiter }
 }

@@ -13,12 +13,23 @@ export interface GridRow {
 /** How many rows of titles and notes may stand above the header. */
 export const HEADER_DEPTH = 50
 
-/** Adds a row unless it is empty, and stops a file as soon as it passes a limit. */
-export function addGridRow(rows: GridRow[], number: number, cells: Cell[]) {
-  const { rows: maxRows, columns } = IMPORT_LIMITS
+/** Null for an empty row. */
+export function gridRowOf(number: number, cells: Cell[]): GridRow | null {
+  const { columns } = IMPORT_LIMITS
   while (cells.at(-1) === '') cells.pop()
   if (cells.length > columns) throw new Fault('too_many_columns', { limit: columns })
-  if (rows.length > maxRows + HEADER_DEPTH) throw new Fault('too_many_rows', { limit: maxRows })
   // A table copied out of a chat comes between fences.
-  if (cells.length > 0 && !String(cells[0]).startsWith('```')) rows.push({ number, cells })
+  return cells.length > 0 && !String(cells[0]).startsWith('```') ? { number, cells } : null
+}
+
+/** Stops a file as soon as it is too long wherever its header stands. */
+export function checkRowCount(count: number) {
+  const limit = IMPORT_LIMITS.rows
+  if (count > limit + HEADER_DEPTH) throw new Fault('too_many_rows', { limit })
+}
+
+export function addGridRow(rows: GridRow[], number: number, cells: Cell[]) {
+  checkRowCount(rows.length)
+  const row = gridRowOf(number, cells)
+  if (row) rows.push(row)
 }

@@ -1,11 +1,13 @@
-import { IMPORT_LIMITS, type SheetKind } from '@sales/domain/protocol/imports'
+import type { SheetKind } from '@sales/domain/protocol/imports'
 import { Fault } from '../notes'
+import { inTurns } from '../pacing'
 import type { ImportFile, ImportPlan } from '../plan'
 import { readCsv } from '../reading/csv'
-import type { GridRow } from '../reading/grid'
+import { HEADER_DEPTH, type GridRow } from '../reading/grid'
 import { openWorkbook } from '../reading/xlsx'
+import { Body } from './body'
 import { Headers } from './headers'
-import { Sheet } from './sheet'
+import { ROWS_SAMPLED, Sheet } from './sheet'
 
 const ZIP_SIGNATURE = '504b0304'
 /** An .xls workbook, or an .xlsx with a password. */
@@ -22,28 +24,27 @@ async function readBestSheet(plan: ImportPlan, bytes: Buffer, headers: Headers) 
     if (rating > best.rating) best = { name, rows, rating }
   }
   if (filled > 1) plan.warnings.add('other_sheets', {}, { value: best.name })
-  return { rows: best.rows, delimiter: undefined }
+  return { batches: inTurns(best.rows), delimiter: undefined }
 }
 
 export async function openSheet<Kind extends SheetKind>(
   plan: ImportPlan,
   kind: Kind,
-  { bytes, encoding, mapping }: ImportFile,
+  file: ImportFile,
 ): Promise<Sheet<Kind>> {
+  const { bytes, mapping } = file
   const headers = new Headers(kind, mapping)
   const signature = bytes.toString('hex', 0, 4)
   if (signature === COMPOUND_SIGNATURE) throw new Fault('not_a_sheet')
-  const { rows, delimiter } =
+  const { batches, delimiter } =
     signature === ZIP_SIGNATURE
       ? await readBestSheet(plan, bytes, headers)
-      : await readCsv(bytes, encoding, headers.rate)
+      : await readCsv(file, headers.rate, plan.reading.signal)
 
-  const { index } = headers.find(rows)
-  const header = rows[index]
-  const body = rows.slice(index + 1)
-  if (!header || body.length === 0) throw new Fault('no_rows')
-  const limit = kind === 'users' ? IMPORT_LIMITS.users : IMPORT_LIMITS.rows
-  if (body.length > limit) throw new Fault('too_many_rows', { limit })
+  const body = new Body(batches)
+  await body.reach(HEADER_DEPTH + ROWS_SAMPLED)
+  const header = body.rows.splice(0, headers.find(body.rows).index + 1).at(-1)
+  if (!header || body.rows.length === 0) throw new Fault('no_rows')
 
   plan.columns = header.cells
     .map(String)

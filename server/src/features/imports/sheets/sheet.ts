@@ -1,27 +1,31 @@
 import { columnLabel, columnsOf, type FieldOf } from '@sales/domain/protocol/importColumns'
-import type { SheetKind } from '@sales/domain/protocol/imports'
-import { inTurns } from '../pacing'
+import { IMPORT_LIMITS, type SheetKind } from '@sales/domain/protocol/imports'
 import type { ImportPlan } from '../plan'
 import type { GridRow } from '../reading/grid'
+import type { Body } from './body'
 import { markProvedBy, type DecimalMark } from './numbers'
 import { SheetRow } from './sheetRow'
 
 const TOTAL = /^((grand |sub)?total|итого|всего)\s*:?$/i
-const ROWS_SAMPLED = 10_000
+export const ROWS_SAMPLED = 10_000
 
 /** The rows under a header, whose columns are known by field. */
 export class Sheet<Kind extends SheetKind> {
   private readonly indexes = new Map<string, number>()
   private readonly marks = new Map<number, DecimalMark | undefined>()
+  private readonly sample: readonly GridRow[]
+  private readonly limit: number
 
   constructor(
     readonly plan: ImportPlan,
     private readonly kind: Kind,
     readonly header: GridRow,
-    private readonly body: readonly GridRow[],
+    private readonly body: Body,
     /** Absent in a workbook. */
     readonly delimiter: string | undefined,
   ) {
+    this.sample = body.rows.slice(0, ROWS_SAMPLED)
+    this.limit = kind === 'users' ? IMPORT_LIMITS.users : IMPORT_LIMITS.rows
     plan.columns.forEach(({ header: column, field }, index) => {
       if (!field || !Object.hasOwn(columnsOf(kind), field)) return
       const other = this.indexes.has(field) ? this.headerOf(field) : null
@@ -56,10 +60,7 @@ export class Sheet<Kind extends SheetKind> {
   }
 
   sampleOf(index: number) {
-    return this.body
-      .slice(0, ROWS_SAMPLED)
-      .map(({ cells }) => cells[index] ?? '')
-      .filter((cell) => cell !== '')
+    return this.sample.map(({ cells }) => cells[index] ?? '').filter((cell) => cell !== '')
   }
 
   /** The decimal mark that a column's other cells prove, unless they disagree. */
@@ -73,7 +74,7 @@ export class Sheet<Kind extends SheetKind> {
 
   /** A first pass over the rows, for what one row cannot tell by itself. */
   async lookAhead(visit: (row: SheetRow<Kind>) => void) {
-    for await (const rows of inTurns(this.body)) {
+    for await (const rows of this.body.peek(this.limit)) {
       for (const row of rows) visit(new SheetRow(this, row))
     }
   }
@@ -86,7 +87,7 @@ export class Sheet<Kind extends SheetKind> {
     }
     if (errors.count > 0) return
     const titles = this.header.cells
-    for await (const rows of inTurns(this.body)) {
+    for await (const rows of this.body.take(this.limit)) {
       for (const row of rows) {
         const { number, cells } = row
         const first = cells.find((cell) => cell !== '')

@@ -19,6 +19,7 @@ import { createDraft, findDocument, postDocument } from '../../src/storage/docum
 import { findPayer } from '../../src/storage/queries/payments'
 import { findStop } from '../../src/storage/queries/stops'
 import { startPhone } from '../setup/phone'
+import { queueReturn } from '../setup/returns'
 
 const jpeg = await sharp({ create: { width: 64, height: 48, channels: 3, background: 'red' } })
   .jpeg()
@@ -120,34 +121,16 @@ test('a report on an older edition is taken and reviewed, and a printed mark syn
   expect(await supervisor.row('payments', id)).toMatchObject({ receiptPrinted: true })
 })
 
-async function queueReturn(phone, photoId, id = randomUUID()) {
-  const draft = {
-    id,
-    customerId: 'shop',
-    orderId: null,
-    reason: 'Sour',
-    lines: [],
-    photoIds: [photoId],
-  }
-  await notePhotoKept(phone.workspace, photoId)
-  await postReturn(phone.workspace, {
-    ...draft,
-    lines: await setReturnedQty(phone.workspace, draft, 'milk', 1),
-  })
-  return id
-}
-
 test('a return whose photo file is gone is rejected, and goes up with another', async () => {
   const { lost, signIn } = await start()
   const phone = await signIn()
-  const photoId = randomUUID()
+  const { id, photoId } = await queueReturn(phone)
   lost.add(photoId)
-  const id = await queueReturn(phone, photoId)
   await phone.sync()
   expect(await phone.rows('returns')).toMatchObject([
     { status: 'rejected', errorCode: 'photos_required' },
   ])
-  await queueReturn(phone, randomUUID(), id)
+  await queueReturn(phone, id)
   await phone.sync()
   expect(await phone.rows('returns')).toMatchObject([{ status: 'sent', revision: 2 }])
 })
@@ -155,7 +138,7 @@ test('a return whose photo file is gone is rejected, and goes up with another', 
 test('a price that fell while the phone was offline does not flag its return', async () => {
   const { backOffice, signIn } = await start()
   const phone = await signIn()
-  await queueReturn(phone, randomUUID())
+  await queueReturn(phone)
   await backOffice.send({
     prices: [{ productId: 'milk', priceTypeId: 'wholesale', price: '80.00' }],
   })

@@ -18,8 +18,8 @@ export const uploadsOf = (bytes = JPEG) =>
   })
 
 /** One of milk, with a photo. */
-export async function queueReturn({ workspace }) {
-  const [id, photoId] = [randomUUID(), randomUUID()]
+export async function queueReturn({ workspace }, id = randomUUID()) {
+  const photoId = randomUUID()
   await notePhotoKept(workspace, photoId)
   const draft = {
     id,

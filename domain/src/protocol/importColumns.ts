@@ -118,6 +118,13 @@ export type FieldOf<Kind extends SheetKind> = keyof (typeof SHEET_COLUMNS)[Kind]
 
 export const columnsOf = (kind: SheetKind): Record<string, Labels> => SHEET_COLUMNS[kind]
 
+/** All that a header can be mapped to. */
+export const meaningsOf = (kind: SheetKind): string[] => [
+  SKIPPED_COLUMN,
+  ...(kind === 'prices' ? [PRICE_TYPE_COLUMN] : []),
+  ...Object.keys(columnsOf(kind)),
+]
+
 export function columnLabel(kind: SheetKind, field: string, language: SheetLanguage): string {
   return columnsOf(kind)[field]?.[language === 'ru' ? 1 : 0] ?? field
 }

@@ -51,6 +51,52 @@ test("a workbook's percentages, dates and padded codes mean what their cells sho
   )
 })
 
+test('a cell merged down a workbook counts for each of its rows, unless it is a sum', async () => {
+  const { send, admin } = await startImporting()
+  const twoRows = (value) => ({ value, rowSpan: 2 })
+  const rows = [
+    ['Name', 'Agents', 'Blocked', 'Debt'].map(twoRows),
+    [null, null, null, null],
+    ['North', twoRows('agent'), twoRows('yes'), twoRows(500)],
+    ['South', null, null, null],
+    ['West', null, null, null],
+  ]
+  ok(await send('customers', await writeXlsxFile(rows).toBuffer()))
+  const stored = Object.fromEntries((await admin.rows('customers')).map((row) => [row.name, row]))
+  expect(stored).toMatchObject({
+    North: { blocked: true, agentIds: [expect.any(String)], debt: '500.00' },
+    South: { blocked: true, agentIds: stored.North.agentIds, debt: '0.00' },
+    West: { blocked: false, agentIds: [] },
+  })
+})
+
+test('a title merged across a workbook is no row, and a wide column is no title', async () => {
+  const { send, admin } = await startImporting()
+  const across = (value, columnSpan) => [{ value, columnSpan }, ...Array(columnSpan - 1).fill(null)]
+  const rows = [
+    across('Price list', 3),
+    [...across('Name', 2), 'Price'],
+    across('Drinks', 3),
+    [...across('Tea', 2), 5],
+    [...across('Coffee', 2), null],
+  ]
+  const report = ok(await send('products', await writeXlsxFile(rows).toBuffer()))
+  expect(report).toMatchObject({ created: 2 })
+  expect((await admin.rows('products')).map(({ name }) => name)).not.toContain('Drinks')
+})
+
+test('a header is mapped only to a field that its kind has', async () => {
+  const { send } = await startImporting()
+  const sendMapped = (Ours) =>
+    send('products', 'Name,Ours\nTea,5', `&dryRun=true&mapping=${JSON.stringify({ Ours })}`)
+  expect((await sendMapped('prise')).body.errors).toMatchObject([
+    { column: 'Ours', code: 'not_an_option', message: expect.stringContaining('basePrice') },
+  ])
+  for (const meaning of ['basePrice', 'skip']) {
+    expect(ok(await sendMapped(meaning))).toMatchObject({ created: 1, warnings: [] })
+  }
+})
+
 test('errors name their row and column, and nothing is stored', async () => {
   const { send, admin } = await startImporting()
   const reply = await send('products', 'Name,Barcode,Price\nTea,,1\n\nRice,4.6E+12,1\nSalt,,13,75')

@@ -11,7 +11,7 @@ import { openZip } from './zip'
 // holds 7.5% as 0.075 and the code 00123 as 123. It also lets a big sheet stream.
 
 const MAX_STRINGS_BYTES = 300 * MEGABYTE
-const MAX_CELLS = 50_000_000
+export const MAX_CELLS = 50_000_000
 const LAST_SERIAL = 2_958_465
 
 /** The standard's built-in formats that change what a number means. */
@@ -50,6 +50,23 @@ function columnIndex(reference: string): number {
     index = index * 26 + reference.charCodeAt(at) - 64
   }
   return index - 1
+}
+
+function cornersOf(range: string) {
+  const [first = '', last = first] = range.split(':')
+  const rowOf = (reference: string) => Number(reference.replace(/\D/g, ''))
+  return {
+    top: rowOf(first),
+    bottom: rowOf(last),
+    left: columnIndex(first),
+    right: columnIndex(last),
+  }
+}
+
+export interface Worksheet {
+  rows: GridRow[]
+  /** Only the first cell of each holds its value. */
+  merges: ReturnType<typeof cornersOf>[]
 }
 
 /** The workbook's visible sheets, each read only when asked for. */
@@ -109,8 +126,8 @@ export async function openWorkbook(bytes: Buffer) {
     return (styles[Number(style ?? 0)] ?? asShown)(Number(value))
   }
 
-  async function readRows(path: string) {
-    const rows: GridRow[] = []
+  async function readSheet(path: string): Promise<Worksheet> {
+    const { rows, merges }: Worksheet = { rows: [], merges: [] }
     let number = 0
     let held = 0
     await read(path, {
@@ -129,8 +146,9 @@ export async function openWorkbook(bytes: Buffer) {
         if (held > MAX_CELLS) throw new Fault('too_many_rows', { limit: rows.length })
         addGridRow(rows, number, cells)
       },
+      mergeCell: ({ attributes }) => void merges.push(cornersOf(attributes.ref ?? '')),
     })
-    return rows
+    return { rows, merges }
   }
-  return sheets.map(({ name, path }) => ({ name, readRows: () => readRows(path) }))
+  return sheets.map(({ name, path }) => ({ name, read: () => readSheet(path) }))
 }

@@ -1,5 +1,6 @@
-import { columnsOf, SKIPPED_COLUMN } from '@sales/domain/protocol/importColumns'
+import { columnsOf, meaningsOf, SKIPPED_COLUMN } from '@sales/domain/protocol/importColumns'
 import type { SheetKind } from '@sales/domain/protocol/imports'
+import { Fault } from '../notes'
 import { HEADER_DEPTH, type Cell, type GridRow } from '../reading/grid'
 import { foldName } from './words'
 
@@ -21,6 +22,11 @@ export class Headers {
   ) {
     for (const [field, labels] of Object.entries(columnsOf(kind))) {
       for (const label of [field, ...labels]) this.fields.set(keyOf(label), field)
+    }
+    const meanings = meaningsOf(kind)
+    for (const [column, value] of Object.entries(mapping)) {
+      if (meanings.includes(value)) continue
+      throw new Fault('not_an_option', { value, options: meanings.join(', ') }, { column })
     }
   }
 

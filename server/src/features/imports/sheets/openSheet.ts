@@ -3,10 +3,11 @@ import { Fault } from '../notes'
 import { inTurns } from '../pacing'
 import type { ImportFile, ImportPlan } from '../plan'
 import { readCsv } from '../reading/csv'
-import { HEADER_DEPTH, type GridRow } from '../reading/grid'
-import { openWorkbook } from '../reading/xlsx'
+import { HEADER_DEPTH } from '../reading/grid'
+import { openWorkbook, type Worksheet } from '../reading/xlsx'
 import { Body } from './body'
 import { Headers } from './headers'
+import { unmerge } from './mergedCells'
 import { ROWS_SAMPLED, Sheet } from './sheet'
 
 const ZIP_SIGNATURE = '504b0304'
@@ -15,16 +16,16 @@ const COMPOUND_SIGNATURE = 'd0cf11e0'
 
 /** Of a workbook's sheets, the first whose header names the most fields. */
 async function readBestSheet(plan: ImportPlan, bytes: Buffer, headers: Headers) {
-  let best = { name: '', rows: [] as GridRow[], rating: -1 }
+  let best = { name: '', sheet: { rows: [], merges: [] } as Worksheet, rating: -1 }
   let filled = 0
-  for (const { name, readRows } of await openWorkbook(bytes)) {
-    const rows = await readRows()
-    const { rating } = headers.find(rows)
-    if (rows.length > 0) filled++
-    if (rating > best.rating) best = { name, rows, rating }
+  for (const { name, read } of await openWorkbook(bytes)) {
+    const sheet = await read()
+    const { rating } = headers.find(sheet.rows)
+    if (sheet.rows.length > 0) filled++
+    if (rating > best.rating) best = { name, sheet, rating }
   }
   if (filled > 1) plan.warnings.add('other_sheets', {}, { value: best.name })
-  return { batches: inTurns(best.rows), delimiter: undefined }
+  return { batches: inTurns(await unmerge(best.sheet, headers)), delimiter: undefined }
 }
 
 export async function openSheet<Kind extends SheetKind>(

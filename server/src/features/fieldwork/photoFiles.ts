@@ -1,9 +1,9 @@
-import { randomUUID } from 'node:crypto'
-import { mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises'
-import { dirname, join } from 'node:path'
+import { readFile, rm } from 'node:fs/promises'
+import { join } from 'node:path'
 import { invalidAt, Refusal } from '@sales/domain/protocol/refusal'
 import sharp from 'sharp'
 import type { Settings } from '../../config/settings'
+import { writeWholeFile } from '../../services/files'
 
 export const MAX_PHOTO_BYTES = 10 * 1024 * 1024
 const MAX_PHOTO_PIXELS = 50_000_000
@@ -41,22 +41,8 @@ export async function examinePhoto(bytes: Buffer): Promise<'jpeg' | 'png'> {
   return format
 }
 
-/** Resolves once the file would survive a power cut. Nobody ever sees half of it. */
-export async function writePhotoFile(folder: Folder, digest: string, bytes: Buffer) {
-  const path = pathOf(folder, digest)
-  const partial = `${path}.${randomUUID()}.part`
-  await mkdir(dirname(path), { recursive: true })
-  try {
-    await writeFile(partial, bytes, { flush: true, mode: 0o600 })
-    await rename(partial, path)
-  } finally {
-    await rm(partial, { force: true })
-  }
-  // Windows cannot flush a directory.
-  if (process.platform === 'win32') return
-  const directory = await open(dirname(path))
-  await directory.sync().finally(() => directory.close())
-}
+export const writePhotoFile = (folder: Folder, digest: string, bytes: Buffer) =>
+  writeWholeFile(pathOf(folder, digest), bytes)
 
 /** Null where the database was restored without the file. */
 export function readPhotoFile(folder: Folder, digest: string): Promise<Buffer | null> {

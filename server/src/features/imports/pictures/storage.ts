@@ -1,9 +1,10 @@
-import { createHash, randomUUID } from 'node:crypto'
-import { access, mkdir, rename, writeFile } from 'node:fs/promises'
+import { createHash } from 'node:crypto'
+import { existsSync } from 'node:fs'
 import { join } from 'node:path'
 import { Refusal } from '@sales/domain/protocol/refusal'
 import sharp from 'sharp'
 import type { Settings } from '../../../config/settings'
+import { writeWholeFile } from '../../../services/files'
 
 /** The longest side, in pixels. Phones on a bad signal never fetch a camera's original. */
 const SIDES = { thumb: 192, full: 1280 } as const
@@ -13,10 +14,8 @@ const MAX_PIXELS = 100_000_000
 
 type Place = Pick<Settings, 'DATA_DIR'>
 
-export const pictureFolder = ({ DATA_DIR }: Place) => join(DATA_DIR, 'pictures')
-
-export const pictureFile = (place: Place, name: string, size: PictureSize) =>
-  join(pictureFolder(place), `${size}-${name}`)
+export const pictureFile = ({ DATA_DIR }: Place, name: string, size: PictureSize) =>
+  join(DATA_DIR, 'pictures', `${size}-${name}`)
 
 /** Pictures need no token, so a name can be worked out only by someone who has the picture. */
 function pictureName(orgId: string, bytes: Uint8Array) {
@@ -41,18 +40,9 @@ export async function renderPicture(bytes: Uint8Array, size: PictureSize): Promi
 /** Stores a picture with its thumbnail, and returns its entry for a product's `photoUrls`. */
 export async function storePicture(place: Place, orgId: string, bytes: Uint8Array) {
   const name = pictureName(orgId, bytes)
-  await mkdir(pictureFolder(place), { recursive: true, mode: 0o700 })
   for (const size of ['thumb', 'full'] as const) {
     const file = pictureFile(place, name, size)
-    const isStored = await access(file).then(
-      () => true,
-      () => false,
-    )
-    if (isStored) continue
-    // Renamed into place, so that a crash never leaves half a picture under a name cached for ever.
-    const partial = `${file}.${randomUUID()}.part`
-    await writeFile(partial, await renderPicture(bytes, size))
-    await rename(partial, file)
+    if (!existsSync(file)) await writeWholeFile(file, await renderPicture(bytes, size))
   }
   return pictureUrl(orgId, bytes)
 }

@@ -80,6 +80,11 @@ try {
   // The parser is a file of its own in the package.
   writeFileSync(join(cwd, 'products.csv'), 'Name,Price\nTea,13.75')
   assert.match(run('import', 'products', 'products.csv', '--org', orgId), /Imported: 1 new/)
+  // The workbook writer finds its library only at run time.
+  writeFileSync(join(cwd, 'customers.csv'), 'Name\nBakery')
+  run('import', 'customers', 'customers.csv', '--org', orgId)
+  run('export', 'all.xlsx', '--org', orgId, '--from', '2027-01-01', '--to', '2027-01-31')
+  assert.match(run('import', 'customers', 'all.xlsx', '--org', orgId), /0 changed, 1 unchanged/)
   await withServer('serve', checkAppAndApi)
   await withServer('demo', async (origin) => assert.match(await readText(origin), /<html/i))
 } finally {

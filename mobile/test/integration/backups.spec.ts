@@ -15,7 +15,7 @@ import { join } from 'node:path'
 import { restoreBackup, writeBackup } from '@sales/server/features/maintenance/backup'
 import { moveToPostgres } from '@sales/server/features/maintenance/moveToPostgres'
 import { foundSampleCompany } from '@sales/server/test/company'
-import { createStorage, startInstallation } from '@sales/server/test/installation'
+import { newStorage, startInstallation } from '@sales/server/test/installation'
 import { expect, onTestFinished, test } from 'vitest'
 
 import { queueOrder } from '../setup/orders'
@@ -84,8 +84,7 @@ test('a restore takes only a whole backup, and only into an empty folder', async
 test.runIf(process.env.TEST_DATABASE_URL)(
   'phones carry on after a move to PostgreSQL',
   async () => {
-    const { environment, remove } = await createStorage()
-    onTestFinished(remove)
+    const environment = await newStorage()
     const { installation, dataDir } = await startEmbedded()
     const { backOffice } = await foundSampleCompany(installation)
     const phone = await (await startPhone(installation)).signIn('agent')

@@ -9,7 +9,7 @@ import { openDatabase } from '@sales/server/storage/database'
 import { migrate } from '@sales/server/storage/migrate'
 import { ok, signIn } from '@sales/server/test/company'
 import { ONE_C_USER, startFakeOneC } from '@sales/server/test/fakeOneC'
-import { createStorage, startInstallation } from '@sales/server/test/installation'
+import { newStorage, startInstallation } from '@sales/server/test/installation'
 import Sqlite from 'better-sqlite3'
 import { describe, expect, onTestFinished, test } from 'vitest'
 
@@ -75,8 +75,7 @@ describe.each(readdirSync(KEPT))('the databases of %s', (version) => {
   }
 
   test('keep every stored value through their migrations', async () => {
-    const { environment, remove } = await createStorage()
-    onTestFinished(remove)
+    const environment = await newStorage()
     const { DATA_DIR } = environment
     unpackServer(DATA_DIR)
     const before = inFile(join(DATA_DIR, 'sales.db'), rowsIn)

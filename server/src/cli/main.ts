@@ -1,12 +1,14 @@
 import { Command } from 'commander'
 import packageJson from '../../../package.json'
 import { addDemoCommand } from '../demo/command'
-import { addImportCommands } from '../features/imports/commands'
+import { addImportCommand } from './import'
 import { addInitCommand } from './init'
 import { addMaintenanceCommands } from './maintenance'
+import { addOrganisationsCommand } from './organisations'
 import { addRecoverCommand } from './recover'
 import { addServeCommand } from './serve'
 import { addSubscriptionCommand } from './subscription'
+import { addWorkbookCommands } from './workbooks'
 
 const oneLine = (text: string) => text.trim().replace(/\s*\n\s*/g, ' ')
 
@@ -20,8 +22,10 @@ addInitCommand(program)
 addServeCommand(program)
 addMaintenanceCommands(program)
 addRecoverCommand(program)
+addOrganisationsCommand(program)
 addSubscriptionCommand(program)
-addImportCommands(program)
+addImportCommand(program)
+addWorkbookCommands(program)
 
 try {
   await program.parseAsync()

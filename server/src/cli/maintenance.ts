@@ -3,7 +3,7 @@ import { readSettings } from '../config/settings'
 import { restoreBackup, writeBackup } from '../features/maintenance/backup'
 import { moveToPostgres } from '../features/maintenance/moveToPostgres'
 import { voidAllCursors } from '../storage/feed/counters'
-import { withContext } from './withContext'
+import { withInstallation } from './withContext'
 
 function embeddedDataDir(postgresTool: string): string {
   const { DATA_DIR, DATABASE_URL } = readSettings(process.env)
@@ -37,7 +37,7 @@ export function addMaintenanceCommands(program: Command) {
     .command('resync')
     .description('make every phone sync afresh and resend what is missing, as after pg_restore')
     .action(() =>
-      withContext(async ({ db }) => {
+      withInstallation(async ({ db }) => {
         await voidAllCursors(db)
         console.log('Phones will sync afresh and resend what is missing.')
       }),

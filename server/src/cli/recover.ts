@@ -2,7 +2,7 @@ import { loginBody } from '@sales/domain/protocol/session'
 import type { Command } from 'commander'
 import { issueOneTimeCode, ONE_TIME_CODE_MINUTES } from '../features/access/oneTimeCodes'
 import { resetDevice } from '../features/admin/users'
-import { withContext } from './withContext'
+import { withInstallation } from './withContext'
 
 export function addRecoverCommand(program: Command) {
   program
@@ -10,7 +10,7 @@ export function addRecoverCommand(program: Command) {
     .description("reset a user's device and print a one-time sign-in code")
     .argument('<LOGIN>')
     .action((login: string) =>
-      withContext(async (server) => {
+      withInstallation(async (server) => {
         const account = await server.db
           .selectFrom('accounts')
           .select('id')

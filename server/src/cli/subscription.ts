@@ -1,6 +1,6 @@
 import { Argument, type Command } from 'commander'
 import { changeOrganisation } from '../features/admin/organisations'
-import { withContext } from './withContext'
+import { withInstallation } from './withContext'
 
 export function addSubscriptionCommand(program: Command) {
   program
@@ -9,7 +9,7 @@ export function addSubscriptionCommand(program: Command) {
     .argument('<ORG_ID>')
     .addArgument(new Argument('<state>').choices(['on', 'off']))
     .action((orgId: string, state: 'on' | 'off') =>
-      withContext(async (server) => {
+      withInstallation(async (server) => {
         const { name } = await changeOrganisation(server, orgId, {
           subscriptionActive: state === 'on',
         })

@@ -17,7 +17,7 @@ async function onPostgres(statement: string) {
 }
 
 /** A data folder and, where TEST_DATABASE_URL is set, a PostgreSQL database of its own. */
-export async function createStorage() {
+async function createStorage() {
   const DATA_DIR = mkdtempSync(join(tmpdir(), 'sales-test-'))
   const name = `test_${randomUUID().replaceAll('-', '')}`
   const base = process.env.TEST_DATABASE_URL
@@ -29,6 +29,13 @@ export async function createStorage() {
       rmSync(DATA_DIR, { recursive: true, force: true })
     },
   }
+}
+
+/** The settings of a storage that is removed when the test ends. */
+export async function newStorage() {
+  const { environment, remove } = await createStorage()
+  onTestFinished(remove)
+  return environment
 }
 
 /**

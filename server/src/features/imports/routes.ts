@@ -8,16 +8,16 @@ import {
   XLSX_TYPE,
 } from '@sales/domain/protocol/imports'
 import { invalidAt, parseOrRefuse, Refusal } from '@sales/domain/protocol/refusal'
-import { dayValue, idValue, textValue } from '@sales/domain/protocol/values'
+import { idValue, textValue } from '@sales/domain/protocol/values'
 import type { FastifyRequest } from 'fastify'
 import { z } from 'zod'
 import type { ServerContext } from '../../context'
 import type { Api } from '../../http/api'
+import { exportOf, exportRequest } from './export'
 import { fileTooBig, importFile } from './importFile'
-import { exportOf, templateOf } from './workbooks'
+import { templateOf } from './template'
 
 const config = { access: 'administer' } as const
-const language = z.enum(SHEET_LANGUAGES).default('en')
 const RUNS_LISTED = 20
 
 async function receiveFile(request: FastifyRequest) {
@@ -87,7 +87,7 @@ export function addImportRoutes(api: Api, server: ServerContext) {
       schema: {
         summary: 'An empty XLSX file with the headers of a kind',
         params: z.object({ kind: z.enum(SHEET_KINDS) }),
-        querystring: z.object({ language }),
+        querystring: z.object({ language: z.enum(SHEET_LANGUAGES).default('en') }),
       },
     },
     async ({ params, query }, reply) =>
@@ -100,15 +100,12 @@ export function addImportRoutes(api: Api, server: ServerContext) {
       config,
       schema: {
         summary: 'Documents with their lines, customers and debts, as XLSX',
-        querystring: z.object({ orgId: idValue, from: dayValue, to: dayValue, language }),
+        querystring: exportRequest,
       },
     },
     async (request, reply) => {
-      const { query } = request
-      const { orgId } = await request.memberOf(query.orgId)
-      if (query.to < query.from) throw invalidAt(['to'], 'The end date is before the start date')
-      const workbook = await exportOf(server.db, orgId, query.from, query.to, query.language)
-      return reply.type(XLSX_TYPE).send(workbook)
+      await request.memberOf(request.query.orgId)
+      return reply.type(XLSX_TYPE).send(await exportOf(server.db, request.query))
     },
   )
 

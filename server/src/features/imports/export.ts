@@ -1,14 +1,15 @@
 import type { DocumentRow } from '@sales/domain/entities/entity'
 import type { OrderLine } from '@sales/domain/entities/orders'
 import type { Row } from '@sales/domain/entities/registry'
-import { columnLabel, columnsOf } from '@sales/domain/protocol/importColumns'
-import type { SheetKind, SheetLanguage } from '@sales/domain/protocol/imports'
+import { SHEET_LANGUAGES } from '@sales/domain/protocol/imports'
 import { Refusal } from '@sales/domain/protocol/refusal'
+import { dayValue, idValue } from '@sales/domain/protocol/values'
 import type { Day } from '@sales/domain/rules/calendar'
 import { orderValue } from '@sales/domain/rules/credit'
 import { lineAmount, type Money } from '@sales/domain/rules/money'
 import { soldQtyOf } from '@sales/domain/rules/ordering'
 import type { Cell } from 'write-excel-file/node'
+import { z } from 'zod'
 import type { Database } from '../../storage/schema'
 import { writeWorkbook } from './writeWorkbook'
 
@@ -37,23 +38,22 @@ const date = (day: Day | null): Cell =>
 
 const sheetOf = ([name = '', ...titles]: string[], rows: Cell[][]) => ({ name, titles, rows })
 
-/** Other ways to name the same thing, which a template leaves out. */
-const ALTERNATIVE = /^(id|(?!tax|messenger)\w+Id|lat|lon|contacts|kind|product|photoUrls)$/
-
-export function templateOf(kind: SheetKind, language: SheetLanguage) {
-  const fields = Object.keys(columnsOf(kind)).filter((field) => !ALTERNATIVE.test(field))
-  return writeWorkbook([
-    sheetOf([kind, ...fields.map((field) => columnLabel(kind, field, language))], []),
-  ])
-}
+export const exportRequest = z
+  .object({
+    orgId: idValue,
+    from: dayValue,
+    to: dayValue,
+    language: z.enum(SHEET_LANGUAGES).default('en'),
+  })
+  .refine(({ from, to }) => from <= to, {
+    path: ['to'],
+    error: 'The end date is before the start date',
+  })
 
 /** Orders, payments and returns posted within the range, with customers and debts as they stand. */
 export async function exportOf(
   db: Database,
-  orgId: string,
-  from: Day,
-  to: Day,
-  language: SheetLanguage,
+  { orgId, from, to, language }: z.output<typeof exportRequest>,
 ) {
   const within = <Name extends 'orders' | 'payments' | 'returns'>(entity: Name) =>
     db

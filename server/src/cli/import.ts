@@ -49,8 +49,12 @@ export function addImportCommand(program: Command) {
         const report = await importFile(server, { orgId: org, actorId: null, kind, file, dryRun })
         for (const warning of report.warnings) console.log(`warning: ${describe(warning)}`)
         for (const error of report.errors) console.log(describe(error))
-        if (report.errorCount > 0)
-          throw new Error(`Nothing was imported. Errors: ${report.errorCount}`)
+        const [first] = report.errors
+        if (first) {
+          throw new Error(
+            `Nothing was imported. Error 1 of ${report.errorCount}: ${describe(first)}`,
+          )
+        }
         const { created, updated, unchanged, deleted } = report
         if (!dryRun) {
           await logSync(server, org, {

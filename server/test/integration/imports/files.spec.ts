@@ -110,6 +110,8 @@ test('a bad file is refused with its cause', async () => {
     ['products', zipOf({ a: 'b' }), 'not_a_sheet'],
     ['products', '', 'no_rows'],
     ['products', 'name\n"Tea\nRice', 'open_quote'],
+    ['products', 'name;price\n"Tea;5\nRice;2\nSalt "Extra";3', 'open_quote'],
+    ['products', 'name,price,stock\nTea,5,1\nSalt,13,75,', 'extra_cells'],
     ['products', 'name,sku\nTea,1\nRice,1', 'repeated_row'],
     ['products', 'sku,stock\nNEW,1', 'required'],
     ['products', `name\n${'x'.repeat(400)}`, 'bad_value'],
@@ -125,6 +127,21 @@ test('a bad file is refused with its cause', async () => {
     expect([reply.status, reply.body.errors?.[0].code]).toEqual([422, code])
   }
   expect(await admin.ids('products')).toEqual(['curd', 'milk'])
+})
+
+test('closing commas, quoted line breaks and a whole number with a point are no faults', async () => {
+  const { send, admin } = await startImporting()
+  ok(await send('products', 'name,price,stock\n"""Extra"",\nsalt",13,75,\n"Best" tea,5,1,'))
+  ok(await send('contracts', 'customer,number,payment term\nKiosk,K-9,14.0'))
+  expect([...(await admin.rows('products')), ...(await admin.rows('contracts'))]).toEqual(
+    expect.arrayContaining(
+      [
+        { name: '"Extra",\nsalt', basePrice: '13.00', stockQty: 75 },
+        { name: '"Best" tea', basePrice: '5.00' },
+        { number: 'K-9', paymentTermDays: 14 },
+      ].map((row) => expect.objectContaining(row)),
+    ),
+  )
 })
 
 test('a fault far down a long file is the only one named, and nothing is stored', async () => {

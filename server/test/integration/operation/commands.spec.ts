@@ -76,6 +76,7 @@ test('files go in and out while serving', { timeout: TIMEOUT_MS }, async () => {
   await expectFailure(['template', 'products', template], env, 'already exists')
 
   writeFileSync(goods, 'Ours;What\nT-1;Tea')
+  await expectFailure(['import', 'products', goods, '--org', orgId], env, 'needs a column')
   await run('import', '--map', 'Ours=sku', '--map', 'What=name', 'products', goods, '--org', orgId)
   expect(await agent.rows('products')).toContainEqual(
     expect.objectContaining({ sku: 'T-1', name: 'Tea' }),

@@ -54,7 +54,14 @@ function refuseFaulty({ state, count, filled }: ParserReport) {
   if (state === 'tooWide') throw new Fault('too_many_columns', { limit: IMPORT_LIMITS.columns })
 }
 
-async function* rowsIn(reports: AsyncIterable<unknown[]>, checkAhead: () => void) {
+type Layout = ReturnType<typeof findLayout>
+const LINE_BREAK = /[\r\n]/
+
+/** The parser lets the next quotation mark close a stray one, however many rows lie between. */
+const holdsRows = (cell: string, { delimiter, width }: Layout) =>
+  cell.startsWith('"') && LINE_BREAK.test(cell) && cell.split(delimiter).length >= width
+
+async function* rowsIn(reports: AsyncIterable<unknown[]>, layout: Layout, checkAhead: () => void) {
   let number = 0
   for await (const [report] of reports) {
     checkAhead()
@@ -62,8 +69,14 @@ async function* rowsIn(reports: AsyncIterable<unknown[]>, checkAhead: () => void
     let [start, first] = [0, 0]
     const cells = lengths.map((length) => tidy(text.slice(start, (start += length))))
     const rows: GridRow[] = []
+    const hasQuotes = text.includes('"')
     for (const width of widths) {
-      const row = gridRowOf(++number, cells.slice(first, (first += width)))
+      const own = cells.slice(first, (first += width))
+      number++
+      if (hasQuotes && own.some((cell) => holdsRows(cell, layout))) {
+        throw new Fault('open_quote', {}, { row: number })
+      }
+      const row = gridRowOf(number, own)
       if (row) rows.push(row)
     }
     yield rows
@@ -80,7 +93,8 @@ export async function readCsv(
   const text = decodeText(inChunks(bytes), encoding)
   const opening = (await text.next()).value ?? ''
   if (opening.includes('\0')) throw new Fault('wrong_encoding', { encoding: encoding ?? 'UTF-8' })
-  const { delimiter, width } = findLayout(opening, rateHeader)
+  const layout = findLayout(opening, rateHeader)
+  const { delimiter, width } = layout
 
   signal.throwIfAborted()
   const parser = new Worker(new URL('./csvParser.worker.js', import.meta.url), {
@@ -91,7 +105,7 @@ export async function readCsv(
   let newest: ParserReport
   parser.on('message', (report: ParserReport) => (newest = report))
   // The parser runs ahead of the caller, so a file that is broken or too long is refused early.
-  const batches = rowsIn(on(parser, 'message'), () => refuseFaulty(newest))
+  const batches = rowsIn(on(parser, 'message'), layout, () => refuseFaulty(newest))
   // It is quick only on records as wide as its first, which in the file may be a title.
   parser.postMessage(`${delimiter.repeat(width - 1)}\n`)
   parser.postMessage(opening)

@@ -52,7 +52,7 @@ export function plainNumber(cell: Cell, markInUse: () => DecimalMark | undefined
   return plain.replace(/\.?0*$/, '')
 }
 
-export const decimalsOf = (plain: string) => plain.split('.')[1]?.length ?? 0
+export const decimalsOf = (plain: string) => plain.split('.')[1]?.replace(/0+$/, '').length ?? 0
 
 /** Plain digits as hundredths, with halves rounded up. */
 export function toHundredths(plain: string): number {

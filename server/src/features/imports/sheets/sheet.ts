@@ -15,6 +15,7 @@ export class Sheet<Kind extends SheetKind> {
   private readonly marks = new Map<number, DecimalMark | undefined>()
   private readonly sample: readonly GridRow[]
   private readonly limit: number
+  private readonly usualWidth: number
 
   constructor(
     readonly plan: ImportPlan,
@@ -25,6 +26,7 @@ export class Sheet<Kind extends SheetKind> {
     readonly delimiter: string | undefined,
   ) {
     this.sample = body.rows.slice(0, ROWS_SAMPLED)
+    this.usualWidth = Math.max(header.width, Math.min(...this.sample.map(({ width }) => width)))
     this.limit = kind === 'users' ? IMPORT_LIMITS.users : IMPORT_LIMITS.rows
     plan.columns.forEach(({ header: column, field }, index) => {
       if (!field || !Object.hasOwn(columnsOf(kind), field)) return
@@ -72,6 +74,13 @@ export class Sheet<Kind extends SheetKind> {
     return this.marks.get(index)
   }
 
+  /** An unquoted 13,75 splits in two, and pushes a cell, or just a comma, past the last header. */
+  private surplusOf({ cells, width }: GridRow) {
+    if (this.delimiter && cells.length > this.header.cells.length) return cells.at(-1)
+    const isSplit = width > this.usualWidth && this.delimiter === ',' && /\d,\d/.test(cells.join())
+    return isSplit ? ',' : undefined
+  }
+
   /** A first pass over the rows, for what one row cannot tell by itself. */
   async lookAhead(visit: (row: SheetRow<Kind>) => void) {
     for await (const rows of this.body.peek(this.limit)) {
@@ -91,12 +100,12 @@ export class Sheet<Kind extends SheetKind> {
       for (const row of rows) {
         const { number, cells } = row
         const first = cells.find((cell) => cell !== '')
+        const surplus = this.surplusOf(row)
         if (typeof first === 'string' && TOTAL.test(first)) {
           warnings.add('total_skipped', { row: number })
-        } else if (this.delimiter && cells.length > titles.length) {
-          // An unquoted 13,75 splits in two, and would otherwise be read as 13.
+        } else if (surplus) {
           const place = { row: number, column: columns.at(-1)?.header }
-          errors.add('extra_cells', place, { value: cells.at(-1) ?? '' })
+          errors.add('extra_cells', place, { value: surplus })
         } else if (titles.some((title, index) => title !== cells[index])) {
           visit(new SheetRow(this, row))
         }

@@ -108,6 +108,7 @@ test('a bad file is refused with its cause', async () => {
     ['commerceml', '<a/>', 'not_commerceml'],
     ['pictures', 'text', 'broken_zip'],
     ['products', zipOf({ a: 'b' }), 'not_a_sheet'],
+    ['products', commerceMl(tea()).replaceAll('><', '>\n<'), 'not_a_sheet'],
     ['products', '', 'no_rows'],
     ['products', 'name\n"Tea\nRice', 'open_quote'],
     ['products', 'name;price\n"Tea;5\nRice;2\nSalt "Extra";3', 'open_quote'],

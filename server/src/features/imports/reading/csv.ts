@@ -93,6 +93,8 @@ export async function readCsv(
   const text = decodeText(inChunks(bytes), encoding)
   const opening = (await text.next()).value ?? ''
   if (opening.includes('\0')) throw new Fault('wrong_encoding', { encoding: encoding ?? 'UTF-8' })
+  // The tags of an XML or HTML file would pass for a header and its rows.
+  if (/^\s*<[?!\p{L}]/u.test(opening)) throw new Fault('not_a_sheet')
   const layout = findLayout(opening, rateHeader)
   const { delimiter, width } = layout
 

@@ -1,11 +1,12 @@
 import type { DocumentRow } from '@sales/domain/entities/entity'
 import type { OrderLine } from '@sales/domain/entities/orders'
 import type { Row } from '@sales/domain/entities/registry'
-import { SHEET_LANGUAGES } from '@sales/domain/protocol/imports'
+import { SHEET_LANGUAGES, type SheetLanguage } from '@sales/domain/protocol/imports'
 import { Refusal } from '@sales/domain/protocol/refusal'
 import { dayValue, idValue } from '@sales/domain/protocol/values'
 import type { Day } from '@sales/domain/rules/calendar'
 import { orderValue } from '@sales/domain/rules/credit'
+import type { Status } from '@sales/domain/rules/lifecycle'
 import { lineAmount, type Money } from '@sales/domain/rules/money'
 import { soldQtyOf } from '@sales/domain/rules/ordering'
 import type { Cell } from 'write-excel-file/node'
@@ -19,16 +20,33 @@ const MAX_EXPORT_ROWS = 100_000
 const TITLES = {
   en: {
     documents: ['Documents', 'Type', 'Number', 'Date', 'Status', 'Customer', 'Author', 'Amount', 'Id'],
-    lines: ['Lines', 'Document', 'Product', 'Quantity', 'Unit', 'Price', 'Amount', 'Product id', 'Document id'],
+    lines: ['Lines', 'Document', 'Product', 'Quantity', 'Unit', 'Price', 'Amount', 'Type', 'Date', 'Status', 'Customer', 'Product id', 'Document id'],
     customers: ['Customers', 'Name', 'Tax id', 'Address', 'Debt', 'Id'],
     debts: ['Debts', 'Customer', 'Number', 'Date', 'Due date', 'Amount', 'Id'],
   },
   ru: {
     documents: ['Документы', 'Тип', 'Номер', 'Дата', 'Статус', 'Клиент', 'Автор', 'Сумма', 'Идентификатор'],
-    lines: ['Строки', 'Документ', 'Товар', 'Количество', 'Единица', 'Цена', 'Сумма', 'Код товара', 'Код документа'],
+    lines: ['Строки', 'Документ', 'Товар', 'Количество', 'Единица', 'Цена', 'Сумма', 'Тип', 'Дата', 'Статус', 'Клиент', 'Код товара', 'Код документа'],
     customers: ['Клиенты', 'Наименование', 'ИНН', 'Адрес', 'Долг', 'Идентификатор'],
     debts: ['Долги', 'Клиент', 'Номер', 'Дата', 'Срок оплаты', 'Сумма', 'Идентификатор'],
   },
+}
+
+type DocumentKind = Row<'orders'>['type'] | Row<'payments'>['method'] | 'return'
+
+const WORDS: Record<DocumentKind | Status, Record<SheetLanguage, string>> = {
+  order: { en: 'order', ru: 'заказ' },
+  presale: { en: 'pre-sale', ru: 'предзаказ' },
+  return: { en: 'return', ru: 'возврат' },
+  cashRegister: { en: 'cash payment', ru: 'оплата наличными' },
+  nonCash: { en: 'non-cash payment', ru: 'безналичная оплата' },
+  bankTransfer: { en: 'bank transfer', ru: 'банковский перевод' },
+  draft: { en: 'draft', ru: 'черновик' },
+  queued: { en: 'queued', ru: 'в очереди' },
+  sent: { en: 'sent', ru: 'отправлен' },
+  accepted: { en: 'accepted', ru: 'принят' },
+  rejected: { en: 'rejected', ru: 'отклонён' },
+  delivered: { en: 'delivered', ru: 'доставлен' },
 }
 
 // A string is always written as a text cell, so what a user typed never becomes a formula.
@@ -84,36 +102,44 @@ export async function exportOf(
     .orderBy('dueDate')
     .execute()
 
-  const summary = (type: string, row: DocumentRow, amount: Money): Cell[] => [
-    type,
-    row.backOfficeNumber,
+  const particulars = (row: DocumentRow): Cell[] => [
     date(row.postedDay),
-    row.status,
+    WORDS[row.status][language],
     row.customerName,
+  ]
+  const summary = (kind: DocumentKind, row: DocumentRow, amount: Money): Cell[] => [
+    WORDS[kind][language],
+    row.backOfficeNumber,
+    ...particulars(row),
     row.authorName,
     money(amount),
     row.id,
   ]
-  const documents = [
-    ...orders.map((order) => summary(order.type, order, orderValue(order))),
-    ...payments.map((payment) => summary(`payment (${payment.method})`, payment, payment.amount)),
-    ...returns.map((row) => summary('return', row, row.total)),
-  ]
-  const lines = [...orders, ...returns].flatMap(({ id, backOfficeNumber, lines: own }) =>
-    own.map((line: OrderLine): Cell[] => {
+  const linesOf = (kind: DocumentKind, row: DocumentRow & { lines: OrderLine[] }) =>
+    row.lines.map((line): Cell[] => {
       const qty = soldQtyOf(line)
       return [
-        backOfficeNumber,
+        row.backOfficeNumber,
         line.name,
         qty,
         line.unit,
         money(line.price),
         money(lineAmount({ ...line, qty })),
+        WORDS[kind][language],
+        ...particulars(row),
         line.productId,
-        id,
+        row.id,
       ]
-    }),
-  )
+    })
+  const documents = [
+    ...orders.map((order) => summary(order.type, order, orderValue(order))),
+    ...payments.map((payment) => summary(payment.method, payment, payment.amount)),
+    ...returns.map((row) => summary('return', row, row.total)),
+  ]
+  const lines = [
+    ...orders.flatMap((order) => linesOf(order.type, order)),
+    ...returns.flatMap((row) => linesOf('return', row)),
+  ]
   if (documents.length + lines.length > MAX_EXPORT_ROWS) {
     throw new Refusal(
       'too_large',

@@ -167,6 +167,14 @@ test("the export holds an order's lines, with users' text as text", async () => 
   ok(await agent.upload('order', agent.order()))
   const file = ok(await admin.get(`/admin/export?orgId=${orgId}&from=2020-01-01&to=2099-01-01`))
   expect((await readSheet(file, 'Lines'))[1].slice(1, 6)).toEqual(['=1+1', 3, 'pcs', 95, 285])
+  const inRussian = ok(
+    await admin.get(`/admin/export?orgId=${orgId}&from=2020-01-01&to=2099-01-01&language=ru`),
+  )
+  for (const sheet of ['Документы', 'Строки']) {
+    expect((await readSheet(inRussian, sheet))[1]).toEqual(
+      expect.arrayContaining(['заказ', 'отправлен', 'Corner Shop']),
+    )
+  }
   const template = ok(await admin.get('/admin/imports/debts/template?language=ru'))
   expect((await readSheet(template))[0]).toContain('Срок оплаты')
 })

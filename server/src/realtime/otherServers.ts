@@ -35,7 +35,7 @@ export async function joinOtherServers({ settings, db, realtime, log }: ServerCo
 
   const pool = openPool(settings.DATABASE_URL)
   const errorHandler = (error: Error) => log.warn({ err: error }, 'an event missed other servers')
-  realtime.io.adapter(createAdapter(pool, { errorHandler }))
+  realtime.shareThrough(createAdapter(pool, { errorHandler }))
   const { adapter } = realtime.io.sockets
 
   // The others answer a greeting at once, so it must wait until this server listens.

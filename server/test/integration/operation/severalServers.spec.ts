@@ -39,6 +39,8 @@ describe.runIf(process.env.TEST_DATABASE_URL)('two servers on one PostgreSQL', (
     const order = agent.order()
     ok(await agent.upload('order', order))
     await expect.poll(() => changed, { timeout: 10_000 }).toContain('orders')
+    await backOffice.send({ products: [{ id: 'milk', stockQty: 1 }] })
+    await expect.poll(() => changed, { timeout: 10_000 }).toContain('products')
 
     const elsewhere = await openSocket(second.url, agent)
     const notified = next(elsewhere, 'notification:new')

@@ -142,6 +142,11 @@ export class OrgWriter {
     return changes as Change<Row<Name>>[]
   }
 
+  /** As `patch`, for a row that this transaction has read and not changed since. */
+  amend<Name extends EntityName>(entity: Name, row: Row<Name>, patch: RowPatch<Name>) {
+    return this.patch(entity, [patch], new Map([[patch.id, row]]))
+  }
+
   /** Returns the rows that were there to remove. */
   async remove<Name extends EntityName>(entity: Name, ids: Iterable<string>): Promise<Row<Name>[]> {
     const name: EntityName = entity

@@ -41,7 +41,7 @@ export async function answerDocument(
     error,
   }
   const settled = Object.assign(answered, await kind.onAnswer?.(org, answered, result))
-  await org.patch(entity, [settled])
+  await org.amend(entity, row, settled)
   await org.db
     .updateTable('revisions')
     .set({ status: result.status, waitsFor: null, answerFingerprint, error })

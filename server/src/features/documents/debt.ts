@@ -28,7 +28,8 @@ async function record(
     .onConflict((conflict) => conflict.columns(['orgId', 'documentId']).doUpdateSet(move))
     .execute()
   const customer = await org.find('customers', document.customerId)
-  if (customer) await org.patch('customers', [{ id: customer.id, debt: customer.debt + step }])
+  if (!customer) return
+  await org.amend('customers', customer, { id: customer.id, debt: customer.debt + step })
 }
 
 /** Makes the document's whole effect on the debt `amount`, moving it by whatever is still due. */

@@ -52,7 +52,8 @@ export async function receiveDocument(
         'Only a rejected document can be posted again, with a higher revision',
       )
     }
-    await storeRevision(server, org, author, type, body)
+    const { waitsFor } = await storeRevision(server, org, author, type, body, !latest)
+    if (waitsFor) return { status: 'sent', backOfficeNumber: null, error: null }
   }
   const [row] = await org.pickBy(DOCUMENTS[type].entity, 'id', [body.id], REPLY)
   return {
@@ -78,6 +79,7 @@ async function storeRevision(
   author: Member,
   type: DocumentType,
   body: DocumentBody,
+  isFirst: boolean,
 ) {
   const { entity } = DOCUMENTS[type]
   const kind = kindOf(server, type)
@@ -98,7 +100,7 @@ async function storeRevision(
   const answerer = whoAnswers({ ...examined, type }, await routingOf(org))
   const waitsFor = answerer === 'server' ? null : answerer
   const row = Object.assign(examined, { waitsFor })
-  await org.put(entity, [row])
+  await org.patch(entity, [row], isFirst ? new Map() : undefined)
 
   await addRevision(org, {
     id,
@@ -123,6 +125,7 @@ async function storeRevision(
     const backOfficeNumber = type === 'visit' ? null : await nextDocumentNumber(org, type)
     await answerDocument(server, org, { id, revision, status: 'accepted', backOfficeNumber })
   }
+  return { waitsFor }
 }
 
 /** Hides a rejected document from lists. Its revisions stay, as the cash in them must. */

@@ -55,7 +55,7 @@ export async function loadProducts(
 export async function loadOrderFacts(
   org: OrgWriter,
   { author, body, day, judgedAt }: Upload<'order'>,
-): Promise<OrderFacts> {
+): Promise<OrderFacts & { customer: Row<'customers'> | undefined }> {
   const customer = await org.find('customers', body.customerId)
   const contract = await org.find('contracts', body.contractId)
   const productIds = body.lines.map(({ productId }) => productId)

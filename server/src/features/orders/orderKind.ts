@@ -55,7 +55,12 @@ export const orderKind: DocumentKind<'order'> = {
     const known = facts.contract ? await pricesOnPhone(org, upload, facts.contract, below) : []
     const undercuts = below.some(({ price }, line) => !known[line]?.some((was) => was <= price))
     return {
-      fields: { customerId: body.customerId, lines, flags: undercuts ? ['price_below_rule'] : [] },
+      fields: {
+        customerId: body.customerId,
+        customerName: facts.customer?.name,
+        lines,
+        flags: undercuts ? ['price_below_rule'] : [],
+      },
       forBackOffice: {
         lines: lines.map(({ productId, qty, price, markCodes, expectedPrice }) => ({
           productId,

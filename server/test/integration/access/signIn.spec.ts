@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS } from '@sales/domain/rules/calendar'
+import { addMs, DAY_MS, MINUTE_MS } from '@sales/domain/rules/calendar'
 import { describe, expect, test, vi } from 'vitest'
 import { changeOrganisation } from '../../../src/features/admin/organisations'
 import { startCompany } from '../../setup/company'
@@ -29,6 +29,30 @@ describe('the code', () => {
     expect(installation.messenger.sent).toHaveLength(sent)
   })
 })
+
+test.each([
+  { attempts: 'wrong passwords', password: 'not the password', allowed: 120, status: 401 },
+  { attempts: 'codes', password: PASSWORD, allowed: 10, status: 200 },
+])(
+  'an account gets $allowed $attempts a minute, and holds up no other',
+  async (limit) => {
+    const { installation } = await startCompany()
+    // The clock is held, so that the minute cannot run out however slow the hashing is.
+    const moment = addMs(installation.now(), MINUTE_MS)
+    const ask = (login, password) => {
+      installation.setClock(moment)
+      return askForCode(installation, login, password)
+    }
+    for (let count = 0; count < limit.allowed; count++) {
+      expect((await ask('agent', limit.password)).status).toBe(limit.status)
+    }
+    expect((await ask('agent', PASSWORD)).code).toBe('rate_limited')
+    ok(await ask('forwarder', PASSWORD))
+    installation.advanceClock(2 * MINUTE_MS)
+    ok(await askForCode(installation, 'agent'))
+  },
+  90_000,
+)
 
 describe('the lock', () => {
   test('counts across pending tokens, a restart and a second server, and lasts five minutes', async () => {

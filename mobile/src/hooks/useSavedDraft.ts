@@ -1,9 +1,8 @@
 import * as React from 'react'
 
-import { toast } from '../components/ui/toast'
-import { describeError } from '../i18n/describeError'
 import { useWorkspace } from '../state/session'
 import type { Workspace } from '../storage/workspace'
+import { showFailure } from './useAction'
 
 /** A draft that is stored at each change, so that one left untouched leaves nothing behind. */
 export function useSavedDraft<Draft>(
@@ -14,19 +13,18 @@ export function useSavedDraft<Draft>(
   const [draft, setDraft] = React.useState(start)
   const latest = React.useRef(draft)
   const turn = React.useRef(Promise.resolve())
-  const report = (error: unknown) => void toast(describeError(error), { tone: 'error' })
 
   function change(changes: (draft: Draft) => Partial<Draft>) {
     latest.current = { ...latest.current, ...changes(latest.current) }
     setDraft(latest.current)
-    save(workspace, latest.current).catch(report)
+    save(workspace, latest.current).catch(showFailure)
   }
 
   /** For changes that read the database first. They are applied in the order given. */
   function changeLater(changes: (draft: Draft) => Promise<Partial<Draft>>) {
     turn.current = turn.current
       .then(() => changes(latest.current))
-      .then((changed) => change(() => changed), report)
+      .then((changed) => change(() => changed), showFailure)
   }
 
   const settled = () => turn.current.then(() => latest.current)

@@ -1,3 +1,5 @@
+import { moneyToWire } from '@sales/domain/rules/money'
+
 import { i18n, type Language } from './i18n'
 
 export type Region = { currency: string; timeZone: string }
@@ -76,6 +78,8 @@ function createFormat(language: Language, { currency, timeZone }: Region) {
       numbers.format(quantity) + (unit ? NO_BREAK_SPACE + unit : ''),
     /** A number as a field shows it: ungrouped, with the language's decimal mark. */
     editable: (value: number) => String(value).replace('.', decimalMarks[language]),
+    editableAmount: (hundredths: number) =>
+      moneyToWire(hundredths).replace('.', decimalMarks[language]),
     /** 7.5 is "7.5%". */
     percent: (percent: number) => `${numbers.format(percent)}%`,
     day: dayFormat({ ...dayMonth, year: 'numeric' }),

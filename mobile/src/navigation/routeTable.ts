@@ -34,7 +34,7 @@ const ROUTES: Routes = {
   ...oneCRoutes,
 }
 
-export type RoleRoutes = ReadonlyMap<RouteName, RouteDefinition>
+type RoleRoutes = ReadonlyMap<RouteName, RouteDefinition>
 
 export function routesFor(role: Role): RoleRoutes {
   const all = Object.entries({ Home: { screen: HOMES[role] }, ...ROUTES }) as [

@@ -36,7 +36,7 @@ export const tones = {
 
 export type Tone = keyof typeof tones
 
-export const accents = {
+const accents = {
   brand: palette.brand.DEFAULT,
   indigo: '#6366F1',
   emerald: '#10B981',

@@ -4,6 +4,8 @@ import { View } from 'react-native'
 import { fonts } from '../../theme/fonts'
 import { palette } from '../../theme/palette'
 import { AppText } from './AppText'
+import { FieldError } from './FieldError'
+import { FieldLabel } from './FieldLabel'
 import { Icon, type IconName } from './Icon'
 
 export type FieldProps = { label: string; error?: string; hint?: string; icon?: IconName }
@@ -34,9 +36,7 @@ export function FieldFrame({
   const border = error ? 'border-error-solid' : focused ? 'border-ink-body' : 'border-line'
   return (
     <View className="gap-1.5">
-      <AppText variant="label" weight="semibold" tone="body">
-        {label}
-      </AppText>
+      <FieldLabel text={label} />
       <View
         className={`min-h-[52px] flex-row items-center gap-2.5 rounded-2xl border bg-white pl-4 ${trailing ? 'pr-1' : 'pr-4'} ${border}`}
       >
@@ -44,11 +44,7 @@ export function FieldFrame({
         {children}
         {trailing}
       </View>
-      {!!error && (
-        <AppText role="alert" variant="label" tone="error">
-          {error}
-        </AppText>
-      )}
+      <FieldError text={error} />
       {!error && !!hint && <AppText variant="label">{hint}</AppText>}
     </View>
   )

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 
 import { Notice } from '../../components/ui/Notice'
 import { describeError } from '../../i18n/describeError'
-import { CopyableValue } from '../common/profile/CopyableValue'
+import { CopyableValue } from '../common/CopyableValue'
 import { LockNotice } from './LockNotice'
 import type { Failure } from './useAttempt'
 

@@ -2,10 +2,6 @@ import { defineTexts } from '../defineTexts'
 
 export const customerForms = defineTexts({
   en: {
-    discard: {
-      title: 'Leave without saving?',
-      confirm: 'Leave',
-    },
     list: {
       customers: 'Customer',
       contracts: 'Contract',
@@ -98,10 +94,6 @@ export const customerForms = defineTexts({
     },
   },
   ru: {
-    discard: {
-      title: 'Выйти без сохранения?',
-      confirm: 'Выйти',
-    },
     list: {
       customers: 'Клиент',
       contracts: 'Договор',

@@ -12,7 +12,6 @@ export const customers = defineTexts({
     options: 'Sort and filter',
     sortBy: 'Sort by',
     reset: 'Reset',
-    showMore: 'Show more',
     sort: {
       name: 'Name',
       debt: 'Largest debt',
@@ -32,10 +31,6 @@ export const customers = defineTexts({
       add: 'Add one, import a file or connect the back office.',
       filtered: 'No such customers',
       loosen: 'Turn off a filter to see more.',
-    },
-    gone: {
-      title: 'No longer here',
-      text: 'It was deleted, or is now someone else’s.',
     },
     debt: 'Debt',
     prepaid: 'Prepaid',
@@ -127,7 +122,6 @@ export const customers = defineTexts({
     options: 'Сортировка и фильтры',
     sortBy: 'Сортировать',
     reset: 'Сбросить',
-    showMore: 'Показать ещё',
     sort: {
       name: 'По названию',
       debt: 'По сумме долга',
@@ -147,10 +141,6 @@ export const customers = defineTexts({
       add: 'Добавьте клиента, загрузите файл или подключите учётную систему.',
       filtered: 'Таких клиентов нет',
       loosen: 'Снимите один из фильтров.',
-    },
-    gone: {
-      title: 'Больше недоступно',
-      text: 'Запись удалена или передана другому сотруднику.',
     },
     debt: 'Долг',
     prepaid: 'Предоплата',

@@ -1,7 +1,6 @@
 import { byConcern } from '@sales/domain/rules/health'
-import { useFocusEffect } from '@react-navigation/native'
-import * as React from 'react'
 
+import { usePolling } from '../../../hooks/usePolling'
 import { useServerQuery } from '../../../hooks/useServerQuery'
 import { fetchHealth } from '../../../services/api/admin'
 import type { Connected } from '../../../services/sync/phoneFeature'
@@ -16,12 +15,6 @@ async function loadHealth(connected: Connected) {
 /** Health is not synced, so it is asked for again while its screen is in view. */
 export function useHealth() {
   const query = useServerQuery(loadHealth)
-  const { reload } = query
-  useFocusEffect(
-    React.useCallback(() => {
-      const timer = setInterval(reload, REFRESH_MS)
-      return () => clearInterval(timer)
-    }, [reload]),
-  )
+  usePolling(query.reload, REFRESH_MS)
   return query
 }

@@ -11,11 +11,11 @@ import { ListRow } from '../../../components/ui/ListRow'
 import { Page } from '../../../components/ui/Page'
 import { SectionTitle } from '../../../components/ui/SectionTitle'
 import { useAction } from '../../../hooks/useAction'
+import { useToday } from '../../../hooks/useClock'
 import { goTo } from '../../../navigation/navigator'
 import { ScreenBar } from '../../../navigation/ScreenBar'
 import { saveWorkbook } from '../../../services/api/imports'
 import { useWorkspace } from '../../../state/session'
-import { useToday } from '../../common/home/useClock'
 
 const ICONS = {
   users: 'person-add-outline',

@@ -1,17 +1,16 @@
-import { useIsFocused } from '@react-navigation/native'
 import type { OneCReport, OneCState } from '@sales/domain/protocol/oneC'
-import * as React from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { AppButton } from '../../../components/ui/AppButton'
 import { LabelValue } from '../../../components/ui/LabelValue'
 import { Notice } from '../../../components/ui/Notice'
 import { Page } from '../../../components/ui/Page'
+import { usePolling } from '../../../hooks/usePolling'
 import { useServerQuery } from '../../../hooks/useServerQuery'
 import { ScreenBar } from '../../../navigation/ScreenBar'
 import { fetchOneC } from '../../../services/api/oneC'
 import { useWorkspace } from '../../../state/session'
-import { PendingPage } from '../../common/customers/PendingPage'
+import { PendingPage } from '../../common/PendingPage'
 import { AccessFields } from './AccessFields'
 import { ConnectionState } from './ConnectionState'
 import { DefaultFields } from './DefaultFields'
@@ -69,12 +68,7 @@ export function OneCScreen() {
   const { t } = useTranslation('shell')
   const query = useServerQuery(fetchOneC)
   const { data, reload } = query
-  const isWatched = useIsFocused() && Boolean(data?.settings)
-  React.useEffect(() => {
-    if (!isWatched) return
-    const timer = setInterval(reload, REFRESH_MS)
-    return () => clearInterval(timer)
-  }, [isWatched, reload])
+  usePolling(reload, data?.settings ? REFRESH_MS : null)
   if (!data) return <PendingPage title={t('screen.OneC')} {...query} />
   return <ConnectionPage state={data} reload={reload} />
 }

@@ -13,10 +13,10 @@ import { useTranslation } from 'react-i18next'
 
 import { toast } from '../../../components/ui/toast'
 import { useAction } from '../../../hooks/useAction'
+import { useLeaveGuard } from '../../../hooks/useLeaveGuard'
 import { connectOneC, testOneC } from '../../../services/api/oneC'
 import { useWorkspace } from '../../../state/session'
-import { useLeaveGuard } from '../../common/customers/useLeaveGuard'
-import { showAtField } from '../../common/profile/fieldProblems'
+import { showAtField } from '../../common/fieldProblems'
 
 /** The test comes first, since it is what brings the lists to choose the defaults from. */
 export function useOneCForm(settings: OneCSettings | null, onSaved: () => void) {

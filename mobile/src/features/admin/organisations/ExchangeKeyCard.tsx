@@ -12,7 +12,7 @@ import { useAction } from '../../../hooks/useAction'
 import { useFormat } from '../../../hooks/useFormat'
 import { replaceExchangeKey } from '../../../services/api/admin'
 import { useWorkspace } from '../../../state/session'
-import { CopyableValue } from '../../common/profile/CopyableValue'
+import { CopyableValue } from '../../common/CopyableValue'
 
 export function ExchangeKeyCard({
   organisation: { id, keyCreatedAt },

@@ -14,6 +14,7 @@ import { SwitchRow } from '../../../components/ui/SwitchRow'
 import { toast } from '../../../components/ui/toast'
 import { useFormField } from '../../../components/ui/useFormField'
 import { useAction } from '../../../hooks/useAction'
+import { useLeaveGuard } from '../../../hooks/useLeaveGuard'
 import { useServerQuery } from '../../../hooks/useServerQuery'
 import { goBack } from '../../../navigation/navigator'
 import { ScreenBar } from '../../../navigation/ScreenBar'
@@ -23,10 +24,9 @@ import {
   fetchOrganisations,
 } from '../../../services/api/admin'
 import { useSession, useWorkspace } from '../../../state/session'
-import { CopyableValue } from '../../common/profile/CopyableValue'
-import { problemOf, showAtField } from '../../common/profile/fieldProblems'
-import { PendingPage } from '../../common/customers/PendingPage'
-import { useLeaveGuard } from '../../common/customers/useLeaveGuard'
+import { CopyableValue } from '../../common/CopyableValue'
+import { problemOf, showAtField } from '../../common/fieldProblems'
+import { PendingPage } from '../../common/PendingPage'
 import { ExchangeKeyCard } from './ExchangeKeyCard'
 
 function Subscription({

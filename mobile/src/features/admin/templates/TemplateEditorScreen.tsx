@@ -19,6 +19,7 @@ import { SelectField } from '../../../components/ui/SelectField'
 import { SwitchRow } from '../../../components/ui/SwitchRow'
 import { toast } from '../../../components/ui/toast'
 import { useAction } from '../../../hooks/useAction'
+import { useLeaveGuard } from '../../../hooks/useLeaveGuard'
 import { useLiveQuery } from '../../../hooks/useLiveQuery'
 import { goBack } from '../../../navigation/navigator'
 import { ScreenBar } from '../../../navigation/ScreenBar'
@@ -26,8 +27,7 @@ import type { ScreenProps } from '../../../navigation/types'
 import { deleteTemplate, saveTemplate } from '../../../services/api/reports'
 import { useEngine } from '../../../state/session'
 import { findTemplate } from '../../../storage/queries/reports'
-import { PendingPage } from '../../common/customers/PendingPage'
-import { useLeaveGuard } from '../../common/customers/useLeaveGuard'
+import { PendingPage } from '../../common/PendingPage'
 
 export function TemplateEditorScreen({ id }: ScreenProps<'TemplateEditor'>) {
   const { t } = useTranslation('shell')

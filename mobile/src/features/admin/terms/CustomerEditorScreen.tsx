@@ -15,8 +15,8 @@ import { useWorkspace } from '../../../state/session'
 import { findEditedCustomer } from '../../../storage/queries/terms'
 import { DetailFields, type CustomerValues } from '../../common/customers/DetailFields'
 import { DuplicateNotices } from '../../common/customers/DuplicateNotices'
-import { PendingPage } from '../../common/customers/PendingPage'
 import { useDetailsForm } from '../../common/customers/useDetailsForm'
+import { PendingPage } from '../../common/PendingPage'
 import { EditorPage } from './EditorPage'
 
 function CustomerForm({ row }: { row: Row<'customers'> | undefined }) {

@@ -8,11 +8,11 @@ import { confirm } from '../../../components/ui/confirm'
 import { Page } from '../../../components/ui/Page'
 import { toast } from '../../../components/ui/toast'
 import { useAction } from '../../../hooks/useAction'
+import { useLeaveGuard } from '../../../hooks/useLeaveGuard'
 import { goBack } from '../../../navigation/navigator'
 import { ScreenBar } from '../../../navigation/ScreenBar'
 import { deleteRow } from '../../../services/api/customers'
 import { useEngine } from '../../../state/session'
-import { useLeaveGuard } from '../../common/customers/useLeaveGuard'
 
 type Props<Values extends FieldValues, Output> = {
   title: string

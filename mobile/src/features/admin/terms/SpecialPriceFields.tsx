@@ -2,8 +2,8 @@ import * as React from 'react'
 import { useFormContext } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
-import { AppText } from '../../../components/ui/AppText'
 import { Card } from '../../../components/ui/Card'
+import { FieldError } from '../../../components/ui/FieldError'
 import { FormInput } from '../../../components/ui/FormInput'
 import { ListRow } from '../../../components/ui/ListRow'
 import { SegmentedTabs } from '../../../components/ui/SegmentedTabs'
@@ -67,11 +67,7 @@ export function SpecialPriceFields({ customerId }: { customerId: string }) {
             error={group.error}
           />
         )}
-        {isForProduct && !!product.error && (
-          <AppText role="alert" variant="label" tone="error">
-            {product.error}
-          </AppText>
-        )}
+        {isForProduct && <FieldError text={product.error} />}
         {isForProduct && (
           <SegmentedTabs
             options={tabs(['price', 'discountPct'])}

@@ -56,7 +56,7 @@ export const numberText = (value: number | null | undefined, format: Format) =>
   value == null ? '' : format.editable(value)
 
 export const moneyText = (amount: Money | null | undefined, format: Format) =>
-  amount == null ? '' : format.amount(amount).replace(/\D(?=\d{3})/g, '')
+  amount == null ? '' : format.editableAmount(amount)
 
 export const termValues = (row: Terms | undefined, format: Format) => ({
   priceTypeId: row?.priceTypeId ?? '',

@@ -13,7 +13,7 @@ import { useAction } from '../../../hooks/useAction'
 import { useFormat } from '../../../hooks/useFormat'
 import { createInvite, issueOneTimeCode } from '../../../services/api/admin'
 import { useWorkspace } from '../../../state/session'
-import { CopyableValue } from '../../common/profile/CopyableValue'
+import { CopyableValue } from '../../common/CopyableValue'
 import { NewPasswordSheet } from './NewPasswordSheet'
 import { QrPicture } from './QrPicture'
 

@@ -3,9 +3,9 @@ import { ROLES } from '@sales/domain/rules/access'
 import { useTranslation } from 'react-i18next'
 
 import { AppButton } from '../../../components/ui/AppButton'
-import { AppText } from '../../../components/ui/AppText'
 import { Card } from '../../../components/ui/Card'
 import { CheckRow } from '../../../components/ui/CheckRow'
+import { FieldError } from '../../../components/ui/FieldError'
 import { FormInput } from '../../../components/ui/FormInput'
 import { OptionRow } from '../../../components/ui/OptionRow'
 import { Page } from '../../../components/ui/Page'
@@ -18,8 +18,8 @@ import { ScreenBar } from '../../../navigation/ScreenBar'
 import { fetchAccount } from '../../../services/api/admin'
 import { useSessionState } from '../../../state/session'
 import { listPossibleManagers } from '../../../storage/queries/users'
-import { problemOf } from '../../common/profile/fieldProblems'
-import { PendingPage } from '../../common/customers/PendingPage'
+import { problemOf } from '../../common/fieldProblems'
+import { PendingPage } from '../../common/PendingPage'
 import { useUserForm } from './useUserForm'
 
 const ROLE_ICONS = {
@@ -125,11 +125,7 @@ function UserForm({ user }: { user: Account | null }) {
               }
             />
           ))}
-          {!!membership.error && (
-            <AppText role="alert" variant="label" tone="error">
-              {t('editor.organisationRule')}
-            </AppText>
-          )}
+          <FieldError text={membership.error && t('editor.organisationRule')} />
         </Card>
       )}
     </Page>

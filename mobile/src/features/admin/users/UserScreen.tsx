@@ -19,7 +19,7 @@ import type { ScreenProps } from '../../../navigation/types'
 import { changeUser, fetchAccount } from '../../../services/api/admin'
 import { useSessionState, useWorkspace } from '../../../state/session'
 import { findManagerName } from '../../../storage/queries/users'
-import { PendingPage } from '../../common/customers/PendingPage'
+import { PendingPage } from '../../common/PendingPage'
 import { DeviceCard } from './DeviceCard'
 import { EntryCard } from './EntryCard'
 

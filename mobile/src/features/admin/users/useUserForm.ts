@@ -7,11 +7,11 @@ import { z } from 'zod'
 
 import { toast } from '../../../components/ui/toast'
 import { useAction } from '../../../hooks/useAction'
+import { useLeaveGuard } from '../../../hooks/useLeaveGuard'
 import { goBack, replaceWith } from '../../../navigation/navigator'
 import { changeUser, createUser } from '../../../services/api/admin'
 import { useWorkspace } from '../../../state/session'
-import { showAtField } from '../../common/profile/fieldProblems'
-import { useLeaveGuard } from '../../common/customers/useLeaveGuard'
+import { showAtField } from '../../common/fieldProblems'
 
 const creating = newUserBody.omit({ messengerChatId: true })
 const editing = creating.extend({ password: z.string() })

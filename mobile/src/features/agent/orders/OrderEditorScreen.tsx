@@ -13,8 +13,8 @@ import {
 } from '../../../storage/commands/orderDrafts'
 import { findOrderInEditing } from '../../../storage/queries/orders'
 import type { Workspace } from '../../../storage/workspace'
-import { PendingPage } from '../../common/customers/PendingPage'
 import { DocumentScreen } from '../../common/documents/DocumentScreen'
+import { PendingPage } from '../../common/PendingPage'
 import { OrderEditor } from './OrderEditor'
 
 type Props = ScreenProps<'OrderEditor'>

@@ -10,8 +10,7 @@ import { DayField } from '../../../components/ui/DayField'
 import { ListRow } from '../../../components/ui/ListRow'
 import { SegmentedTabs } from '../../../components/ui/SegmentedTabs'
 import { SelectField } from '../../../components/ui/SelectField'
-import { toast } from '../../../components/ui/toast'
-import { describeError } from '../../../i18n/describeError'
+import { showFailure } from '../../../hooks/useAction'
 import { useWorkspace } from '../../../state/session'
 import { changeBuyer } from '../../../storage/commands/orderDrafts'
 import { updateDraft, type DraftChanges } from '../../../storage/documents'
@@ -22,8 +21,6 @@ import { CustomerPicker } from '../../common/customers/CustomerPicker'
 type Props = { order: Row<'orders'>; buyer: Buyer | null | undefined }
 
 const LONGEST_BESIDE_DATE = 6
-
-const showFailure = (error: unknown) => toast(describeError(error), { tone: 'error' })
 
 export function OrderHeading({ order, buyer }: Props) {
   const { t } = useTranslation(['orders', 'common'])

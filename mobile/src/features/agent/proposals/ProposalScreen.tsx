@@ -4,10 +4,8 @@ import { useTranslation } from 'react-i18next'
 import { AppButton } from '../../../components/ui/AppButton'
 import { AppText } from '../../../components/ui/AppText'
 import { Page } from '../../../components/ui/Page'
-import { toast } from '../../../components/ui/toast'
-import { useAction } from '../../../hooks/useAction'
+import { showFailure, useAction } from '../../../hooks/useAction'
 import { useLiveQuery } from '../../../hooks/useLiveQuery'
-import { describeError } from '../../../i18n/describeError'
 import { replaceWith } from '../../../navigation/navigator'
 import { ScreenBar } from '../../../navigation/ScreenBar'
 import type { ScreenProps } from '../../../navigation/types'
@@ -16,8 +14,8 @@ import { postProposal, saveProposal, type ProposalDraft } from '../../../storage
 import { findProposalDraft } from '../../../storage/queries/proposals'
 import { DetailFields, type CustomerValues } from '../../common/customers/DetailFields'
 import { DuplicateNotices } from '../../common/customers/DuplicateNotices'
-import { PendingPage } from '../../common/customers/PendingPage'
 import { useDetailsForm } from '../../common/customers/useDetailsForm'
+import { PendingPage } from '../../common/PendingPage'
 
 function ProposalForm({ opened }: { opened: ProposalDraft }) {
   const { t } = useTranslation('customers')
@@ -32,9 +30,7 @@ function ProposalForm({ opened }: { opened: ProposalDraft }) {
     const typed = JSON.stringify(details)
     if (typed === lastSaved.current) return
     lastSaved.current = typed
-    saveProposal(workspace, { ...draft, details }).catch((error: unknown) =>
-      toast(describeError(error), { tone: 'error' }),
-    )
+    saveProposal(workspace, { ...draft, details }).catch(showFailure)
   })
   React.useEffect(
     () => form.subscribe({ formState: { values: true }, callback: ({ values }) => save(values) }),

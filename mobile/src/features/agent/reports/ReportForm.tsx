@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { AppButton } from '../../../components/ui/AppButton'
 import { AppText } from '../../../components/ui/AppText'
 import { Card } from '../../../components/ui/Card'
+import { FieldError } from '../../../components/ui/FieldError'
 import { Page } from '../../../components/ui/Page'
 import { Tag } from '../../../components/ui/Tag'
 import { toast } from '../../../components/ui/toast'
@@ -53,11 +54,7 @@ export function ReportForm({ start }: { start: () => ReportDraft }) {
                 }))
               }
             />
-            {fault && (
-              <AppText role="alert" variant="label" tone="error">
-                {t(fault === 'missing' ? 'fault.missing' : 'fault.wrong')}
-              </AppText>
-            )}
+            <FieldError text={fault && t(fault === 'missing' ? 'fault.missing' : 'fault.wrong')} />
           </Card>
         )
       })}

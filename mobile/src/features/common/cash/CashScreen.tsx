@@ -4,9 +4,7 @@ import { useTranslation } from 'react-i18next'
 
 import { AppButton } from '../../../components/ui/AppButton'
 import { AppText } from '../../../components/ui/AppText'
-import { FailureView } from '../../../components/ui/FailureView'
 import { HeroCard } from '../../../components/ui/HeroCard'
-import { LoadingView } from '../../../components/ui/LoadingView'
 import { Page } from '../../../components/ui/Page'
 import { useFormat } from '../../../hooks/useFormat'
 import { useLiveQuery } from '../../../hooks/useLiveQuery'
@@ -14,6 +12,7 @@ import { useRefresh } from '../../../hooks/useRefresh'
 import { ScreenBar } from '../../../navigation/ScreenBar'
 import { useCan, useWorkspace } from '../../../state/session'
 import { cashAccount } from '../../../storage/queries/cash'
+import { PendingPage } from '../PendingPage'
 import { DaySummary } from './DaySummary'
 import { HandInSheet } from './HandInSheet'
 import { SettlementList } from './SettlementList'
@@ -30,10 +29,7 @@ export function CashScreen(props: { userId?: string }) {
   const { data: account, error } = useLiveQuery(cashAccount, userId)
   const [isHandingIn, setHandingIn] = React.useState(false)
 
-  const bar = (
-    <ScreenBar title={settles && account?.name ? t('cashOf', { name: account.name }) : t('cash')} />
-  )
-  if (!account) return <Page bar={bar}>{error ? <FailureView /> : <LoadingView />}</Page>
+  if (!account) return <PendingPage title={t('cash')} data={account} error={error} />
 
   const { onHand, unsent, unbacked } = account
   const unbackedTotal = sumMoney(unbacked.map(({ amount }) => amount))
@@ -46,7 +42,7 @@ export function CashScreen(props: { userId?: string }) {
 
   return (
     <Page
-      bar={bar}
+      bar={<ScreenBar title={t('cash')} />}
       {...refresh}
       footer={
         settles && (

@@ -9,12 +9,12 @@ import { Card } from '../../../components/ui/Card'
 import { Divider } from '../../../components/ui/Divider'
 import { IconButton } from '../../../components/ui/IconButton'
 import { LabelValue } from '../../../components/ui/LabelValue'
+import { useToday } from '../../../hooks/useClock'
 import { useFormat } from '../../../hooks/useFormat'
 import { useLiveQuery } from '../../../hooks/useLiveQuery'
 import { goTo } from '../../../navigation/navigator'
 import { paymentsOfDay } from '../../../storage/queries/cash'
 import { AmountRow } from '../AmountRow'
-import { useToday } from '../home/useClock'
 import { METHOD_ICONS } from '../payments/methodIcons'
 
 const METHOD_HUES = { cashRegister: 'emerald', nonCash: 'indigo', bankTransfer: 'blue' } as const

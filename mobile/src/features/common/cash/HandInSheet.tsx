@@ -15,7 +15,6 @@ import { useAction } from '../../../hooks/useAction'
 import { useFormat } from '../../../hooks/useFormat'
 import { confirmHandIn } from '../../../services/api/cash'
 import { useEngine } from '../../../state/session'
-import { editableMoney } from '../payments/typedMoney'
 
 type Props = { userId: string; expected: Money; onClose: () => void }
 
@@ -25,7 +24,7 @@ export function HandInSheet({ userId, expected, onClose }: Props) {
   const engine = useEngine()
   // One id for the sheet's life, so that trying again after a lost reply records nothing twice.
   const [id] = React.useState(engine.connected.newId)
-  const [typed, setTyped] = React.useState(editableMoney(format, Math.max(0, expected)))
+  const [typed, setTyped] = React.useState(format.editableAmount(Math.max(0, expected)))
   const [writeOffDifference, setWriteOff] = React.useState(false)
   const [note, setNote] = React.useState('')
   const parsed = parseTypedMoney(typed)

@@ -4,10 +4,7 @@ import { View } from 'react-native'
 import { AppText } from '../../../components/ui/AppText'
 import { Card } from '../../../components/ui/Card'
 import { Divider } from '../../../components/ui/Divider'
-import { EmptyView } from '../../../components/ui/EmptyView'
-import { FailureView } from '../../../components/ui/FailureView'
 import { LabelValue } from '../../../components/ui/LabelValue'
-import { LoadingView } from '../../../components/ui/LoadingView'
 import { Page } from '../../../components/ui/Page'
 import { SectionTitle } from '../../../components/ui/SectionTitle'
 import { Tag } from '../../../components/ui/Tag'
@@ -17,6 +14,7 @@ import { ScreenBar } from '../../../navigation/ScreenBar'
 import type { ScreenProps } from '../../../navigation/types'
 import { findOffer, type Offer } from '../../../storage/queries/catalogue'
 import { useAskManagerAction } from '../chat/useAskManagerAction'
+import { PendingPage } from '../PendingPage'
 import { PriceReason } from './PriceReason'
 import { ProductGallery } from './ProductGallery'
 import { volumeTiers } from './volumeTiers'
@@ -75,23 +73,19 @@ export function ProductScreen({ id, contractId }: ScreenProps<'Product'>) {
   const { t } = useTranslation('catalogue')
   const ask = useAskManagerAction({ kind: 'product', id })
   const { data: offer, error } = useLiveQuery(findOffer, id, contractId)
+  if (!offer) {
+    const gone = { icon: 'cube-outline', title: t('gone.title'), text: t('gone.text') } as const
+    return <PendingPage title={t('product')} data={offer} error={error} gone={gone} />
+  }
   return (
     <Page bar={<ScreenBar title={t('product')} actions={ask ? [ask] : []} />}>
-      {offer === undefined && (error ? <FailureView /> : <LoadingView />)}
-      {offer === null && (
-        <EmptyView icon="cube-outline" title={t('gone.title')} text={t('gone.text')} />
-      )}
-      {offer && (
-        <>
-          <Card className="gap-3">
-            <ProductGallery name={offer.name} photoUrls={offer.photoUrls} />
-            <AppText variant="heading">{offer.name}</AppText>
-            {offer.isMarked && <Tag icon="qr-code-outline" label={t('marked')} />}
-          </Card>
-          <CustomerPrices offer={offer} />
-          <ProductFacts offer={offer} />
-        </>
-      )}
+      <Card className="gap-3">
+        <ProductGallery name={offer.name} photoUrls={offer.photoUrls} />
+        <AppText variant="heading">{offer.name}</AppText>
+        {offer.isMarked && <Tag icon="qr-code-outline" label={t('marked')} />}
+      </Card>
+      <CustomerPrices offer={offer} />
+      <ProductFacts offer={offer} />
     </Page>
   )
 }

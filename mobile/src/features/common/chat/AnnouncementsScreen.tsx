@@ -16,6 +16,7 @@ import { SwitchRow } from '../../../components/ui/SwitchRow'
 import { Tag } from '../../../components/ui/Tag'
 import { useAction } from '../../../hooks/useAction'
 import { useFormat } from '../../../hooks/useFormat'
+import { useLeaveGuard } from '../../../hooks/useLeaveGuard'
 import { useLiveQuery } from '../../../hooks/useLiveQuery'
 import { ScreenBar } from '../../../navigation/ScreenBar'
 import { useWorkspace } from '../../../state/session'
@@ -25,7 +26,6 @@ import {
   listThreads,
   type AnnouncementSummary,
 } from '../../../storage/queries/threads'
-import { useLeaveGuard } from '../customers/useLeaveGuard'
 
 function AnnouncementCard({ announcement }: { announcement: AnnouncementSummary }) {
   const { t } = useTranslation('chat')

@@ -12,6 +12,7 @@ import { useLiveQuery } from '../../../hooks/useLiveQuery'
 import { listDocuments } from '../../../storage/queries/documents'
 import { ProductPicker } from '../catalogue/ProductPicker'
 import { CustomerPicker } from '../customers/CustomerPicker'
+import { useDocumentTitle } from '../documents/useDocumentTitle'
 import { PhotoInput } from '../photos/PhotoInput'
 import { SUBJECT_ICONS } from './AttachmentView'
 
@@ -21,6 +22,7 @@ type PickerProps = { onPick: (subject: Subject) => void; onClose: () => void }
 
 function DocumentPicker({ onPick, onClose }: PickerProps) {
   const { t } = useTranslation(['chat', 'common'])
+  const titleOf = useDocumentTitle()
   const [search, setSearch] = React.useState('')
   const { data, error } = useLiveQuery(listDocuments, { search, limit: DOCUMENTS_OFFERED })
   return (
@@ -32,12 +34,12 @@ function DocumentPicker({ onPick, onClose }: PickerProps) {
         searching={search !== ''}
         keyOf={({ id }) => id}
         empty={{ icon: 'receipt-outline', title: t('noDocuments') }}
-        renderItem={({ id, type, status, customerName, backOfficeNumber }) => (
+        renderItem={(document) => (
           <ListRow
-            title={`${t(`common:documentType.${type}`)} ${backOfficeNumber ?? ''}`}
-            subtitle={customerName}
-            trailing={<StatusPill status={status} />}
-            onPress={() => onPick({ kind: 'document', type, id })}
+            title={titleOf(document)}
+            subtitle={document.customerName}
+            trailing={<StatusPill status={document.status} />}
+            onPress={() => onPick({ kind: 'document', type: document.type, id: document.id })}
           />
         )}
       />

@@ -10,6 +10,7 @@ import { useFormat } from '../../../hooks/useFormat'
 import { useLiveQuery } from '../../../hooks/useLiveQuery'
 import { findSubject } from '../../../storage/queries/messages'
 import { CreditRequestCard } from '../credit/CreditRequestCard'
+import { useDocumentTitle } from '../documents/useDocumentTitle'
 import { openTarget } from '../inbox/openLink'
 import { StoredPhoto } from '../photos/StoredPhoto'
 
@@ -25,24 +26,29 @@ const PHOTO_SIDE = 200
 function SubjectCard({ subject }: { subject: Subject }) {
   const { t } = useTranslation(['chat', 'common'])
   const format = useFormat()
+  const titleOf = useDocumentTitle()
   const { data: found } = useLiveQuery(findSubject, subject)
   const { customer, product, document } = found ?? {}
-  let [title, subtitle] = [
-    t(`attachment.${subject.kind}`),
-    found === null ? t('unavailable') : '',
-  ] as string[]
-  if (customer)
-    [title, subtitle] = [customer.name, t('debt', { amount: format.money(customer.debt) })]
-  if (product)
-    [title, subtitle] = [
-      product.name,
-      t('stock', { quantity: format.quantity(product.stockQty, product.unit) }),
-    ]
-  if (document && subject.kind === 'document') {
-    const sum = 'amount' in document ? document.amount : 'total' in document ? document.total : 0
-    title = `${t(`common:documentType.${subject.type}`)} ${document.backOfficeNumber ?? ''}`
-    subtitle = [document.customerName, sum && format.money(sum)].filter(Boolean).join(' · ')
+  function describe() {
+    if (customer)
+      return { title: customer.name, subtitle: t('debt', { amount: format.money(customer.debt) }) }
+    if (product) {
+      const quantity = format.quantity(product.stockQty, product.unit)
+      return { title: product.name, subtitle: t('stock', { quantity }) }
+    }
+    if (document && subject.kind === 'document') {
+      const sum = 'amount' in document ? document.amount : 'total' in document ? document.total : 0
+      return {
+        title: titleOf({ type: subject.type, ...document }),
+        subtitle: [document.customerName, sum && format.money(sum)].filter(Boolean).join(' · '),
+      }
+    }
+    return {
+      title: t(`attachment.${subject.kind}`),
+      subtitle: found === null ? t('unavailable') : null,
+    }
   }
+
   return (
     <Card
       padded={false}
@@ -53,8 +59,7 @@ function SubjectCard({ subject }: { subject: Subject }) {
       <ListRow
         icon={found === null ? 'lock-closed-outline' : SUBJECT_ICONS[subject.kind]}
         hue={found ? 'brand' : 'idle'}
-        title={title ?? ''}
-        subtitle={subtitle}
+        {...describe()}
         chevron={!!found}
       />
       {document && (

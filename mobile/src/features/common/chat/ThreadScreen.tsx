@@ -15,6 +15,7 @@ import type { ScreenProps } from '../../../navigation/types'
 import { useSyncStatus } from '../../../state/session'
 import { listMessages, type ChatMessage } from '../../../storage/queries/messages'
 import { findThreadOpening, type ThreadOpening } from '../../../storage/queries/threads'
+import { PendingPage } from '../PendingPage'
 import { Composer } from './Composer'
 import { MessageMenu } from './MessageMenu'
 import { MessageRow } from './MessageRow'
@@ -166,15 +167,6 @@ export function ThreadScreen({ id, ...start }: ScreenProps<'Thread'>) {
   const { t } = useTranslation(['chat', 'shell'])
   const { data: thread, error } = useLiveQuery(findThreadOpening, id)
   if (thread) return <Conversation thread={thread} {...start} />
-  return (
-    <Page bar={<ScreenBar title={t('shell:screen.Chat')} />}>
-      {error ? (
-        <FailureView />
-      ) : thread === null ? (
-        <EmptyView icon="chatbubbles-outline" title={t('unavailable')} />
-      ) : (
-        <LoadingView />
-      )}
-    </Page>
-  )
+  const gone = { icon: 'chatbubbles-outline', title: t('unavailable') } as const
+  return <PendingPage title={t('shell:screen.Chat')} data={thread} error={error} gone={gone} />
 }

@@ -12,7 +12,7 @@ type Props = { agentId?: string }
 
 /** For a page that scrolls by itself. */
 export function CustomerRows({ agentId }: Props) {
-  const { t } = useTranslation('customers')
+  const { t } = useTranslation(['customers', 'common'])
   const { items, error, hasMore, showMore } = useCustomerList({ agentId })
   if (!items) return error ? <FailureView /> : <LoadingView />
   if (items.length === 0) {
@@ -23,7 +23,7 @@ export function CustomerRows({ agentId }: Props) {
       {items.map((customer) => (
         <CustomerRow key={customer.id} customer={customer} />
       ))}
-      {hasMore && <AppButton kind="link" label={t('showMore')} onPress={showMore} />}
+      {hasMore && <AppButton kind="link" label={t('common:showMore')} onPress={showMore} />}
     </View>
   )
 }

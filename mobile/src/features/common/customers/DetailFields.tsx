@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { AppButton } from '../../../components/ui/AppButton'
-import { AppText } from '../../../components/ui/AppText'
 import { Card } from '../../../components/ui/Card'
+import { FieldLabel } from '../../../components/ui/FieldLabel'
 import { FilterChips } from '../../../components/ui/FilterChips'
 import { FormInput } from '../../../components/ui/FormInput'
 import { IconButton } from '../../../components/ui/IconButton'
@@ -131,7 +131,7 @@ export function DetailFields({ control }: Props) {
           value={category.value}
           onChange={category.onChange}
         />
-        <AppText variant="label">{t('field.visitDays')}</AppText>
+        <FieldLabel text={t('field.visitDays')} />
         <FilterChips
           options={WEEK.map((day) => ({ value: String(day), label: format.weekday(day) }))}
           value={days.map(String)}

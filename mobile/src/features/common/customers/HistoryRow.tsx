@@ -7,13 +7,14 @@ import { useWorkspace } from '../../../state/session'
 import type { DocumentSummary } from '../../../storage/queries/documents'
 import { AmountRow } from '../AmountRow'
 import { DOCUMENT_LOOKS } from '../documents/documentLooks'
+import { useDocumentTitle } from '../documents/useDocumentTitle'
 
 /** A document in its own customer's history, where only a status other than accepted is news. */
 export function HistoryRow({ document }: { document: DocumentSummary }) {
   const { t } = useTranslation()
   const format = useFormat()
-  const { id, type, orderType, status, amount, backOfficeNumber, at, authorName, noOrderReason } =
-    document
+  const titleOf = useDocumentTitle()
+  const { id, type, status, amount, at, authorName, noOrderReason } = document
   const isMine = document.authorId === useWorkspace().me.id
   const notes = [
     format.date(at),
@@ -23,7 +24,7 @@ export function HistoryRow({ document }: { document: DocumentSummary }) {
   return (
     <AmountRow
       {...DOCUMENT_LOOKS[type]}
-      title={[t(`documentType.${orderType ?? type}`), backOfficeNumber].filter(Boolean).join(' ')}
+      title={titleOf(document)}
       subtitle={notes.filter(Boolean).join(' · ')}
       amount={amount === null ? null : format.money(amount)}
       status={status !== 'accepted' && <StatusPill status={status} />}

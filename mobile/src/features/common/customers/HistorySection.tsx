@@ -77,7 +77,7 @@ function BuyingHabits({ card }: Props) {
 }
 
 export function HistorySection({ card }: Props) {
-  const { t } = useTranslation('customers')
+  const { t } = useTranslation(['customers', 'common'])
   const seesSales = useCan('seePrices')
   const [limit, setLimit] = React.useState(FIRST_PAGE)
   const { data: documents, error } = useLiveQuery(listDocuments, {
@@ -99,7 +99,7 @@ export function HistorySection({ card }: Props) {
         ))}
       </Card>
       {documents.length > limit && (
-        <AppButton kind="link" label={t('showMore')} onPress={() => setLimit(limit * 2)} />
+        <AppButton kind="link" label={t('common:showMore')} onPress={() => setLimit(limit * 2)} />
       )}
     </>
   )

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { AppButton } from '../../../components/ui/AppButton'
-import { AppText } from '../../../components/ui/AppText'
+import { FieldLabel } from '../../../components/ui/FieldLabel'
 import { OptionRow } from '../../../components/ui/OptionRow'
 import { SelectField } from '../../../components/ui/SelectField'
 import { Sheet } from '../../../components/ui/Sheet'
@@ -34,9 +34,7 @@ export function ListOptionsSheet({ options, onChange, onClose }: Props) {
       footer={<AppButton label={t('common:done')} onPress={onClose} />}
     >
       <View role="radiogroup" aria-label={t('sortBy')} className="gap-2">
-        <AppText variant="label" weight="semibold" tone="body">
-          {t('sortBy')}
-        </AppText>
+        <FieldLabel text={t('sortBy')} />
         {CUSTOMER_SORTS.map((sort) => (
           <OptionRow
             key={sort}

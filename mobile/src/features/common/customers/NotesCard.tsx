@@ -14,11 +14,11 @@ import { SectionTitle } from '../../../components/ui/SectionTitle'
 import { StatusPill } from '../../../components/ui/StatusPill'
 import { useAction } from '../../../hooks/useAction'
 import { useFormat } from '../../../hooks/useFormat'
+import { useLeaveGuard } from '../../../hooks/useLeaveGuard'
 import { useLiveQuery } from '../../../hooks/useLiveQuery'
 import { useWorkspace } from '../../../state/session'
 import { addNote, removeNote } from '../../../storage/commands/customerNotes'
 import { listNotes } from '../../../storage/queries/customerCard'
-import { useLeaveGuard } from './useLeaveGuard'
 
 export function NotesCard({ customerId }: { customerId: string }) {
   const { t } = useTranslation(['customers', 'common'])

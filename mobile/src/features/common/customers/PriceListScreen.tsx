@@ -17,8 +17,8 @@ import { OfferList } from '../catalogue/OfferList'
 import { OfferRow } from '../catalogue/OfferRow'
 import { usePriceReason } from '../catalogue/PriceReason'
 import { volumeTiers } from '../catalogue/volumeTiers'
+import { PendingPage } from '../PendingPage'
 import { priceListFile } from './customerFiles'
-import { PendingPage } from './PendingPage'
 import { useCustomerWords } from './useCustomerWords'
 
 function PriceRow({ offer, contractId }: { offer: Offer; contractId: string }) {

@@ -60,7 +60,7 @@ function SpecialPriceRow({ special, usualContractId }: RowProps) {
 }
 
 export function TermsSection({ card }: { card: CustomerCard }) {
-  const { t } = useTranslation('customers')
+  const { t } = useTranslation(['customers', 'common'])
   const customerId = card.customer.id
   const seesPrices = useCan('seePrices')
   const administers = useCan('administer')
@@ -93,7 +93,11 @@ export function TermsSection({ card }: { card: CustomerCard }) {
           ))}
           {specials.length === 0 && <AppText tone="muted">{t('noSpecialPrices')}</AppText>}
           {specials.length > limit && (
-            <AppButton kind="link" label={t('showMore')} onPress={() => setLimit(limit * 2)} />
+            <AppButton
+              kind="link"
+              label={t('common:showMore')}
+              onPress={() => setLimit(limit * 2)}
+            />
           )}
           {administers && (
             <AppButton

@@ -1,5 +1,4 @@
 import { AGEING_BANDS } from '@sales/domain/rules/ageing'
-import { moneyToWire, type Money } from '@sales/domain/rules/money'
 import { type Quote } from '@sales/domain/rules/pricing'
 import Papa from 'papaparse'
 
@@ -22,7 +21,7 @@ const BYTE_ORDER_MARK = '\uFEFF'
 function sheetFor({ organisation }: Workspace, { customer, today }: CustomerCard, format: Format) {
   const mark = format.editable(0.5).charAt(1)
   return {
-    amount: (amount: Money) => moneyToWire(amount).replace('.', mark),
+    amount: format.editableAmount,
     file(title: string, rows: Cell[][]) {
       const heading = [
         [title, organisation.name],

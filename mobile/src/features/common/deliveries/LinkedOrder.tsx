@@ -1,6 +1,4 @@
-import type { Row } from '@sales/domain/entities/registry'
 import { orderValue } from '@sales/domain/rules/credit'
-import { useTranslation } from 'react-i18next'
 
 import { Card } from '../../../components/ui/Card'
 import { useFormat } from '../../../hooks/useFormat'
@@ -8,17 +6,12 @@ import { useLiveQuery } from '../../../hooks/useLiveQuery'
 import { goTo } from '../../../navigation/navigator'
 import { findLinkedOrder } from '../../../storage/queries/payments'
 import { AmountRow } from '../AmountRow'
-
-export function useOrderTitle() {
-  const { t } = useTranslation()
-  return ({ type, backOfficeNumber }: Pick<Row<'orders'>, 'type' | 'backOfficeNumber'>) =>
-    `${t(`documentType.${type}`)} ${backOfficeNumber ?? ''}`.trim()
-}
+import { useDocumentTitle } from '../documents/useDocumentTitle'
 
 /** Shows nothing where the order is out of the reader's sight. */
 export function LinkedOrder({ orderId }: { orderId: string | null }) {
   const format = useFormat()
-  const titleOf = useOrderTitle()
+  const titleOf = useDocumentTitle()
   const { data: order } = useLiveQuery(findLinkedOrder, orderId)
   if (!order) return null
   return (

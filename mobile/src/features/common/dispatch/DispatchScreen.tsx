@@ -17,11 +17,11 @@ import { TotalBar } from '../../../components/ui/TotalBar'
 import { useFormat } from '../../../hooks/useFormat'
 import { useLiveQuery } from '../../../hooks/useLiveQuery'
 import { useRefresh } from '../../../hooks/useRefresh'
+import { useSelection } from '../../../hooks/useSelection'
 import { ScreenBar } from '../../../navigation/ScreenBar'
 import { useWorkspace } from '../../../state/session'
 import { listDispatchOrders, type DispatchOrder } from '../../../storage/queries/dispatch'
 import { todayIn } from '../../../storage/workspace'
-import { useSelection } from '../team/useSelection'
 import { ForwarderSheet } from './ForwarderSheet'
 
 const TABS = ['unassigned', 'assigned'] as const

@@ -12,13 +12,15 @@ import type { DocumentSummary } from '../../../storage/queries/documents'
 import { ListedCard } from '../ListedCard'
 import { describeRejection } from './describeRejection'
 import { DOCUMENT_LOOKS } from './documentLooks'
+import { useDocumentTitle } from './useDocumentTitle'
 
 type Props = { document: DocumentSummary }
 
 export function DocumentCard({ document }: Props) {
   const { t } = useTranslation()
   const format = useFormat()
-  const { id, type, status, backOfficeNumber, amount, sendError } = document
+  const titleOf = useDocumentTitle()
+  const { id, type, status, amount, sendError } = document
   const isMine = document.authorId === useWorkspace().me.id
   const trouble =
     status === 'rejected' ? describeRejection(document) : sendError && t('documents:sendFailed')
@@ -35,8 +37,7 @@ export function DocumentCard({ document }: Props) {
         <View className="flex-1 gap-0.5">
           <View className="flex-row items-center gap-2">
             <AppText variant="label" className="flex-1">
-              {t(`documentType.${document.orderType ?? type}`)}
-              {!!backOfficeNumber && ` ${backOfficeNumber}`}
+              {titleOf(document)}
             </AppText>
             <StatusPill status={status} />
           </View>

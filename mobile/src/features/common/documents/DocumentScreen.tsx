@@ -7,11 +7,8 @@ import { AppButton } from '../../../components/ui/AppButton'
 import { AppText } from '../../../components/ui/AppText'
 import { Card } from '../../../components/ui/Card'
 import { Divider } from '../../../components/ui/Divider'
-import { EmptyView } from '../../../components/ui/EmptyView'
-import { FailureView } from '../../../components/ui/FailureView'
 import { LabelValue } from '../../../components/ui/LabelValue'
 import { ListRow } from '../../../components/ui/ListRow'
-import { LoadingView } from '../../../components/ui/LoadingView'
 import { Page } from '../../../components/ui/Page'
 import { StatusPill } from '../../../components/ui/StatusPill'
 import { useFormat } from '../../../hooks/useFormat'
@@ -24,6 +21,7 @@ import type { StoredDocument } from '../../../storage/documents'
 import { findDocumentWithOutbox } from '../../../storage/queries/documents'
 import { DecisionActions } from '../decisions/DecisionActions'
 import { useAskManagerAction } from '../chat/useAskManagerAction'
+import { PendingPage } from '../PendingPage'
 import { DOCUMENT_LOOKS } from './documentLooks'
 import { partsOf } from './documentParts'
 import { DocumentProgress } from './DocumentProgress'
@@ -85,28 +83,25 @@ export function DocumentScreen({ type, id }: ScreenProps<'Document'>) {
   const ask = useAskManagerAction({ kind: 'document', type, id })
   const { me } = useWorkspace()
   const { data, error } = useLiveQuery(findDocumentWithOutbox, type, id)
-  const document = data?.document
+  if (!data) {
+    const gone = { icon: 'receipt-outline', title: t('gone.title'), text: t('gone.text') } as const
+    return <PendingPage title={t(`common:documentType.${type}`)} {...{ data, error, gone }} />
+  }
+
+  const { document, failure } = data
   const { Details } = partsOf(type)
-  const kind = document && 'deliveryDate' in document ? document.type : type
-  const isMineToChange = document?.authorId === me.id && isEditable(document.status)
+  const kind = 'deliveryDate' in document ? document.type : type
+  const isMineToChange = document.authorId === me.id && isEditable(document.status)
 
   return (
     <Page
       bar={<ScreenBar title={t(`common:documentType.${kind}`)} actions={ask ? [ask] : []} />}
       footer={isMineToChange && <AuthorActions type={type} document={document} />}
     >
-      {data === undefined && (error ? <FailureView /> : <LoadingView />)}
-      {data === null && (
-        <EmptyView icon="receipt-outline" title={t('gone.title')} text={t('gone.text')} />
-      )}
-      {data && (
-        <>
-          <DocumentHeading type={type} document={data.document} />
-          <DocumentProgress document={data.document} failure={data.failure} />
-          <Details document={data.document} />
-          <DecisionActions type={type} document={data.document} />
-        </>
-      )}
+      <DocumentHeading type={type} document={document} />
+      <DocumentProgress document={document} failure={failure} />
+      <Details document={document} />
+      <DecisionActions type={type} document={document} />
     </Page>
   )
 }

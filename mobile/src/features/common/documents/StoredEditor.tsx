@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next'
 import { useLiveQuery } from '../../../hooks/useLiveQuery'
 import { findDocument, type StoredDocument } from '../../../storage/documents'
 import type { Workspace } from '../../../storage/workspace'
-import { PendingPage } from '../customers/PendingPage'
+import { PendingPage } from '../PendingPage'
 
 async function findEditable<Type extends DocumentType>(
   workspace: Workspace,

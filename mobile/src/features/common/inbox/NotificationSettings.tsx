@@ -5,8 +5,6 @@ import { View } from 'react-native'
 
 import { AppText } from '../../../components/ui/AppText'
 import { Card } from '../../../components/ui/Card'
-import { FailureView } from '../../../components/ui/FailureView'
-import { LoadingView } from '../../../components/ui/LoadingView'
 import { Notice } from '../../../components/ui/Notice'
 import { Page } from '../../../components/ui/Page'
 import { SectionTitle } from '../../../components/ui/SectionTitle'
@@ -18,6 +16,7 @@ import { ScreenBar } from '../../../navigation/ScreenBar'
 import { useWorkspace } from '../../../state/session'
 import { changeAlertSettings } from '../../../storage/commands/inbox'
 import { findAlertSettings } from '../../../storage/queries/inbox'
+import { PendingPage } from '../PendingPage'
 import { BannerNotice } from './BannerNotice'
 
 const HOURS = Array.from({ length: 24 }, (_, hour) => `${String(hour).padStart(2, '0')}:00`)
@@ -30,8 +29,7 @@ export function NotificationSettings() {
   const change = useAction((changes: Parameters<typeof changeAlertSettings>[1]) =>
     changeAlertSettings(workspace, changes),
   )
-  const bar = <ScreenBar title={t('settings.title')} />
-  if (!settings) return <Page bar={bar}>{error ? <FailureView /> : <LoadingView />}</Page>
+  if (!settings) return <PendingPage title={t('settings.title')} data={settings} error={error} />
 
   const { mutedKinds, quietFrom, quietTo } = settings
   const isQuiet = quietFrom !== null && quietTo !== null
@@ -52,7 +50,7 @@ export function NotificationSettings() {
     </View>
   )
   return (
-    <Page bar={bar}>
+    <Page bar={<ScreenBar title={t('settings.title')} />}>
       <BannerNotice whenDenied />
       <Card className="gap-3">
         <SwitchRow

@@ -1,13 +1,14 @@
 import type { Day } from '@sales/domain/rules/calendar'
+import { MINUTE_MS } from '@sales/domain/rules/calendar'
 
 import { useLiveQuery } from '../../../hooks/useLiveQuery'
+import { usePolling } from '../../../hooks/usePolling'
 import { useServerQuery } from '../../../hooks/useServerQuery'
 import { fetchTracks } from '../../../services/api/team'
 import { Unreachable } from '../../../services/api/unreachable'
 import { useSyncStatus } from '../../../state/session'
 import { listTeam } from '../../../storage/queries/team'
 import { shiftsOn } from '../../../storage/queries/teamDay'
-import { useEveryMinute } from '../team/useEveryMinute'
 import { positionsOf, TRACK_HUES, type DrawnTrack } from './mapShapes'
 import type { TrackedMember } from './TrackCard'
 
@@ -17,7 +18,7 @@ export function useTeamTracks(day: Day, userId: string | null) {
   const { data: people } = useLiveQuery(listTeam, 'workShifts')
   const { data: shifts = [] } = useLiveQuery(shiftsOn, day)
   const { data: reply, error, reload } = useServerQuery(fetchTracks, day, userId)
-  useEveryMinute(reload)
+  usePolling(reload, MINUTE_MS)
   // The last reply stays while the next loads, and must not pass for another day's.
   const tracks = reply?.day === day && reply.userId === userId ? reply.tracks : undefined
 

@@ -1,8 +1,7 @@
 import * as React from 'react'
 
 import { QuantityStepper } from '../../../components/ui/QuantityStepper'
-import { toast } from '../../../components/ui/toast'
-import { describeError } from '../../../i18n/describeError'
+import { showFailure } from '../../../hooks/useAction'
 import { setQuantity } from '../../../storage/commands/orderLines'
 import type { OrderTarget } from './orderTarget'
 
@@ -20,7 +19,7 @@ export function LineQuantity({ target, productId, name, qty }: Props) {
       .change((workspace, id) => setQuantity(workspace, id, productId, next))
       .catch((error: unknown) => {
         setUnsaved(null)
-        toast(describeError(error), { tone: 'error' })
+        showFailure(error)
       })
   }
 

@@ -88,7 +88,7 @@ export function OrderDetails({ document: order }: { document: Row<'orders'> }) {
           </React.Fragment>
         ))}
         {shown < lines.length && (
-          <AppButton kind="link" label={t('showMore')} onPress={() => setShown(shown * 4)} />
+          <AppButton kind="link" label={t('common:showMore')} onPress={() => setShown(shown * 4)} />
         )}
         {value !== total && <LabelValue inline label={t('ordered')} value={format.money(total)} />}
         <LabelValue

@@ -10,22 +10,19 @@ import { NumberInput } from '../../../components/ui/NumberInput'
 import { OptionRow } from '../../../components/ui/OptionRow'
 import { Page } from '../../../components/ui/Page'
 import { SelectField } from '../../../components/ui/SelectField'
-import { toast } from '../../../components/ui/toast'
 import { TotalBar } from '../../../components/ui/TotalBar'
-import { useAction } from '../../../hooks/useAction'
+import { showFailure, useAction } from '../../../hooks/useAction'
 import { useFormat } from '../../../hooks/useFormat'
 import { useLiveQuery } from '../../../hooks/useLiveQuery'
-import { describeError } from '../../../i18n/describeError'
 import { replaceWith } from '../../../navigation/navigator'
 import { ScreenBar } from '../../../navigation/ScreenBar'
 import { useWorkspace } from '../../../state/session'
 import { postPayment, savePayment, type PaymentFields } from '../../../storage/commands/payments'
 import { findPayer } from '../../../storage/queries/payments'
 import { CustomerHeading } from '../customers/CustomerHeading'
-import { useOrderTitle } from '../deliveries/LinkedOrder'
 import { EarlierRejection } from '../documents/EarlierRejection'
+import { useDocumentTitle } from '../documents/useDocumentTitle'
 import { METHOD_ICONS } from './methodIcons'
-import { editableMoney } from './typedMoney'
 
 const NO_ORDER = 'none'
 /** This many times what is owed is more often an extra digit or a lost comma than an advance. */
@@ -42,10 +39,10 @@ export function PaymentForm({ initial }: { initial: PaymentFields }) {
   const { t } = useTranslation(['payments', 'common'])
   const format = useFormat()
   const workspace = useWorkspace()
-  const titleOf = useOrderTitle()
+  const titleOf = useDocumentTitle()
   const { id, customerId } = initial
   const [form, setForm] = React.useState({
-    typed: initial.amount > 0 ? editableMoney(format, initial.amount) : '',
+    typed: initial.amount > 0 ? format.editableAmount(initial.amount) : '',
     method: initial.method,
     orderId: initial.orderId,
   })
@@ -58,9 +55,7 @@ export function PaymentForm({ initial }: { initial: PaymentFields }) {
   function change(changes: Partial<typeof form>) {
     const next = { ...form, ...changes }
     setForm(next)
-    savePayment(workspace, fieldsOf(next)).catch((error: unknown) =>
-      toast(describeError(error), { tone: 'error' }),
-    )
+    savePayment(workspace, fieldsOf(next)).catch(showFailure)
   }
   const { amount } = fieldsOf(form)
   const debt = payer?.customer?.debt
@@ -126,7 +121,7 @@ export function PaymentForm({ initial }: { initial: PaymentFields }) {
           small
           kind="secondary"
           label={t(order ? 'wholeOrder' : 'wholeDebt', { amount: format.money(owed) })}
-          onPress={() => change({ typed: editableMoney(format, owed) })}
+          onPress={() => change({ typed: format.editableAmount(owed) })}
         />
       )}
       <View role="radiogroup" aria-label={t('method')} className="gap-2">

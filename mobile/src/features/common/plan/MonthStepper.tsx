@@ -1,5 +1,6 @@
 import { addDays, monthOf } from '@sales/domain/rules/calendar'
 import { addMonths, type Month } from '@sales/domain/rules/periods'
+import { DAYS_ON_PHONES } from '@sales/domain/rules/retention'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
@@ -9,8 +10,6 @@ import { useFormat } from '../../../hooks/useFormat'
 import { useWorkspace } from '../../../state/session'
 import { todayIn } from '../../../storage/workspace'
 
-/** Phones hold this many days of documents, so an earlier month's figures would fall short. */
-const HELD_DAYS = 90
 const MONTHS_AHEAD = 12
 
 type Props = { month: Month; onChange: (month: Month) => void }
@@ -26,7 +25,8 @@ export function MonthStepper({ month, onChange }: Props) {
         kind="soft"
         icon="chevron-back"
         label={t('previousMonth')}
-        disabled={previous <= monthOf(addDays(today, -HELD_DAYS))}
+        // An earlier month's documents have left the phone, so its figures would fall short.
+        disabled={previous <= monthOf(addDays(today, -DAYS_ON_PHONES))}
         onPress={() => onChange(previous)}
       />
       <AppText variant="subheading" aria-live="polite" className="flex-1 text-center">

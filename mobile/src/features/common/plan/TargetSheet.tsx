@@ -18,7 +18,7 @@ export function TargetSheet({ title, target, onClose }: Props) {
   const format = useFormat()
   const engine = useEngine()
   const { targetAmount: present, month } = target
-  const [typed, setTyped] = React.useState(present === null ? '' : format.editable(present / 100))
+  const [typed, setTyped] = React.useState(present === null ? '' : format.editableAmount(present))
   const [tried, setTried] = React.useState(false)
   const amount = Math.max(0, parseTypedMoney(typed) ?? 0)
 

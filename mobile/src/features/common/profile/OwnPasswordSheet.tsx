@@ -11,7 +11,7 @@ import { toast } from '../../../components/ui/toast'
 import { useAction } from '../../../hooks/useAction'
 import { changeOwnPassword } from '../../../services/api/access'
 import { useSession, useWorkspace } from '../../../state/session'
-import { problemOf, showAtField } from './fieldProblems'
+import { problemOf, showAtField } from '../fieldProblems'
 
 const schema = passwordChangeBody
   .extend({ repeated: z.string() })

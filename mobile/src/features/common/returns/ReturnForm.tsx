@@ -4,8 +4,8 @@ import * as React from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { AppButton } from '../../../components/ui/AppButton'
-import { AppText } from '../../../components/ui/AppText'
 import { Card } from '../../../components/ui/Card'
+import { FieldError } from '../../../components/ui/FieldError'
 import { Input } from '../../../components/ui/Input'
 import { Page } from '../../../components/ui/Page'
 import { finishTyping } from '../../../components/ui/QuantityStepper'
@@ -44,12 +44,7 @@ export function ReturnForm({ start }: { start: () => ReturnDraft }) {
 
   const gapText = (gap: ReturnGap) =>
     tried && findReturnGaps(draft).includes(gap) ? t(`return.gap.${gap}`) : undefined
-  const gapNote = (gap: ReturnGap) =>
-    gapText(gap) && (
-      <AppText role="alert" variant="label" tone="error">
-        {gapText(gap)}
-      </AppText>
-    )
+
   const setQty = (productId: string, qty: number) =>
     changeLater(async (now) => ({ lines: await setReturnedQty(workspace, now, productId, qty) }))
 
@@ -102,7 +97,7 @@ export function ReturnForm({ start }: { start: () => ReturnDraft }) {
             }
           />
         ))}
-        {gapNote('lines')}
+        <FieldError text={gapText('lines')} />
         <AppButton
           kind="secondary"
           icon="add"
@@ -130,7 +125,7 @@ export function ReturnForm({ start }: { start: () => ReturnDraft }) {
       <Card className="gap-3">
         <SectionTitle title={t('return.photos')} icon="camera-outline" />
         <PhotoInput value={draft.photoIds} onChange={(photoIds) => change(() => ({ photoIds }))} />
-        {gapNote('photos')}
+        <FieldError text={gapText('photos')} />
       </Card>
       {isPicking && (
         <ReturnedGoodsPicker draft={draft} onPick={handlePick} onClose={() => setPicking(false)} />

@@ -7,10 +7,10 @@ import { Sheet } from '../../../components/ui/Sheet'
 import { toast } from '../../../components/ui/toast'
 import { useAction } from '../../../hooks/useAction'
 import { useLiveQuery } from '../../../hooks/useLiveQuery'
+import { useSelection } from '../../../hooks/useSelection'
 import { assignCustomers } from '../../../services/api/team'
 import { useCan, useEngine } from '../../../state/session'
 import { listAssignableAgents } from '../../../storage/queries/team'
-import { useSelection } from './useSelection'
 
 type Props = {
   customerIds: readonly string[]

@@ -18,6 +18,7 @@ import { findThreadWith } from '../../../storage/queries/memberDay'
 import { findMemberDay, type MemberDay } from '../../../storage/queries/teamDay'
 import { CustomerRows } from '../customers/CustomerRows'
 import { DocumentCard } from '../documents/DocumentCard'
+import { PendingPage } from '../PendingPage'
 import { MemberEvents } from './MemberEvents'
 import { MemberSummary } from './MemberSummary'
 import { useFreshContacts } from './useFreshContacts'
@@ -28,22 +29,21 @@ export function MemberScreen({ id }: ScreenProps<'Member'>) {
   const { t } = useTranslation(['team', 'shell'])
   const { data: member, error } = useLiveQuery(findMemberDay, id)
   const { data: threadId } = useLiveQuery(findThreadWith, id)
+  const refresh = useRefresh()
   useFreshContacts()
+  if (!member) {
+    const gone = { icon: 'person-outline', title: t('member.gone') } as const
+    return <PendingPage title={t('shell:screen.Team')} data={member} error={error} gone={gone} />
+  }
+
   const chat = threadId && {
     icon: 'chatbubbles-outline' as const,
     label: t('member.chat'),
     onPress: () => goTo('Thread', { id: threadId }),
   }
   return (
-    <Page
-      {...useRefresh()}
-      bar={
-        <ScreenBar title={member?.name ?? t('shell:screen.Team')} actions={chat ? [chat] : []} />
-      }
-    >
-      {member && <MemberBody member={member} />}
-      {member === null && <EmptyView icon="person-outline" hue="idle" title={t('member.gone')} />}
-      {member === undefined && (error ? <FailureView /> : <LoadingView />)}
+    <Page {...refresh} bar={<ScreenBar title={member.name} actions={chat ? [chat] : []} />}>
+      <MemberBody member={member} />
     </Page>
   )
 }
@@ -78,7 +78,7 @@ function MemberBody({ member }: { member: MemberDay }) {
 }
 
 function MemberDocuments({ authorId }: { authorId: string }) {
-  const { t } = useTranslation(['team', 'customers'])
+  const { t } = useTranslation(['team', 'common'])
   const { limit, showMore } = usePagedLimit({ authorId })
   const { data: documents, error } = useLiveQuery(listDocuments, { authorId, limit })
   if (!documents) return error ? <FailureView /> : <LoadingView />
@@ -91,11 +91,7 @@ function MemberDocuments({ authorId }: { authorId: string }) {
         <DocumentCard key={document.id} document={document} />
       ))}
       {documents.length === limit && (
-        <AppButton
-          kind="link"
-          label={t('customers:showMore')}
-          onPress={() => showMore(documents)}
-        />
+        <AppButton kind="link" label={t('common:showMore')} onPress={() => showMore(documents)} />
       )}
     </>
   )

@@ -3,10 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import { Card } from '../../../components/ui/Card'
 import { Divider } from '../../../components/ui/Divider'
-import { EmptyView } from '../../../components/ui/EmptyView'
-import { FailureView } from '../../../components/ui/FailureView'
 import { LabelValue } from '../../../components/ui/LabelValue'
-import { LoadingView } from '../../../components/ui/LoadingView'
 import { Notice } from '../../../components/ui/Notice'
 import { Page } from '../../../components/ui/Page'
 import { SectionTitle } from '../../../components/ui/SectionTitle'
@@ -18,6 +15,7 @@ import { findStop } from '../../../storage/queries/stops'
 import { FlagNotices } from '../../common/deliveries/FlagNotices'
 import { GoodsList } from '../../common/deliveries/GoodsList'
 import { describeRejection } from '../../common/documents/describeRejection'
+import { PendingPage } from '../../common/PendingPage'
 import { StopActions } from './StopActions'
 import { StopCard } from './StopCard'
 import { StopDocuments } from './StopDocuments'
@@ -26,20 +24,16 @@ export function DeliveryScreen({ orderId }: ScreenProps<'Delivery'>) {
   const { t } = useTranslation(['deliveries', 'common'])
   const format = useFormat()
   const { data: stop, error } = useLiveQuery(findStop, orderId)
-  const bar = <ScreenBar title={t('common:documentType.delivery')} />
-  if (stop === undefined) return <Page bar={bar}>{error ? <FailureView /> : <LoadingView />}</Page>
+  const title = t('common:documentType.delivery')
   if (!stop) {
-    return (
-      <Page bar={bar}>
-        <EmptyView icon="car-outline" title={t('gone')} text={t('goneText')} />
-      </Page>
-    )
+    const gone = { icon: 'car-outline', title: t('gone'), text: t('goneText') } as const
+    return <PendingPage title={title} data={stop} error={error} gone={gone} />
   }
 
   const { order, state, delivery, failedAttempt, unfinished, isOpen } = stop
   const rejected = unfinished?.postedAt ? unfinished : null
   return (
-    <Page bar={bar} footer={<StopActions stop={stop} />}>
+    <Page bar={<ScreenBar title={title} />} footer={<StopActions stop={stop} />}>
       <StopCard stop={stop} isOpened />
       {state === 'cancelled' && (
         <Notice tone="error" title={t('doNotDeliver')} text={order.error} />

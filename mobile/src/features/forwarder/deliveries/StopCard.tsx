@@ -10,7 +10,7 @@ import { Touchable } from '../../../components/ui/Touchable'
 import { useFormat } from '../../../hooks/useFormat'
 import { goTo } from '../../../navigation/navigator'
 import type { Stop } from '../../../storage/queries/stops'
-import { useOrderTitle } from '../../common/deliveries/LinkedOrder'
+import { useDocumentTitle } from '../../common/documents/useDocumentTitle'
 import { ReachButtons } from '../../common/visits/ReachButtons'
 import { STOP_TONES, StopPill } from './StopPill'
 
@@ -18,7 +18,7 @@ import { STOP_TONES, StopPill } from './StopPill'
 export function StopCard({ stop, isOpened = false }: { stop: Stop; isOpened?: boolean }) {
   const { t } = useTranslation('deliveries')
   const format = useFormat()
-  const titleOf = useOrderTitle()
+  const titleOf = useDocumentTitle()
   const { order, customer, state, due, paid } = stop
   const isPaid = due === 0 && paid > 0
   return (

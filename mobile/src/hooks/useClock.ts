@@ -1,7 +1,7 @@
 import { dayIn, MINUTE_MS, type Day } from '@sales/domain/rules/calendar'
 import * as React from 'react'
 
-import { useWorkspace } from '../../../state/session'
+import { useWorkspace } from '../state/session'
 
 /** The time, to the half minute. A home stays open for days, so it must not keep its first. */
 export function useNow(): Date {

@@ -1,7 +1,7 @@
 import { Refusal } from '@sales/domain/protocol/refusal'
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form'
 
-import { describeError } from '../../../i18n/describeError'
+import { describeError } from '../../i18n/describeError'
 
 /** Puts a refusal beside the field that it names; any other failure is thrown on. */
 export function showAtField<Values extends FieldValues, Output>(

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { AppText } from '../../../components/ui/AppText'
-import { IconButton } from '../../../components/ui/IconButton'
-import { toast } from '../../../components/ui/toast'
-import { copyText } from '../../../services/device/clipboard'
+import { AppText } from '../../components/ui/AppText'
+import { IconButton } from '../../components/ui/IconButton'
+import { toast } from '../../components/ui/toast'
+import { copyText } from '../../services/device/clipboard'
 
 type Props = { label: string; value: string; large?: boolean; testID?: string }
 

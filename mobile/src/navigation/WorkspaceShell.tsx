@@ -3,6 +3,7 @@ import { NavigationContainer } from '@react-navigation/native'
 import * as React from 'react'
 import { Platform } from 'react-native'
 
+import { dismissErrorToast } from '../components/ui/toast'
 import { LiveAlerts } from '../features/common/inbox/LiveAlerts'
 import { RegionContext } from '../hooks/useFormat'
 import { useWorkspace } from '../state/session'
@@ -29,6 +30,7 @@ function Navigation({ atDesk }: { atDesk: boolean }) {
       linking={browserHistory}
       documentTitle={{ enabled: false }}
       onReady={() => setReady(true)}
+      onStateChange={dismissErrorToast}
     >
       <Drawer.Navigator
         drawerContent={(props) => <SideMenu {...props} />}

@@ -17,6 +17,8 @@ type Props = TouchProps & {
 }
 
 export function Notice({ title, text, tone = 'progress', icon, children, ...touch }: Props) {
+  // A button takes no name from an alert inside it.
+  const isAlert = tone === 'error' && !touch.onPress
   return (
     <Touchable
       {...touch}
@@ -25,7 +27,7 @@ export function Notice({ title, text, tone = 'progress', icon, children, ...touc
     >
       <View className="flex-row items-center gap-3">
         <TintedIcon name={icon ?? toneIcons[tone]} hue={tone} />
-        <View role={tone === 'error' ? 'alert' : undefined} className="flex-1 gap-0.5">
+        <View role={isAlert ? 'alert' : undefined} className="flex-1 gap-0.5">
           <AppText variant="strong" tone={tone}>
             {title}
           </AppText>

@@ -10,9 +10,6 @@ import { dismissToast, useToast } from './toast'
 import { toneIcons } from './toneIcons'
 import { Touchable } from './Touchable'
 
-const BRIEF_MS = 3000
-const LONG_MS = 6000
-
 export function ToastBanner({ overSheet }: { overSheet: boolean }) {
   const shown = useToast((state) => state.shown)
   const insets = useSafeAreaInsets()
@@ -27,8 +24,7 @@ export function ToastBanner({ overSheet }: { overSheet: boolean }) {
       useNativeDriver: Platform.OS !== 'web',
     }).start()
     AccessibilityInfo.announceForAccessibility(shown.title)
-    const needsTime = shown.tone === 'error' || shown.text || shown.onPress
-    const timer = setTimeout(dismissToast, needsTime ? LONG_MS : BRIEF_MS)
+    const timer = setTimeout(dismissToast, shown.endsAt - Date.now())
     return () => clearTimeout(timer)
   }, [shown, entrance])
 

@@ -5,6 +5,13 @@ import { OverlayHost } from '../../../src/components/ui/OverlayHost'
 import { Sheet } from '../../../src/components/ui/Sheet'
 import { toast } from '../../../src/components/ui/toast'
 
+const app = (open) => (
+  <>
+    <Sheet visible={open} title="Payment" onClose={jest.fn()} />
+    <OverlayHost />
+  </>
+)
+
 beforeEach(() => jest.useFakeTimers())
 
 test('questions asked together are answered in turn', async () => {
@@ -20,12 +27,6 @@ test('questions asked together are answered in turn', async () => {
 })
 
 test('a toast shows once, inside the open sheet, and outlives it', () => {
-  const app = (open) => (
-    <>
-      <Sheet visible={open} title="Payment" onClose={jest.fn()} />
-      <OverlayHost />
-    </>
-  )
   render(app(true))
   act(() => toast('Saved'))
   expect(screen.getAllByText('Saved')).toHaveLength(1)
@@ -44,4 +45,14 @@ test('a tapped toast opens its subject and goes', () => {
   fireEvent.press(screen.getByText('Order accepted'))
   expect(open).toHaveBeenCalledTimes(1)
   expect(screen.queryByText('Order accepted')).toBeNull()
+})
+
+test('opening a sheet does not give a toast its time again', () => {
+  render(app(false))
+  act(() => toast('Add a photo', { tone: 'error' }))
+  act(() => jest.advanceTimersByTime(5000))
+  screen.rerender(app(true))
+  expect(screen.getByText('Add a photo')).toBeOnTheScreen()
+  act(() => jest.advanceTimersByTime(1000))
+  expect(screen.queryByText('Add a photo')).toBeNull()
 })

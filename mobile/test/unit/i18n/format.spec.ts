@@ -16,6 +16,11 @@ test.each([
   expect(spaced(ru.money(hundredths))).toBe(russian)
 })
 
+test('an amount goes into a field ungrouped, with every digit', () => {
+  expect(en.editableAmount(999_999_999_999_999)).toBe('9999999999999.99')
+  expect(ru.editableAmount(150_050)).toBe('1500,50')
+})
+
 test('quantities and percentages take the decimal mark of the language', () => {
   expect(spaced(ru.quantity(1250.125, 'кг'))).toBe('1 250,125 кг')
   expect([en.percent(7.5), ru.percent(7.5), ru.editable(1250.5)]).toEqual([

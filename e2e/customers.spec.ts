@@ -50,6 +50,7 @@ test('with no signal, the card says what is paid and why, owed, and left to orde
   await field(page, 'New note').fill('Back door only')
   await openTab(page, 'Terms')
   await expect(page.getByTestId('contract')).toHaveText([/D-17.*Used785\.00/, /D-2Expired/])
+  await expect(page.getByTestId('contract').first()).toBeInViewport({ ratio: 1 })
   await openTab(page, 'History')
   await expect(card).toContainText(/Top products.*Milk/)
   await openTab(page, 'Details')

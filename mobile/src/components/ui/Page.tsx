@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { palette } from '../../theme/palette'
 import { shadows } from '../../theme/shadows'
-import { BottomClearance, GUTTER, readableColumn } from './pageLayout'
+import { BottomClearance, GUTTER, readableColumn, ScrollPageTo } from './pageLayout'
 import { pullToRefresh } from './pullToRefresh'
 
 const FLOATING_BUTTON_ROOM = 72
@@ -43,6 +43,8 @@ export function Page({
   const contentInset = footer ? 0 : homeBarRoom
   const clearance = contentInset + (floating ? FLOATING_BUTTON_ROOM : 0)
   const column = fullWidth ? undefined : readableColumn
+  const scroller = React.useRef<ScrollView>(null)
+  const scrollTo = React.useCallback((y: number) => scroller.current?.scrollTo({ y }), [])
 
   return (
     <KeyboardAvoidingView
@@ -55,6 +57,7 @@ export function Page({
       <View className="flex-1">
         {scroll ? (
           <ScrollView
+            ref={scroller}
             keyboardShouldPersistTaps="handled"
             refreshControl={pullToRefresh(refreshing, onRefresh)}
             contentContainerStyle={[
@@ -62,7 +65,7 @@ export function Page({
               { flexGrow: 1, gap: 12, padding: GUTTER, paddingBottom: clearance + 24 },
             ]}
           >
-            {children}
+            <ScrollPageTo value={scrollTo}>{children}</ScrollPageTo>
           </ScrollView>
         ) : (
           <View className="flex-1" style={column}>

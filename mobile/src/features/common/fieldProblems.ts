@@ -1,7 +1,9 @@
 import { Refusal } from '@sales/domain/protocol/refusal'
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form'
 
+import { toast } from '../../components/ui/toast'
 import { describeError } from '../../i18n/describeError'
+import { i18n } from '../../i18n/i18n'
 
 /** Puts a refusal beside the field that it names; any other failure is thrown on. */
 export function showAtField<Values extends FieldValues, Output>(
@@ -21,3 +23,6 @@ export function showAtField<Values extends FieldValues, Output>(
 export function problemOf(error: { type?: unknown; message?: string } | undefined, rule: string) {
   return error && (error.type === 'refusal' ? error.message : rule)
 }
+
+/** In a long form the marked field may be out of sight, and Save would seem to do nothing. */
+export const pointToMarkedFields = () => toast(i18n.t('errors:checkFields'), { tone: 'error' })

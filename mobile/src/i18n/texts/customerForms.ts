@@ -44,7 +44,6 @@ export const customerForms = defineTexts({
       minQtyHint: 'Empty is any quantity.',
       deleteQuestion: 'Delete this for good?',
       deleteText: 'Its special prices go with it. Posted documents keep their prices.',
-      checkFields: 'Check the marked fields',
     },
     problem: {
       negative: 'Cannot be negative',
@@ -136,7 +135,6 @@ export const customerForms = defineTexts({
       minQtyHint: 'Пусто — любое количество.',
       deleteQuestion: 'Удалить безвозвратно?',
       deleteText: 'Связанные спеццены тоже удалятся. В проведённых документах цены не изменятся.',
-      checkFields: 'Проверьте отмеченные поля',
     },
     problem: {
       negative: 'Не может быть меньше нуля',

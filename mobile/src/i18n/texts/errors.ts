@@ -5,6 +5,7 @@ export const errors = defineTexts({
     unreachable: 'This needs a connection. Try again when you have a signal.',
     unexpected: 'That did not work, and nothing was changed. Check the free space and try again.',
     required: 'Fill this in',
+    checkFields: 'Check the marked fields',
     notANumber: 'Enter a number, such as 13.75',
     refusal: {
       unauthorized: 'Your session has ended. Sign in again.',
@@ -22,6 +23,7 @@ export const errors = defineTexts({
     unreachable: 'Нужна связь. Повторите, когда появится сигнал.',
     unexpected: 'Не получилось, ничего не изменено. Проверьте свободное место и повторите.',
     required: 'Заполните это поле',
+    checkFields: 'Проверьте отмеченные поля',
     notANumber: 'Введите число, например 13,75',
     refusal: {
       unauthorized: 'Сеанс завершён. Войдите снова.',

@@ -5,6 +5,7 @@ import { AppButton } from '../../../components/ui/AppButton'
 import { LabelValue } from '../../../components/ui/LabelValue'
 import { Notice } from '../../../components/ui/Notice'
 import { Page } from '../../../components/ui/Page'
+import { RevealedSection } from '../../../components/ui/RevealedSection'
 import { usePolling } from '../../../hooks/usePolling'
 import { useServerQuery } from '../../../hooks/useServerQuery'
 import { ScreenBar } from '../../../navigation/ScreenBar'
@@ -58,8 +59,12 @@ function ConnectionPage({ state, reload }: { state: OneCState; reload: () => voi
         busy={test.busy}
         onPress={() => void test.run()}
       />
-      {report && <TestResult missing={report.missing} />}
-      {hasPassed && <DefaultFields control={control} choices={report.choices} />}
+      {report && (
+        <RevealedSection cue={report}>
+          <TestResult missing={report.missing} />
+          {hasPassed && <DefaultFields control={control} choices={report.choices} />}
+        </RevealedSection>
+      )}
     </Page>
   )
 }

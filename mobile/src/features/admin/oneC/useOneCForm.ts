@@ -16,7 +16,7 @@ import { useAction } from '../../../hooks/useAction'
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard'
 import { connectOneC, testOneC } from '../../../services/api/oneC'
 import { useWorkspace } from '../../../state/session'
-import { showAtField } from '../../common/fieldProblems'
+import { pointToMarkedFields, showAtField } from '../../common/fieldProblems'
 
 /** The test comes first, since it is what brings the lists to choose the defaults from. */
 export function useOneCForm(settings: OneCSettings | null, onSaved: () => void) {
@@ -63,7 +63,7 @@ export function useOneCForm(settings: OneCSettings | null, onSaved: () => void) 
       setReport(null)
       toast(t('saved'))
       onSaved()
-    }),
+    }, pointToMarkedFields),
   )
   return { control: form.control, report, test, save }
 }

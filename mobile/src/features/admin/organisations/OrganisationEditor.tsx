@@ -25,7 +25,7 @@ import {
 } from '../../../services/api/admin'
 import { useSession, useWorkspace } from '../../../state/session'
 import { CopyableValue } from '../../common/CopyableValue'
-import { problemOf, showAtField } from '../../common/fieldProblems'
+import { pointToMarkedFields, problemOf, showAtField } from '../../common/fieldProblems'
 import { PendingPage } from '../../common/PendingPage'
 import { ExchangeKeyCard } from './ExchangeKeyCard'
 
@@ -79,8 +79,9 @@ function OrganisationForm({ organisation }: { organisation: AdministeredOrganisa
     await session.refreshProfile()
   }
   const save = useAction(
-    form.handleSubmit((values) =>
-      store(values).catch((error: unknown) => showAtField(form, error)),
+    form.handleSubmit(
+      (values) => store(values).catch((error: unknown) => showAtField(form, error)),
+      pointToMarkedFields,
     ),
   )
 

@@ -27,6 +27,7 @@ import type { ScreenProps } from '../../../navigation/types'
 import { deleteTemplate, saveTemplate } from '../../../services/api/reports'
 import { useEngine } from '../../../state/session'
 import { findTemplate } from '../../../storage/queries/reports'
+import { pointToMarkedFields } from '../../common/fieldProblems'
 import { PendingPage } from '../../common/PendingPage'
 
 export function TemplateEditorScreen({ id }: ScreenProps<'TemplateEditor'>) {
@@ -57,7 +58,7 @@ function TemplateFields({ id, stored }: { id: string; stored: TemplateForm | nul
   const save = useAction(async () => {
     setTried(true)
     const checked = templateForm.safeParse(form)
-    if (!checked.success) return
+    if (!checked.success) return pointToMarkedFields()
     await saveTemplate(engine.connected, id, checked.data)
     setSaved(form)
     await engine.pull()

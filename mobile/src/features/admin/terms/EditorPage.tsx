@@ -13,6 +13,7 @@ import { goBack } from '../../../navigation/navigator'
 import { ScreenBar } from '../../../navigation/ScreenBar'
 import { deleteRow } from '../../../services/api/customers'
 import { useEngine } from '../../../state/session'
+import { pointToMarkedFields } from '../../common/fieldProblems'
 
 type Props<Values extends FieldValues, Output> = {
   title: string
@@ -38,16 +39,13 @@ export function EditorPage<Values extends FieldValues, Output>({
   const allowLeaving = useLeaveGuard(useFormState({ control: form.control }).isDirty)
 
   const save = useAction(() =>
-    form.handleSubmit(
-      async (row) => {
-        if ((await onSave(row)) === false) return
-        await engine.syncNow()
-        toast(t('common:saved'))
-        allowLeaving()
-        afterSave()
-      },
-      () => toast(t('form.checkFields'), { tone: 'error' }),
-    )(),
+    form.handleSubmit(async (row) => {
+      if ((await onSave(row)) === false) return
+      await engine.syncNow()
+      toast(t('common:saved'))
+      allowLeaving()
+      afterSave()
+    }, pointToMarkedFields)(),
   )
 
   const remove = useAction(async ({ list, id }: NonNullable<typeof deletable>) => {

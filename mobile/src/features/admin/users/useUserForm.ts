@@ -11,7 +11,7 @@ import { useLeaveGuard } from '../../../hooks/useLeaveGuard'
 import { goBack, replaceWith } from '../../../navigation/navigator'
 import { changeUser, createUser } from '../../../services/api/admin'
 import { useWorkspace } from '../../../state/session'
-import { showAtField } from '../../common/fieldProblems'
+import { pointToMarkedFields, showAtField } from '../../common/fieldProblems'
 
 const creating = newUserBody.omit({ messengerChatId: true })
 const editing = creating.extend({ password: z.string() })
@@ -50,8 +50,9 @@ export function useUserForm(user: Account | null) {
   }
 
   const save = useAction(
-    form.handleSubmit((values) =>
-      store(values).catch((error: unknown) => showAtField(form, error)),
+    form.handleSubmit(
+      (values) => store(values).catch((error: unknown) => showAtField(form, error)),
+      pointToMarkedFields,
     ),
   )
   return { form, save }

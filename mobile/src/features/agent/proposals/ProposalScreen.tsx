@@ -15,6 +15,7 @@ import { findProposalDraft } from '../../../storage/queries/proposals'
 import { DetailFields, type CustomerValues } from '../../common/customers/DetailFields'
 import { DuplicateNotices } from '../../common/customers/DuplicateNotices'
 import { useDetailsForm } from '../../common/customers/useDetailsForm'
+import { pointToMarkedFields } from '../../common/fieldProblems'
 import { PendingPage } from '../../common/PendingPage'
 
 function ProposalForm({ opened }: { opened: ProposalDraft }) {
@@ -42,7 +43,7 @@ function ProposalForm({ opened }: { opened: ProposalDraft }) {
       if (!(await confirmDistinct())) return
       await postProposal(workspace, { ...draft, details })
       replaceWith('Document', { type: 'customer', id: draft.id })
-    })(),
+    }, pointToMarkedFields)(),
   )
 
   return (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { Page } from '../../../components/ui/Page'
+import { RevealedSection } from '../../../components/ui/RevealedSection'
 import { SegmentedTabs } from '../../../components/ui/SegmentedTabs'
 import { useLiveQuery } from '../../../hooks/useLiveQuery'
 import { useRefresh } from '../../../hooks/useRefresh'
@@ -26,7 +27,8 @@ export function CustomerScreen({ id }: ScreenProps<'Customer'>) {
   const { t } = useTranslation(['customers', 'common'])
   const ask = useAskManagerAction({ kind: 'customer', id })
   const loaded = useLiveQuery(findCustomerCard, id)
-  const [tab, setTab] = React.useState<(typeof TABS)[number]>('details')
+  const [chosenTab, setTab] = React.useState<(typeof TABS)[number]>()
+  const tab = chosenTab ?? 'details'
   const refresh = useRefresh()
   const takesOrders = useCan('takeOrders')
   const card = loaded.data
@@ -42,18 +44,20 @@ export function CustomerScreen({ id }: ScreenProps<'Customer'>) {
       <CardSummary card={card} />
       <VisitControls customerId={id} />
       <ActionTiles card={card} />
-      <SegmentedTabs
-        options={TABS.map((value) => ({ value, label: t(`tab.${value}`) }))}
-        value={tab}
-        onChange={setTab}
-      />
-      {/* Only hidden, so that a half-typed note outlives a look at another tab. */}
-      <View className={tab === 'details' ? 'gap-3' : 'hidden'}>
-        <DetailsSection key={id} card={card} />
-      </View>
-      {tab === 'terms' && <TermsSection card={card} />}
-      {tab === 'debt' && <DebtSection card={card} />}
-      {tab === 'history' && <HistorySection card={card} />}
+      <RevealedSection cue={chosenTab}>
+        <SegmentedTabs
+          options={TABS.map((value) => ({ value, label: t(`tab.${value}`) }))}
+          value={tab}
+          onChange={setTab}
+        />
+        {/* Only hidden, so that a half-typed note outlives a look at another tab. */}
+        <View className={tab === 'details' ? 'gap-3' : 'hidden'}>
+          <DetailsSection key={id} card={card} />
+        </View>
+        {tab === 'terms' && <TermsSection card={card} />}
+        {tab === 'debt' && <DebtSection card={card} />}
+        {tab === 'history' && <HistorySection card={card} />}
+      </RevealedSection>
     </Page>
   )
 }

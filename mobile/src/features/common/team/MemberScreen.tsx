@@ -6,6 +6,7 @@ import { EmptyView } from '../../../components/ui/EmptyView'
 import { FailureView } from '../../../components/ui/FailureView'
 import { LoadingView } from '../../../components/ui/LoadingView'
 import { Page } from '../../../components/ui/Page'
+import { RevealedSection } from '../../../components/ui/RevealedSection'
 import { SegmentedTabs } from '../../../components/ui/SegmentedTabs'
 import { useLiveQuery } from '../../../hooks/useLiveQuery'
 import { usePagedLimit } from '../../../hooks/usePagedLimit'
@@ -50,29 +51,32 @@ export function MemberScreen({ id }: ScreenProps<'Member'>) {
 
 function MemberBody({ member }: { member: MemberDay }) {
   const { t } = useTranslation('team')
-  const [tab, setTab] = React.useState<(typeof TABS)[number]>('day')
+  const [chosenTab, setTab] = React.useState<(typeof TABS)[number]>()
+  const tab = chosenTab ?? 'day'
   const tabs = TABS.filter((name) => name !== 'customers' || !member.delivers)
   return (
     <>
       <MemberSummary member={member} />
-      <SegmentedTabs
-        value={tab}
-        onChange={setTab}
-        options={tabs.map((value) => ({ value, label: t(`member.tab.${value}`) }))}
-      />
-      {tab === 'day' && <MemberEvents userId={member.id} />}
-      {tab === 'customers' && (
-        <>
-          <AppButton
-            kind="secondary"
-            icon="swap-horizontal"
-            label={t('member.reassign')}
-            onPress={() => goTo('Reassign', { agentId: member.id })}
-          />
-          <CustomerRows agentId={member.id} />
-        </>
-      )}
-      {tab === 'documents' && <MemberDocuments authorId={member.id} />}
+      <RevealedSection cue={chosenTab}>
+        <SegmentedTabs
+          value={tab}
+          onChange={setTab}
+          options={tabs.map((value) => ({ value, label: t(`member.tab.${value}`) }))}
+        />
+        {tab === 'day' && <MemberEvents userId={member.id} />}
+        {tab === 'customers' && (
+          <>
+            <AppButton
+              kind="secondary"
+              icon="swap-horizontal"
+              label={t('member.reassign')}
+              onPress={() => goTo('Reassign', { agentId: member.id })}
+            />
+            <CustomerRows agentId={member.id} />
+          </>
+        )}
+        {tab === 'documents' && <MemberDocuments authorId={member.id} />}
+      </RevealedSection>
     </>
   )
 }

@@ -6,6 +6,7 @@ import { HomeBar } from '../components/ui/HomeBar'
 import type { IconAction } from '../components/ui/IconButton'
 import { TopBar } from '../components/ui/TopBar'
 import { useLiveQuery } from '../hooks/useLiveQuery'
+import { useWideLayout } from '../hooks/useWideLayout'
 import { useWorkspace } from '../state/session'
 import { countUnreadNotifications } from '../storage/queries/unread'
 import { goBack, goTo, IsPushed, navigationHandle, useDeskLayout } from './navigator'
@@ -52,14 +53,20 @@ export function ScreenBar({ title, actions = [] }: Props) {
   )
 }
 
+/** A small phone cuts a longer greeting in the middle of the name. */
+const LONGEST_GREETING = 14
+
 export function GreetingBar() {
   const { t } = useTranslation()
   const { me, organisation } = useWorkspace()
+  const wide = useWideLayout()
+  const name = me.name.replace(/ .*/, '')
+  const greeting = t('shell:greeting', { name })
   return (
     <>
       <HomeBar
         name={me.name}
-        greeting={t('shell:greeting', { name: me.name.replace(/ .*/, '') })}
+        greeting={wide || greeting.length <= LONGEST_GREETING ? greeting : name}
         organisation={organisation.name}
         roleName={t(`role.${me.role}`)}
         actions={useShellActions()}

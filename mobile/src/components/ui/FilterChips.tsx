@@ -11,15 +11,22 @@ type Props<Value extends string> = {
   /** One chosen value, or several. */
   value: Value | readonly Value[] | null
   onChange: (pressed: Value) => void
+  /** For a form, where every choice must be in sight. */
+  wrap?: boolean
 }
 
 const NARROWEST_CHIP = 44
 
 /** Scrolls from edge to edge, through its parent's gutter. At a desk it wraps: a mouse cannot swipe. */
-export function FilterChips<Value extends string>({ options, value, onChange }: Props<Value>) {
+export function FilterChips<Value extends string>({
+  options,
+  value,
+  onChange,
+  wrap = false,
+}: Props<Value>) {
   const chosen: readonly string[] = typeof value === 'string' ? [value] : (value ?? [])
   const several = Array.isArray(value)
-  const wraps = useWideLayout()
+  const wraps = useWideLayout() || wrap
   // A catalogue has dozens of groups. Until the row is scrolled, enough to overflow it will do.
   const [hasScrolled, setScrolled] = React.useState(false)
   const overflowing = Math.ceil(useWindowDimensions().width / NARROWEST_CHIP) + 1

@@ -37,7 +37,7 @@ export function ListRow({
       {leading}
       {icon && <TintedIcon name={icon} hue={hue} />}
       {!!avatar && <Avatar name={avatar} hue={hue} />}
-      <RowText title={title} note={subtitle} lines={2} />
+      <RowText title={title} note={subtitle} lines={4} />
       {typeof trailing === 'string' ? <AppText variant="strong">{trailing}</AppText> : trailing}
       {(chevron ?? Boolean(touch.onPress)) && <Icon name="chevron-forward" size={18} hue="idle" />}
     </Touchable>

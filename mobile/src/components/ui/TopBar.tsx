@@ -21,8 +21,10 @@ export function TopBar({ title, onBack, actions }: Props) {
           role="heading"
           variant="title"
           tone="white"
-          numberOfLines={1}
+          numberOfLines={2}
           className={onBack ? '' : 'pl-1'}
+          // Two lines then take no more height than the buttons beside them.
+          style={{ lineHeight: 22 }}
         >
           {title}
         </AppText>

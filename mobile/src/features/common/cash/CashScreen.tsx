@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 
 import { AppButton } from '../../../components/ui/AppButton'
 import { AppText } from '../../../components/ui/AppText'
+import { FittedFigure } from '../../../components/ui/FittedFigure'
 import { HeroCard } from '../../../components/ui/HeroCard'
 import { Page } from '../../../components/ui/Page'
 import { useFormat } from '../../../hooks/useFormat'
@@ -51,9 +52,7 @@ export function CashScreen(props: { userId?: string }) {
       }
     >
       <HeroCard kind="red" icon="wallet-outline" title={t('onHand')} subtitle={account.name}>
-        <AppText variant="figure" testID="on-hand">
-          {format.money(onHand)}
-        </AppText>
+        <FittedFigure value={format.money(onHand)} testID="on-hand" />
         {notes.map((note) => (
           <AppText key={note} variant="label">
             {note}

@@ -133,6 +133,7 @@ export function DetailFields({ control }: Props) {
         />
         <FieldLabel text={t('field.visitDays')} />
         <FilterChips
+          wrap
           options={WEEK.map((day) => ({ value: String(day), label: format.weekday(day) }))}
           value={days.map(String)}
           onChange={(day) => toggleDay(Number(day))}

@@ -90,7 +90,7 @@ function InboxCard({ notification }: { notification: Row<'notifications'> }) {
             />
           )}
         </View>
-        <AppText tone="body" numberOfLines={4}>
+        <AppText tone="body" numberOfLines={8}>
           {body}
         </AppText>
       </View>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import { AppText } from '../../../components/ui/AppText'
 import { Card } from '../../../components/ui/Card'
+import { FittedFigure } from '../../../components/ui/FittedFigure'
 import { Notice } from '../../../components/ui/Notice'
 import { Tag } from '../../../components/ui/Tag'
 import { TintedIcon } from '../../../components/ui/TintedIcon'
@@ -21,9 +22,7 @@ export function PaymentDetails({ document }: { document: Row<'payments'> }) {
       <FlagNotices flags={document.flags} />
       <Card className="items-center gap-1.5">
         <TintedIcon name={METHOD_ICONS[method]} hue="emerald" size={48} shape="circle" />
-        <AppText variant="figure" className="text-center" testID="payment-amount">
-          {format.money(document.amount)}
-        </AppText>
+        <FittedFigure centred value={format.money(document.amount)} testID="payment-amount" />
         <AppText tone="muted">{t(`paymentMethod.${method}`)}</AppText>
         {document.receiptPrinted && (
           <Tag tone="success" icon="print-outline" label={t('payments:printed')} />

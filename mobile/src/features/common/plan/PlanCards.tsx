@@ -19,7 +19,7 @@ function Heading({ name, progress, large = false }: Props & { large?: boolean })
   return (
     <>
       <View className="flex-row items-center gap-3">
-        <AppText variant={large ? 'heading' : 'strong'} numberOfLines={2} className="flex-1">
+        <AppText variant={large ? 'heading' : 'strong'} numberOfLines={4} className="flex-1">
           {name}
         </AppText>
         {percent === null ? (

@@ -15,7 +15,7 @@ import { openTarget } from '../inbox/openLink'
 import { StoredPhoto } from '../photos/StoredPhoto'
 
 export const SUBJECT_ICONS = {
-  customer: 'business-outline',
+  customer: 'storefront-outline',
   product: 'cube-outline',
   document: 'receipt-outline',
 } as const

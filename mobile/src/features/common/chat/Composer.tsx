@@ -102,9 +102,9 @@ export function Composer({ draft, change, send, onSent }: Props) {
             isBrowser && { height: text ? height : FIELD_HEIGHT.least },
           ]}
         />
-        <View className="rounded-full bg-brand-deep">
+        <View className={`rounded-full ${canSend ? 'bg-brand-deep' : 'bg-line-soft'}`}>
           <IconButton
-            hue="white"
+            hue={canSend ? 'white' : 'ink'}
             icon="send"
             label={t('common:send')}
             disabled={!canSend}

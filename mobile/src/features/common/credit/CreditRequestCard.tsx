@@ -148,6 +148,7 @@ export function CreditRequestCard({ request: { id }, inThread = false, brief = f
       {!inThread && refusal && (
         <AppText tone="error">{describeCode(refusal.errorCode ?? '') ?? refusal.error}</AppText>
       )}
+      {brief && !refusal && status === 'pending' && <AppText>{t('credit.awaited')}</AppText>}
       {deciderName && (
         <LabelValue label={deciderName} value={decisionNote ?? t(`credit.status.${status}`)} />
       )}

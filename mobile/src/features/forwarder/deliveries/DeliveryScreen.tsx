@@ -12,6 +12,7 @@ import { useLiveQuery } from '../../../hooks/useLiveQuery'
 import { ScreenBar } from '../../../navigation/ScreenBar'
 import type { ScreenProps } from '../../../navigation/types'
 import { findStop } from '../../../storage/queries/stops'
+import { useAskManagerAction } from '../../common/chat/useAskManagerAction'
 import { FlagNotices } from '../../common/deliveries/FlagNotices'
 import { GoodsList } from '../../common/deliveries/GoodsList'
 import { describeRejection } from '../../common/documents/describeRejection'
@@ -23,6 +24,7 @@ import { StopDocuments } from './StopDocuments'
 export function DeliveryScreen({ orderId }: ScreenProps<'Delivery'>) {
   const { t } = useTranslation(['deliveries', 'common'])
   const format = useFormat()
+  const ask = useAskManagerAction({ kind: 'document', type: 'order', id: orderId })
   const { data: stop, error } = useLiveQuery(findStop, orderId)
   const title = t('common:documentType.delivery')
   if (!stop) {
@@ -33,7 +35,10 @@ export function DeliveryScreen({ orderId }: ScreenProps<'Delivery'>) {
   const { order, state, delivery, failedAttempt, unfinished, isOpen } = stop
   const rejected = unfinished?.postedAt ? unfinished : null
   return (
-    <Page bar={<ScreenBar title={title} />} footer={<StopActions stop={stop} />}>
+    <Page
+      bar={<ScreenBar title={title} actions={ask ? [ask] : []} />}
+      footer={<StopActions stop={stop} />}
+    >
       <StopCard stop={stop} isOpened />
       {state === 'cancelled' && (
         <Notice tone="error" title={t('doNotDeliver')} text={order.error} />

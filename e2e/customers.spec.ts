@@ -156,6 +156,7 @@ test('an admin adds a customer, a contract and a special price, and sees who did
   await expect(button(page, 'Edit customer')).toBeVisible()
   await openTab(page, 'Terms')
   await button(page, 'New contract').click()
+  await expect(page.getByTestId('for-customer')).toContainText('Harbour Café')
   await field(page, 'Contract number').fill('H-1')
   await field(page, 'Discount').fill('120')
   await button(page, 'Save').click()

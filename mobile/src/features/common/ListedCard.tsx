@@ -6,12 +6,12 @@ import { useWideLayout } from '../../hooks/useWideLayout'
 
 type Props = React.ComponentProps<typeof Card> & { id: string }
 
-/** A list's card, marked at a desk while the screen beside the list shows the record with its id. */
+/** A list's card, marked at a desk while the screen beside the list is about the record with its id. */
 export function ListedCard({ id, ...card }: Props) {
   const wide = useWideLayout()
   const isOpen = useNavigationState(({ routes, index }) => {
-    const params = routes[index]?.params
-    return !!params && 'id' in params && params.id === id
+    const params: { id?: string; customerId?: string } = routes[index]?.params ?? {}
+    return params.id === id || params.customerId === id
   })
   return <Card {...card} current={wide && isOpen} />
 }

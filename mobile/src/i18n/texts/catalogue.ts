@@ -25,7 +25,10 @@ export const catalogue = defineTexts({
     forgetCustomer: 'Show base prices',
     openOrder: 'Open order',
     unknownCode: 'No product has this code',
-    empty: { title: 'No products yet', text: 'They arrive with the next sync.' },
+    empty: {
+      title: 'No products yet',
+      text: 'They come from the back office, or from a file that an administrator imports.',
+    },
     gone: { title: 'No longer on sale', text: 'This product has left the catalogue.' },
     tier: { from: '{{price}} from {{quantity}}', more: 'Add {{quantity}} to pay {{price}}' },
     reason: {
@@ -63,7 +66,10 @@ export const catalogue = defineTexts({
     forgetCustomer: 'Показать базовые цены',
     openOrder: 'К заказу',
     unknownCode: 'Товара с таким кодом нет',
-    empty: { title: 'Товаров пока нет', text: 'Они появятся после синхронизации.' },
+    empty: {
+      title: 'Товаров пока нет',
+      text: 'Они приходят из учётной системы или из файла, который загружает администратор.',
+    },
     gone: { title: 'Снят с продажи', text: 'Этого товара больше нет в каталоге.' },
     tier: { from: '{{price}} от {{quantity}}', more: 'Ещё {{quantity}} — и цена {{price}}' },
     reason: {

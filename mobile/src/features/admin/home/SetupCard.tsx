@@ -9,9 +9,9 @@ import { lastSyncTime } from '../../../storage/queries/syncState'
 import { findSetupProgress } from '../../../storage/queries/users'
 
 const STEPS = [
-  { step: 'users', open: () => goTo('UserEditor') },
-  { step: 'products', open: () => goTo('Imports') },
-  { step: 'customers', open: () => goTo('Imports') },
+  { step: 'users', icon: 'person-add-outline', open: () => goTo('UserEditor') },
+  { step: 'products', icon: 'cube-outline', open: () => goTo('Imports') },
+  { step: 'customers', icon: 'storefront-outline', open: () => goTo('Imports') },
 ] as const
 
 /** Leads a new organisation's admin to its first working day, and then goes away. */
@@ -23,11 +23,11 @@ export function SetupCard() {
   return (
     <Card className="gap-3">
       <SectionTitle icon="flag-outline" title={t('home.setup')} />
-      {STEPS.map(({ step, open }) => (
+      {STEPS.map(({ step, icon, open }) => (
         <ListRow
           key={step}
-          icon={done[step] ? 'checkmark-circle' : 'ellipse-outline'}
-          hue={done[step] ? 'success' : 'brand'}
+          icon={done[step] ? 'checkmark-circle' : icon}
+          hue={done[step] ? 'success' : 'indigo'}
           title={t(`home.step.${step}`)}
           subtitle={done[step] ? null : t(`home.stepNote.${step}`)}
           onPress={open}

@@ -7,6 +7,7 @@ import {
 import { isSheetKind, type ImportReport } from '@sales/domain/protocol/imports'
 import { useTranslation } from 'react-i18next'
 
+import { AppText } from '../../../components/ui/AppText'
 import { Card } from '../../../components/ui/Card'
 import { SectionTitle } from '../../../components/ui/SectionTitle'
 import { SelectField } from '../../../components/ui/SelectField'
@@ -44,6 +45,7 @@ export function ColumnMeanings({ upload: { kind, mapping }, report, onChange }: 
   return (
     <Card className="gap-3">
       <SectionTitle title={t('columns')} />
+      <AppText tone="muted">{t('columnsHint')}</AppText>
       {unclear.map(({ header, field }, index) => (
         <SelectField
           key={index}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { AppButton } from '../../../components/ui/AppButton'
 import { AppText } from '../../../components/ui/AppText'
 import { Card } from '../../../components/ui/Card'
+import { Notice } from '../../../components/ui/Notice'
 import { Page } from '../../../components/ui/Page'
 import { SelectField } from '../../../components/ui/SelectField'
 import { useAction } from '../../../hooks/useAction'
@@ -98,6 +99,9 @@ export function FileImportScreen({ kind }: { kind: ImportKind }) {
           />
         )}
       </Card>
+      {upload && !!report?.errorCount && (
+        <Notice tone="error" title={t('refused')} text={upload.file.name} />
+      )}
       {upload && report?.errorCount === 0 && (
         <ImportCounts
           report={report}

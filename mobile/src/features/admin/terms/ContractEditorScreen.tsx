@@ -12,6 +12,7 @@ import type { ScreenProps } from '../../../navigation/types'
 import { saveRow } from '../../../services/api/customers'
 import { useWorkspace } from '../../../state/session'
 import { findEditedContract } from '../../../storage/queries/terms'
+import { CustomerHeading } from '../../common/customers/CustomerHeading'
 import { PendingPage } from '../../common/PendingPage'
 import { EditorPage } from './EditorPage'
 import { TermFields, ValidityField } from './TermFields'
@@ -36,6 +37,7 @@ function ContractForm({ customerId, row }: Props) {
       onSave={(contract) => saveRow(workspace, 'contracts', contract)}
       deletable={row && { list: 'contracts', id }}
     >
+      <CustomerHeading draft={{ customerId }} />
       <Card className="gap-3">
         <FormInput control={form.control} name="number" label={t('field.number')} />
         <TermFields />

@@ -10,6 +10,7 @@ import type { ScreenProps } from '../../../navigation/types'
 import { saveRow } from '../../../services/api/customers'
 import { useWorkspace } from '../../../state/session'
 import { findEditedSpecialPrice } from '../../../storage/queries/terms'
+import { CustomerHeading } from '../../common/customers/CustomerHeading'
 import { PendingPage } from '../../common/PendingPage'
 import { EditorPage } from './EditorPage'
 import { SpecialPriceFields } from './SpecialPriceFields'
@@ -46,6 +47,7 @@ function SpecialPriceForm({ customerId, row }: Props) {
       onSave={(special) => saveRow(workspace, 'specialPrices', special)}
       deletable={row && { list: 'specialPrices', id }}
     >
+      <CustomerHeading draft={{ customerId }} />
       <SpecialPriceFields customerId={customerId} />
     </EditorPage>
   )

@@ -10,7 +10,7 @@ type Props = {
   note?: string | null
 }
 
-/** Whom the document in an editor is for. */
+/** Whom the document or the terms in an editor are for. */
 export function CustomerHeading({ draft, note }: Props) {
   const { data: customer } = useLiveQuery(findBuyer, draft.customerId)
   return (

@@ -14,6 +14,7 @@ import { useCan, useWorkspace } from '../../../state/session'
 import { CUSTOMER_FILTERS, type CustomerFilter } from '../../../storage/queries/customers'
 import { listDocuments } from '../../../storage/queries/documents'
 import { DocumentCard } from '../documents/DocumentCard'
+import { useImportOffer } from '../useImportOffer'
 import { CustomerRow } from './CustomerRow'
 import { DEFAULT_OPTIONS, ListOptionsSheet } from './ListOptionsSheet'
 import { useCustomerList } from './useCustomerList'
@@ -37,6 +38,7 @@ export function CustomersScreen() {
     authorId: useWorkspace().me.id,
   })
   const administers = useCan('administer')
+  const importOffer = useImportOffer('customers')
   const offered = useCan('seePrices') ? CUSTOMER_FILTERS : (['overdue'] as const)
   const isNarrowed = Boolean(options.category || options.agentId)
   const showsLastOrder = options.sort === 'lastOrder' || filters.includes('quiet')
@@ -114,6 +116,7 @@ export function CustomersScreen() {
                 icon: 'people-outline',
                 title: t('empty.title'),
                 text: t(administers ? 'empty.add' : 'empty.wait'),
+                action: importOffer,
               }
         }
       />

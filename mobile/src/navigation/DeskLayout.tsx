@@ -42,7 +42,7 @@ function SplitStack({ lists, children }: Props) {
               <View className="h-11" />
             </BrandBar>
             <View className="flex-1 justify-center">
-              <EmptyView icon="arrow-back" hue="idle" title={t('pickFromList')} />
+              <EmptyView icon="reader-outline" hue="idle" title={t('pickFromList')} />
             </View>
           </View>
         )}

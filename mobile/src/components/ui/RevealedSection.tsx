@@ -10,7 +10,7 @@ type Props = {
 }
 
 /** Of the window's height. It gives the page room to scroll while the content is still loading. */
-const LEAST_SHARE = 0.7
+const LEAST_SHARE = 0.8
 
 /** A Page's own child that rises into view at each new cue, if it begins in the lower half. */
 export function RevealedSection({ cue, children }: Props) {

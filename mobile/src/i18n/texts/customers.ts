@@ -29,6 +29,7 @@ export const customers = defineTexts({
       wait: 'They appear here once they are assigned to you.',
       assign: 'Assign an agent on a customer’s card.',
       add: 'Add one, import a file or connect the back office.',
+      import: 'Import a file',
       filtered: 'No such customers',
       loosen: 'Turn off a filter to see more.',
     },
@@ -86,7 +87,6 @@ export const customers = defineTexts({
       order: 'New order',
       usual: 'Usual order',
       repeat: 'Repeat last order',
-      report: 'Outlet report',
       assign: 'Assign agents',
     },
     tab: {
@@ -139,6 +139,7 @@ export const customers = defineTexts({
       wait: 'Они появятся, когда их закрепят за вами.',
       assign: 'Назначьте агента в карточке клиента.',
       add: 'Добавьте клиента, загрузите файл или подключите учётную систему.',
+      import: 'Загрузить из файла',
       filtered: 'Таких клиентов нет',
       loosen: 'Снимите один из фильтров.',
     },
@@ -202,7 +203,6 @@ export const customers = defineTexts({
       order: 'Новый заказ',
       usual: 'Как обычно',
       repeat: 'Повтор заказа',
-      report: 'Отчёт по точке',
       assign: 'Назначить агентов',
     },
     tab: {

@@ -114,7 +114,7 @@ export const deliveries = defineTexts({
     takePayment: 'Принять оплату',
     takeReturn: 'Принять возврат',
     state: {
-      waiting: 'Доставить',
+      waiting: 'К доставке',
       failed: 'Не удалось',
       delivered: 'Доставлен',
       partial: 'Частично',

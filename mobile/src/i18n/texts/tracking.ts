@@ -30,6 +30,7 @@ export const tracking = defineTexts({
       label: 'Tracks on {{day}}',
       view: { map: 'Map', list: 'List' },
       noShift: 'No shift',
+      since: 'since {{time}}',
       needsConnection: 'The map needs connection',
       needsConnectionText:
         'Tracks are kept on the server. The list shows shifts as of the last sync.',
@@ -80,6 +81,7 @@ export const tracking = defineTexts({
       label: 'Маршруты за {{day}}',
       view: { map: 'Карта', list: 'Список' },
       noShift: 'Без смены',
+      since: 'с {{time}}',
       needsConnection: 'Для карты нужна связь',
       needsConnectionText:
         'Маршруты хранятся на сервере. В списке — смены на момент последней синхронизации.',

@@ -38,7 +38,7 @@ export function UsersScreen() {
           value={search}
           onChangeText={setSearch}
           placeholder={t('users.search')}
-          actions={[{ ...add, icon: 'add' }]}
+          action={{ ...add, icon: 'add' }}
         >
           <FilterChips<UserGroup>
             value={group}

@@ -15,14 +15,14 @@ import { prepareProductSearch } from '../../../storage/queries/productIndex'
 type Props = {
   contractId?: string | null
   renderOffer: (offer: Offer) => React.ReactElement
-  actions?: readonly IconAction[]
+  action?: IconAction
   header?: React.ReactNode
 }
 
 const ALL_GROUPS = ''
 
 /** The searchable catalogue, for a Page or a Sheet that does not scroll by itself. */
-export function OfferList({ contractId, renderOffer, actions, header }: Props) {
+export function OfferList({ contractId, renderOffer, action, header }: Props) {
   const { t } = useTranslation(['catalogue', 'common'])
   const [search, setSearch] = React.useState('')
   const [groupId, setGroupId] = React.useState(ALL_GROUPS)
@@ -39,12 +39,7 @@ export function OfferList({ contractId, renderOffer, actions, header }: Props) {
 
   return (
     <>
-      <SearchBand
-        value={search}
-        onChangeText={setSearch}
-        placeholder={t('search')}
-        actions={actions}
-      >
+      <SearchBand value={search} onChangeText={setSearch} placeholder={t('search')} action={action}>
         {groups.length > 1 && (
           <FilterChips
             options={[

@@ -25,7 +25,7 @@ export function ProductGallery({ name, photoUrls }: Props) {
         <ScrollView
           horizontal
           showsHorizontalScrollIndicator={false}
-          contentContainerStyle={{ gap: 8 }}
+          contentContainerStyle={{ flexGrow: 1, justifyContent: 'center', gap: 8 }}
         >
           {photoUrls.map((each, index) => (
             <Touchable

@@ -8,6 +8,7 @@ import { TileGrid } from '../../../components/ui/TileGrid'
 import { goTo } from '../../../navigation/navigator'
 import { useWorkspace } from '../../../state/session'
 import type { CustomerCard } from '../../../storage/queries/customerCard'
+import { DOCUMENT_LOOKS } from '../documents/documentLooks'
 
 type Props = { card: CustomerCard }
 
@@ -39,11 +40,10 @@ export function OrderButtons({ card }: Props) {
   )
 }
 
-// prettier-ignore
 const DOCUMENT_TILES = [
-  { ability: 'takePayments', type: 'payment',       route: 'PaymentEditor', hue: 'emerald', icon: 'cash-outline' },
-  { ability: 'takeReturns',  type: 'return',        route: 'ReturnEditor',  hue: 'amber',   icon: 'return-down-back-outline' },
-  { ability: 'fileReports',  type: 'outlet-report', route: 'ReportEditor',  hue: 'violet',  icon: 'clipboard-outline' },
+  { ability: 'takePayments', type: 'payment', route: 'PaymentEditor' },
+  { ability: 'takeReturns', type: 'return', route: 'ReturnEditor' },
+  { ability: 'fileReports', type: 'outlet-report', route: 'ReportEditor' },
 ] as const
 
 export function ActionTiles({ card }: Props) {
@@ -55,11 +55,11 @@ export function ActionTiles({ card }: Props) {
   if (tiles.length === 0) return null
   return (
     <TileGrid columns={tiles.length + Number(repeats)}>
-      {tiles.map(({ type, route, hue, icon }) => (
+      {tiles.map(({ type, route }) => (
         <ShortcutTile
           key={type}
-          {...{ hue, icon }}
-          label={t(type === 'outlet-report' ? 'action.report' : `common:documentType.${type}`)}
+          {...DOCUMENT_LOOKS[type]}
+          label={t(`common:documentType.${type}`)}
           onPress={() => goTo(route, { customerId })}
         />
       ))}

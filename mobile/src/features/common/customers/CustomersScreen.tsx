@@ -14,7 +14,6 @@ import { useCan, useWorkspace } from '../../../state/session'
 import { CUSTOMER_FILTERS, type CustomerFilter } from '../../../storage/queries/customers'
 import { listDocuments } from '../../../storage/queries/documents'
 import { DocumentCard } from '../documents/DocumentCard'
-import { useImportOffer } from '../useImportOffer'
 import { CustomerRow } from './CustomerRow'
 import { DEFAULT_OPTIONS, ListOptionsSheet } from './ListOptionsSheet'
 import { useCustomerList } from './useCustomerList'
@@ -38,22 +37,24 @@ export function CustomersScreen() {
     authorId: useWorkspace().me.id,
   })
   const administers = useCan('administer')
-  const importOffer = useImportOffer('customers')
   const offered = useCan('seePrices') ? CUSTOMER_FILTERS : (['overdue'] as const)
   const isNarrowed = Boolean(options.category || options.agentId)
   const showsLastOrder = options.sort === 'lastOrder' || filters.includes('quiet')
 
-  const actions: IconAction[] = [
-    {
-      icon: 'options-outline',
-      label: t('options'),
-      dot: isNarrowed,
-      onPress: () => setChoosing(true),
-    },
-  ]
-  if (proposes || administers) {
-    const onPress = () => goTo(proposes ? 'CustomerProposal' : 'CustomerEditor', {})
-    actions.push({ icon: 'add', label: t('newCustomer'), onPress })
+  const filter: IconAction = {
+    icon: 'options-outline',
+    label: t('options'),
+    dot: isNarrowed,
+    onPress: () => setChoosing(true),
+  }
+  const add: IconAction = {
+    icon: 'add',
+    label: t('newCustomer'),
+    onPress: () => goTo(proposes ? 'CustomerProposal' : 'CustomerEditor', {}),
+  }
+  const importFile = {
+    label: t('empty.import'),
+    onPress: () => goTo('FileImport', { kind: 'customers' }),
   }
   const barActions: IconAction[] = administers
     ? [
@@ -82,7 +83,8 @@ export function CustomersScreen() {
           value={search}
           onChangeText={setSearch}
           placeholder={t('searchHint')}
-          actions={actions}
+          filter={filter}
+          action={proposes || administers ? add : undefined}
         >
           <FilterChips
             options={offered.map((value) => ({ value, label: t(`filter.${value}`) }))}
@@ -116,7 +118,7 @@ export function CustomersScreen() {
                 icon: 'people-outline',
                 title: t('empty.title'),
                 text: t(administers ? 'empty.add' : 'empty.wait'),
-                action: importOffer,
+                action: administers ? importFile : undefined,
               }
         }
       />

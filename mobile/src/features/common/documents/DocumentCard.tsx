@@ -41,7 +41,7 @@ export function DocumentCard({ document }: Props) {
             </AppText>
             <StatusPill status={status} />
           </View>
-          <AppText variant="strong" numberOfLines={3}>
+          <AppText variant="strong" numberOfLines={4}>
             {document.customerName}
           </AppText>
         </View>

@@ -47,14 +47,12 @@ export function DocumentsScreen() {
       value={search}
       onChangeText={setSearch}
       placeholder={t('search')}
-      actions={[
-        {
-          icon: 'funnel-outline',
-          label: t('filterByType'),
-          dot: type !== null,
-          onPress: () => setChoosingType(true),
-        },
-      ]}
+      filter={{
+        icon: 'funnel-outline',
+        label: t('filterByType'),
+        dot: type !== null,
+        onPress: () => setChoosingType(true),
+      }}
     >
       <FilterChips
         options={[

@@ -34,48 +34,48 @@ export function DayCard({ kind, children }: Props) {
   const { data: syncedAt } = useLiveQuery(lastSyncTime)
   const { drafts, queued } = useLiveQuery(countOwnUnsent).data ?? { drafts: 0, queued: 0 }
 
+  const syncButton = (
+    <IconButton
+      kind="soft"
+      hue="deep"
+      icon="sync-outline"
+      label={t('syncNow')}
+      disabled={sync.refreshing}
+      onPress={sync.onRefresh}
+    />
+  )
+  const syncedAgo = syncedAt ? format.ago(syncedAt, now.getTime()) : t('neverSynced')
+  const lastSync = sync.refreshing ? t('syncing') : syncedAgo
+  const title = format.longDay(today)
+  if (!worksShifts)
+    return (
+      <HeroCard title={title} subtitle={`${t('lastSync')}: ${lastSync}`} trailing={syncButton} />
+    )
+
   const shiftText = shift ? t('onShift', { time: format.time(shift.startedAt) }) : t('offShift')
-  const syncedText = syncedAt ? format.ago(syncedAt, now.getTime()) : t('neverSynced')
   const unsent = [
     drafts > 0 && t('drafts', { count: drafts }),
     queued > 0 && t('queued', { count: queued }),
   ].filter(Boolean)
 
   return (
-    <HeroCard
-      kind={kind}
-      title={format.longDay(today)}
-      subtitle={worksShifts ? shiftText : undefined}
-    >
+    <HeroCard kind={kind} title={title} subtitle={shiftText}>
       {children}
-      {!!children && <Divider />}
+      <Divider />
       <View className="-my-1 flex-row items-center gap-3">
-        {worksShifts && (
-          <Touchable
-            onPress={() => goTo('Documents')}
-            testID="unsent"
-            className="min-h-11 flex-1 justify-center"
-          >
-            <LabelValue
-              label={t('unsent')}
-              value={unsent.join(', ') || t('allSent')}
-              tone={unsent.length > 0 ? 'waiting' : 'success'}
-            />
-          </Touchable>
-        )}
-        <LabelValue
-          label={t('lastSync')}
-          value={sync.refreshing ? t('syncing') : syncedText}
-          className="flex-1"
-        />
-        <IconButton
-          kind="soft"
-          hue="deep"
-          icon="sync-outline"
-          label={t('syncNow')}
-          disabled={sync.refreshing}
-          onPress={sync.onRefresh}
-        />
+        <Touchable
+          onPress={() => goTo('Documents')}
+          testID="unsent"
+          className="min-h-11 flex-1 justify-center"
+        >
+          <LabelValue
+            label={t('unsent')}
+            value={unsent.join(', ') || t('allSent')}
+            tone={unsent.length > 0 ? 'waiting' : 'success'}
+          />
+        </Touchable>
+        <LabelValue label={t('lastSync')} value={lastSync} className="flex-1" />
+        {syncButton}
       </View>
       <ShiftButton small />
     </HeroCard>

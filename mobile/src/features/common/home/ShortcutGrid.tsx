@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next'
 
 import { ShortcutTile } from '../../../components/ui/ShortcutTile'
 import { TileGrid } from '../../../components/ui/TileGrid'
-import { MENU_ICONS, MENUS, type MenuRoute } from '../../../navigation/menus'
+import { MENU_ICONS, MENUS } from '../../../navigation/menus'
 import { goTo } from '../../../navigation/navigator'
 import { useWorkspace } from '../../../state/session'
 
 const HUES = ['brand', 'indigo', 'emerald', 'amber', 'blue', 'violet'] as const
 
-export function ShortcutGrid({ counts }: { counts?: Partial<Record<MenuRoute, number>> }) {
+export function ShortcutGrid() {
   const { t } = useTranslation('shell')
   const { shortcuts } = MENUS[useWorkspace().me.role]
   return (
@@ -19,7 +19,6 @@ export function ShortcutGrid({ counts }: { counts?: Partial<Record<MenuRoute, nu
           label={t(`screen.${name}`)}
           icon={MENU_ICONS[name]}
           hue={HUES[index % HUES.length]}
-          count={counts?.[name]}
           onPress={() => goTo(name)}
         />
       ))}

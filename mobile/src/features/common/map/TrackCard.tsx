@@ -27,7 +27,8 @@ export function TrackCard({ member, showsVisits, onPress }: Props) {
   const distanceText = useDistanceText()
   const { name, hue, shifts, track } = member
   const last = track?.points.at(-1)
-  const span = (from: string, to: string | null) => `${time(from)}–${to ? time(to) : '…'}`
+  const span = (from: string, to: string | null) =>
+    to ? `${time(from)}–${time(to)}` : t('map.since', { time: time(from) })
   const hours = shifts.map(({ startedAt, endedAt }) => span(startedAt, endedAt)).join(', ')
   const facts = track && [
     last && distanceText(track.metres),

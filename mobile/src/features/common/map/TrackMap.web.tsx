@@ -2,6 +2,7 @@ import { distanceMetres, splitByShift, type Position } from '@sales/domain/rules
 import * as React from 'react'
 import { View } from 'react-native'
 
+import { fonts } from '../../../theme/fonts'
 import { hues, palette, translucent } from '../../../theme/palette'
 import { markersOf, regionOf, type DrawnTrack, type TrackMapProps } from './mapShapes'
 import { useDistanceText } from './useDistanceText'
@@ -10,7 +11,7 @@ export const canShowMap = () => true
 
 const SCALE_BAR_PIXELS = 80
 const LABEL_LETTERS = 12
-const LETTERING = { fontSize: 12, fontWeight: 600, fontFamily: 'sans-serif' }
+const LETTERING = { fontSize: 12, fontFamily: fonts.semibold }
 
 type Project = (position: Position) => readonly [x: number, y: number]
 

@@ -65,7 +65,7 @@ export function OrderableOffers({ contractId, target, onScan, header }: Props) {
       contractId={contractId}
       renderOffer={renderOffer}
       header={header}
-      actions={[{ icon: 'barcode-outline', label: t('scan'), onPress: () => onScan() }]}
+      action={{ icon: 'barcode-outline', label: t('scan'), onPress: () => onScan() }}
     />
   )
 }

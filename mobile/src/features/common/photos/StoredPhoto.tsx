@@ -13,7 +13,7 @@ export const PHOTO_SIDE = 96
 type PictureProps = { id: string; label: string; side?: number }
 
 /** A thumbnail of the given side, or else the whole photo, filling its parent. */
-function PhotoPicture({ id, label, side }: PictureProps) {
+export function PhotoPicture({ id, label, side }: PictureProps) {
   const connected = useWorkspace()
   const online = useSyncStatus((status) => status.online)
   const [source, setSource] = React.useState<PhotoSource | null>(null)

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { Band } from '../../../components/ui/Band'
 import { ListRow } from '../../../components/ui/ListRow'
 import { Page } from '../../../components/ui/Page'
+import { Picture } from '../../../components/ui/Picture'
 import { RecordList } from '../../../components/ui/RecordList'
 import { SegmentedTabs } from '../../../components/ui/SegmentedTabs'
 import { Tag } from '../../../components/ui/Tag'
@@ -15,6 +16,9 @@ import { goTo } from '../../../navigation/navigator'
 import { ScreenBar } from '../../../navigation/ScreenBar'
 import { listReports, type ReportFilter } from '../../../storage/queries/reports'
 import { ListedCard } from '../ListedCard'
+import { PhotoPicture } from '../photos/StoredPhoto'
+
+const THUMBNAIL_SIDE = 56
 
 export function ReportsScreen() {
   const { t } = useTranslation(['reports', 'common', 'shell'])
@@ -54,13 +58,24 @@ export function ReportsScreen() {
           photoIds,
           reviewedAt,
         }) => (
-          <ListedCard id={id} onPress={() => goTo('Document', { type: 'outlet-report', id })}>
+          <ListedCard
+            id={id}
+            className="gap-2"
+            onPress={() => goTo('Document', { type: 'outlet-report', id })}
+          >
             <ListRow
-              icon={photoIds.length > 0 ? 'images-outline' : 'clipboard-outline'}
+              leading={
+                photoIds[0] ? (
+                  <PhotoPicture key={photoIds[0]} id={photoIds[0]} label="" side={THUMBNAIL_SIDE} />
+                ) : (
+                  <Picture source={null} icon="clipboard-outline" size={THUMBNAIL_SIDE} />
+                )
+              }
+              chevron
               title={customerName}
               subtitle={`${templateName} · ${authorName}\n${postedAt ? format.dateTime(postedAt) : ''}`}
-              trailing={reviewedAt ? <Tag tone="success" label={t('reviewed')} /> : undefined}
             />
+            {!!reviewedAt && <Tag tone="success" icon="checkmark" label={t('reviewed')} />}
           </ListedCard>
         )}
       />

@@ -53,7 +53,11 @@ export function ReassignScreen({ agentId: firstAgentId }: ScreenProps<'Reassign'
       band={<SearchBand value={search} onChangeText={setSearch} placeholder={t('assign.search')} />}
       footer={
         <AppButton
-          label={t('assign.title', { count: selection.ids.length })}
+          label={
+            selection.ids.length > 0
+              ? t('assign.title', { count: selection.ids.length })
+              : t('assign.action')
+          }
           disabled={selection.ids.length === 0}
           onPress={() => setChoosing(true)}
         />

@@ -42,7 +42,7 @@ export function TeamScreen() {
           value={search}
           onChangeText={setSearch}
           placeholder={t('searchPeople')}
-          actions={[reassign]}
+          action={reassign}
         >
           <FilterChips
             value={filter}

@@ -1,22 +1,12 @@
-import {
-  MAX_QUESTION_LENGTH,
-  MAX_QUESTIONS,
-  QUESTION_KINDS,
-  type Question,
-} from '@sales/domain/entities/fieldwork'
+import { MAX_QUESTIONS, type Question } from '@sales/domain/entities/fieldwork'
 import { templateForm, type TemplateForm } from '@sales/domain/protocol/fieldworkBodies'
 import * as React from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 
 import { AppButton } from '../../../components/ui/AppButton'
-import { Card } from '../../../components/ui/Card'
 import { confirm } from '../../../components/ui/confirm'
-import { IconButton } from '../../../components/ui/IconButton'
 import { Input } from '../../../components/ui/Input'
 import { Page } from '../../../components/ui/Page'
-import { SelectField } from '../../../components/ui/SelectField'
-import { SwitchRow } from '../../../components/ui/SwitchRow'
 import { toast } from '../../../components/ui/toast'
 import { useAction } from '../../../hooks/useAction'
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard'
@@ -29,6 +19,7 @@ import { useEngine } from '../../../state/session'
 import { findTemplate } from '../../../storage/queries/reports'
 import { pointToMarkedFields } from '../../common/fieldProblems'
 import { PendingPage } from '../../common/PendingPage'
+import { QuestionCard } from './QuestionCard'
 
 export function TemplateEditorScreen({ id }: ScreenProps<'TemplateEditor'>) {
   const { t } = useTranslation('shell')
@@ -81,14 +72,13 @@ function TemplateFields({ id, stored }: { id: string; stored: TemplateForm | nul
     >
       <Input
         label={t('template.name')}
-        hint={t('template.keepsReports')}
+        hint={stored ? t('template.keepsReports') : undefined}
         maxLength={300}
         error={errorFor(form.name)}
         value={form.name}
         onChangeText={(name) => setForm({ ...form, name })}
       />
       {questions.map((question, index) => {
-        const number = index + 1
         const others = questions.filter((each) => each !== question)
         const moveTo = (at: number) =>
           setQuestions([...others.slice(0, at), question, ...others.slice(at)])
@@ -97,49 +87,16 @@ function TemplateFields({ id, stored }: { id: string; stored: TemplateForm | nul
             questions.map((each) => (each === question ? { ...each, ...changes } : each)),
           )
         return (
-          <Card key={question.id} className="gap-3">
-            <Input
-              label={t('template.question', { number })}
-              maxLength={MAX_QUESTION_LENGTH}
-              error={errorFor(question.text)}
-              value={question.text}
-              onChangeText={(text) => edit({ text })}
-            />
-            <SelectField
-              label={t('template.kind')}
-              value={question.kind}
-              onChange={(kind) => edit({ kind })}
-              options={QUESTION_KINDS.map((kind) => ({ value: kind, label: t(`kind.${kind}`) }))}
-            />
-            <SwitchRow
-              label={t('required')}
-              value={question.required}
-              onChange={(required) => edit({ required })}
-            />
-            <View className="flex-row justify-end gap-2">
-              <IconButton
-                kind="soft"
-                icon="arrow-up"
-                label={t('template.moveUp', { number })}
-                disabled={index === 0}
-                onPress={() => moveTo(index - 1)}
-              />
-              <IconButton
-                kind="soft"
-                icon="arrow-down"
-                label={t('template.moveDown', { number })}
-                disabled={index === others.length}
-                onPress={() => moveTo(index + 1)}
-              />
-              <IconButton
-                kind="destructive"
-                icon="trash-outline"
-                label={t('template.remove', { number })}
-                disabled={others.length === 0}
-                onPress={() => setQuestions(others)}
-              />
-            </View>
-          </Card>
+          <QuestionCard
+            key={question.id}
+            question={question}
+            index={index}
+            count={questions.length}
+            error={errorFor(question.text)}
+            onEdit={edit}
+            onMove={moveTo}
+            onRemove={() => setQuestions(others)}
+          />
         )
       })}
       <AppButton

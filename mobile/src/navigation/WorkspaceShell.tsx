@@ -3,10 +3,14 @@ import { NavigationContainer } from '@react-navigation/native'
 import * as React from 'react'
 import { Platform } from 'react-native'
 
+import { AwaitsFirstSync } from '../components/ui/AwaitsFirstSync'
 import { dismissErrorToast } from '../components/ui/toast'
 import { LiveAlerts } from '../features/common/inbox/LiveAlerts'
 import { RegionContext } from '../hooks/useFormat'
+import { useLiveQuery } from '../hooks/useLiveQuery'
 import { useWorkspace } from '../state/session'
+import { lastSyncTime } from '../storage/queries/syncState'
+import type { Workspace } from '../storage/workspace'
 import { DeskLayout } from './DeskLayout'
 import { navigationHandle, useDeskLayout } from './navigator'
 import { PhoneLayout } from './PhoneLayout'
@@ -48,13 +52,18 @@ function Navigation({ atDesk }: { atDesk: boolean }) {
   )
 }
 
+const isUnsynced = async (workspace: Workspace) => (await lastSyncTime(workspace)) === null
+
 /** Another role, organisation or layout has other screens, so navigation then starts afresh. */
 export function WorkspaceShell() {
   const { me, organisation } = useWorkspace()
   const atDesk = useDeskLayout(me.role)
+  const { data: awaitsFirstSync = false } = useLiveQuery(isUnsynced)
   return (
     <RegionContext value={organisation}>
-      <Navigation key={[me.id, me.role, organisation.id, atDesk].join()} atDesk={atDesk} />
+      <AwaitsFirstSync value={awaitsFirstSync}>
+        <Navigation key={[me.id, me.role, organisation.id, atDesk].join()} atDesk={atDesk} />
+      </AwaitsFirstSync>
     </RegionContext>
   )
 }

@@ -3,6 +3,7 @@ import * as React from 'react'
 import { useTranslation } from 'react-i18next'
 import { Platform, View } from 'react-native'
 
+import { AwaitsFirstSync } from './AwaitsFirstSync'
 import { EmptyView, type EmptyProps } from './EmptyView'
 import { FailureView } from './FailureView'
 import { LoadingView } from './LoadingView'
@@ -51,6 +52,7 @@ export function RecordList<Item>({
 }: Props<Item>) {
   const { t } = useTranslation()
   const clearance = React.useContext(BottomClearance)
+  const awaitsFirstSync = React.useContext(AwaitsFirstSync)
   const errorText = typeof error === 'string' ? error : undefined
   const retry = onRetry ?? onRefresh
   const showsStaleRows = Boolean(error) && Boolean(items?.length)
@@ -65,6 +67,15 @@ export function RecordList<Item>({
   function placeholder() {
     if (error) return <FailureView text={errorText} onRetry={retry} />
     if (!items) return <LoadingView />
+    if (awaitsFirstSync)
+      return (
+        <EmptyView
+          icon="cloud-download-outline"
+          hue="progress"
+          title={t('notLoaded.title')}
+          text={t('notLoaded.text')}
+        />
+      )
     if (!searching) return <EmptyView {...empty} />
     return (
       <EmptyView

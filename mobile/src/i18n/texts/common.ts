@@ -50,6 +50,7 @@ export const common = defineTexts({
     withCount: '{{label}} ({{number}})',
     nothingFound: { title: 'Nothing found', text: 'Check the spelling or try fewer words.' },
     loadFailed: { title: 'Could not load this', text: 'Nothing is lost. Please try again.' },
+    notLoaded: { title: 'Not loaded yet', text: 'This fills in with the first sync.' },
     gone: { title: 'No longer here', text: 'It was deleted, or is now someone else’s.' },
     discard: { title: 'Leave without saving?', confirm: 'Leave' },
     crashed: {
@@ -132,6 +133,7 @@ export const common = defineTexts({
     withCount: '{{label}} ({{number}})',
     nothingFound: { title: 'Ничего не найдено', text: 'Проверьте написание или сократите запрос.' },
     loadFailed: { title: 'Не удалось загрузить', text: 'Данные не потеряны. Попробуйте ещё раз.' },
+    notLoaded: { title: 'Ещё не загружено', text: 'Данные появятся после первого обмена.' },
     gone: { title: 'Больше недоступно', text: 'Запись удалена или передана другому сотруднику.' },
     discard: { title: 'Выйти без сохранения?', confirm: 'Выйти' },
     crashed: {

@@ -1,11 +1,12 @@
 import { fireEvent, render, screen } from '@testing-library/react-native'
 import { Text } from 'react-native'
 
+import { AwaitsFirstSync } from '../../../src/components/ui/AwaitsFirstSync'
 import { RecordList } from '../../../src/components/ui/RecordList'
 
 beforeEach(() => jest.useFakeTimers())
 
-function showList(props) {
+function showList(props, options) {
   render(
     <RecordList
       keyOf={String}
@@ -13,6 +14,7 @@ function showList(props) {
       empty={{ icon: 'people', title: 'No customers yet' }}
       {...props}
     />,
+    options,
   )
 }
 
@@ -27,6 +29,12 @@ test.each([
 test('a list that is loading does not claim to be empty', () => {
   showList({ items: undefined })
   expect(screen.getByLabelText('Loading…')).toBeOnTheScreen()
+  expect(screen.queryByText('No customers yet')).toBeNull()
+})
+
+test('a list does not claim to be empty before the first sync has ended', () => {
+  showList({ items: [] }, { wrapper: (props) => <AwaitsFirstSync value {...props} /> })
+  expect(screen.getByText('Not loaded yet')).toBeOnTheScreen()
   expect(screen.queryByText('No customers yet')).toBeNull()
 })
 

@@ -1,5 +1,7 @@
+import * as React from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { AwaitsFirstSync } from '../../../components/ui/AwaitsFirstSync'
 import { FailureView } from '../../../components/ui/FailureView'
 import { FigureTile } from '../../../components/ui/FigureTile'
 import { Page } from '../../../components/ui/Page'
@@ -24,6 +26,7 @@ export function AgentHome() {
   const { t } = useTranslation('day')
   const format = useFormat()
   const today = useToday()
+  const awaitsFirstSync = React.useContext(AwaitsFirstSync)
   const refresh = useRefresh()
   const { data: route, error } = useLiveQuery(routeOfDay, today)
   const { data: orders } = useLiveQuery(ordersOfDay, today)
@@ -55,7 +58,7 @@ export function AgentHome() {
         />
       </TileGrid>
       <Attention today={today} />
-      {route && <RouteList route={route} />}
+      {route && !awaitsFirstSync && <RouteList route={route} />}
       <ShortcutGrid />
     </Page>
   )

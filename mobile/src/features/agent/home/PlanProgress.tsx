@@ -1,9 +1,11 @@
 import { monthOf, type Day } from '@sales/domain/rules/calendar'
 import { type Money } from '@sales/domain/rules/money'
 import { targetOfDay } from '@sales/domain/rules/plan'
+import * as React from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { AwaitsFirstSync } from '../../../components/ui/AwaitsFirstSync'
 import { LabelValue } from '../../../components/ui/LabelValue'
 import { ProgressBar } from '../../../components/ui/ProgressBar'
 import { useFormat } from '../../../hooks/useFormat'
@@ -16,11 +18,12 @@ import { ProgressLine } from '../../common/home/ProgressLine'
 export function PlanProgress({ today, soldToday }: { today: Day; soldToday: Money }) {
   const { t } = useTranslation('day')
   const format = useFormat()
+  const awaitsFirstSync = React.useContext(AwaitsFirstSync)
   const { data: plan } = useLiveQuery(monthPlan, useWorkspace().me.id, monthOf(today))
   const { target = null, actual = 0, pending = 0, percent = null } = plan ?? {}
   const sold = target
     ? t('planOf', { actual: format.amount(actual), target: format.money(target) })
-    : plan
+    : plan && !awaitsFirstSync
       ? t('noPlan', { actual: format.money(actual) })
       : ''
   const dayTarget = plan ? targetOfDay(plan, soldToday, today) : 0

@@ -1,6 +1,8 @@
 import { summariseStops } from '@sales/domain/rules/stops'
+import * as React from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { AwaitsFirstSync } from '../../../components/ui/AwaitsFirstSync'
 import { FailureView } from '../../../components/ui/FailureView'
 import { FigureTile } from '../../../components/ui/FigureTile'
 import { Notice } from '../../../components/ui/Notice'
@@ -28,6 +30,7 @@ export function ForwarderHome() {
   const format = useFormat()
   const today = useToday()
   const refresh = useRefresh()
+  const awaitsFirstSync = React.useContext(AwaitsFirstSync)
   const rejected = useRejectedDocuments()
   const { data: all, error } = useLiveQuery(listStops, today)
   const { data: cash = 0 } = useLiveQuery(cashOnHand)
@@ -73,7 +76,9 @@ export function ForwarderHome() {
       {stops.slice(0, Math.min(left, STOPS_AHEAD)).map((stop) => (
         <StopCard key={stop.order.id} stop={stop} />
       ))}
-      {all && total === 0 && <Notice icon="car-outline" title={t('none')} text={t('noneText')} />}
+      {all && total === 0 && !awaitsFirstSync && (
+        <Notice icon="car-outline" title={t('none')} text={t('noneText')} />
+      )}
       {total > 0 && left === 0 && (
         <Notice
           tone="success"

@@ -49,6 +49,28 @@ test('a first sync that is cut off carries on where it stopped', async () => {
   expect(await lastSyncTime(phone.workspace)).not.toBeNull()
 })
 
+test('a long first sync keeps every reply that came before a cut', async () => {
+  const { installation, backOffice } = await startCompany()
+  const named = (count) => Array.from({ length: count }, (_, n) => ({ id: `n${n}`, name: `N${n}` }))
+  const [products, priceTypes] = [named(2000), named(30)]
+  await backOffice.send({ products, priceTypes })
+  for (const { id: priceTypeId } of priceTypes) {
+    await backOffice.send({
+      prices: products.map(({ id }) => ({ productId: id, priceTypeId, price: 1 })),
+    })
+  }
+  const phone = await startPhone(installation, { pageSize: 500 })
+  const pulls = []
+  phone.network.fateOf = ({ path, body }) =>
+    path === '/sync' && pulls.push(JSON.parse(body)) === 27 ? 'drop' : 'pass'
+  await phone.signIn('admin')
+  expect(await lastSyncTime(phone.workspace)).toBeNull()
+
+  await phone.sync()
+  expect(pulls[27].cursors).toEqual(pulls[26].cursors)
+  expect(await phone.rows('prices')).toHaveLength(60_003)
+})
+
 test('a malformed reply changes nothing', async () => {
   const { installation } = await startCompany()
   const phone = await (await startPhone(installation)).signIn('agent')

@@ -19,16 +19,22 @@ function advance(cursors: Cursors, { pages, dropped }: PullReply): Cursors {
   return Object.fromEntries([...kept, ...pages.map(({ stream, cursor }) => [stream, cursor])])
 }
 
-function storeReply(
-  workspace: Workspace,
-  reply: PullReply,
-  sent: Cursors,
-  knownHead?: string | null,
-) {
+/** A reply, with the cursors that it answers. */
+type Answer = PullReply & { sent: Cursors }
+
+const rowsIn = (answers: readonly Answer[]) =>
+  answers.flatMap(({ pages }) => pages).reduce((sum, page) => sum + rowCountOf(page), 0)
+
+/** Each commit rewrites most of a large table's indexes, so a long pull commits less often. */
+const REPLIES_A_COMMIT = { most: 5, oneMoreEveryRows: 25_000 }
+
+function storeAnswers(workspace: Workspace, answers: readonly Answer[], knownHead?: string | null) {
   return inTransaction(workspace, async (inner) => {
-    for (const stream of reply.dropped) await clearStream(inner, stream)
-    for (const page of reply.pages) await storePage(inner, page, !(page.stream in sent))
-    const { head } = reply
+    for (const { dropped, pages, sent } of answers) {
+      for (const stream of dropped) await clearStream(inner, stream)
+      for (const page of pages) await storePage(inner, page, !(page.stream in sent))
+    }
+    const head = answers.at(-1)?.head ?? null
     if (head === null) {
       await inner.db.updateTable('lastSync').set({ head }).execute()
       return
@@ -50,34 +56,38 @@ export async function pullChanges(
   const { db, organisation } = workspace
   const stored = await db.selectFrom('cursors').selectAll().execute()
   const knownHead = (await db.selectFrom('lastSync').select('head').executeTakeFirst())?.head
-  const ask = (body: Omit<PullBody, 'orgId'>) =>
-    api.post('/sync', { ...body, orgId: organisation.id, limit: pageSize }, pullReply)
+  async function ask(cursors: Cursors, more?: Partial<PullBody>): Promise<Answer> {
+    const body = { ...more, cursors, orgId: organisation.id, limit: pageSize }
+    return { ...(await api.post('/sync', body, pullReply)), sent: cursors }
+  }
 
-  let cursors: Cursors = Object.fromEntries(stored.map(({ stream, cursor }) => [stream, cursor]))
   // An outbox reported empty would make the dates of the documents queued again unbelievable.
   const mayResend = !knownHead && (await hasDoubtedDocuments(workspace))
-  let reply = await ask({
-    cursors,
+  let answer = await ask(Object.fromEntries(stored.map(({ stream, cursor }) => [stream, cursor])), {
     head: knownHead,
     unsent: mayResend ? null : await countUnsent(workspace),
     countRemaining: true,
   })
-  const rowsIn = ({ pages }: PullReply) => pages.reduce((sum, page) => sum + rowCountOf(page), 0)
-  const total = rowsIn(reply) + reply.remaining
-  for (let done = 0; reply.head === null;) {
-    const advanced = advance(cursors, reply)
-    // The next reply travels while this one is stored.
-    const [storing, next] = await Promise.allSettled([
-      storeReply(workspace, reply, cursors),
-      ask({ cursors: advanced }),
-    ])
-    if (storing.status === 'rejected') throw storing.reason
-    done += rowsIn(reply)
-    onProgress?.({ done, total: Math.max(done, total, 1) })
-    if (next.status === 'rejected') throw next.reason
-    cursors = advanced
-    reply = next.value
+  const unstored = [answer]
+  const total = rowsIn(unstored) + answer.remaining
+  const { most, oneMoreEveryRows } = REPLIES_A_COMMIT
+  let storing = Promise.resolve()
+  try {
+    for (let done = 0; answer.head === null; unstored.push(answer)) {
+      if (unstored.length >= Math.min(most, done / oneMoreEveryRows)) {
+        await storing
+        // The next replies travel while these are stored. A failure comes out at the next wait.
+        storing = storeAnswers(workspace, unstored.splice(0))
+        storing.catch(() => {})
+      }
+      done += rowsIn([answer])
+      onProgress?.({ done, total: Math.max(done, total, 1) })
+      answer = await ask(advance(answer.sent, answer))
+    }
+  } finally {
+    // What has arrived is kept even if the signal goes, but never after a gap.
+    await storing
+    await storeAnswers(workspace, unstored, knownHead)
   }
-  await storeReply(workspace, reply, cursors, knownHead)
-  return reply
+  return answer
 }

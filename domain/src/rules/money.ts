@@ -4,15 +4,16 @@ export type Money = number
 export const MAX_MONEY: Money = 999_999_999_999_999
 export const MAX_QUANTITY = 999_999_999.999
 
-const DECIMAL_AMOUNT = /^(-?)(\d{1,13})(?:\.(\d{1,2}))?$/
+const DECIMAL_AMOUNT = /^-?\d{1,13}(?:\.\d{1,2})?$/
 
 /** Reads the wire form, such as `95.00` or `95`. Anything else gives null. */
 export function parseMoney(text: string): Money | null {
-  const match = DECIMAL_AMOUNT.exec(text)
-  if (!match) return null
-  const [, sign, whole, fraction = ''] = match
-  const hundredths = Number(`${whole}${fraction.padEnd(2, '0')}`)
-  return sign && hundredths ? -hundredths : hundredths
+  if (!DECIMAL_AMOUNT.test(text)) return null
+  const point = text.indexOf('.')
+  const digits =
+    point < 0 ? `${text}00` : text.slice(0, point) + text.slice(point + 1).padEnd(2, '0')
+  // There is no minus zero.
+  return Number(digits) || 0
 }
 
 export function moneyToWire(amount: Money): string {

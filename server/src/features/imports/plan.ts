@@ -4,6 +4,7 @@ import type { ExchangeList, ExchangeRow } from '@sales/domain/protocol/exchange'
 import type { ColumnReading } from '@sales/domain/protocol/imports'
 import type { OrgWriter } from '../../storage/orgWriter'
 import { Notes } from './notes'
+import { PlannedPrices } from './plannedPrices'
 import type { HeaderMapping } from './sheets/headers'
 import type { Slice } from './slices'
 
@@ -20,12 +21,11 @@ export type OrgReader = Pick<
   'db' | 'orgId' | 'organisation' | 'findMany' | 'findBy' | 'pickBy'
 >
 
-interface Numbered {
+export interface PlannedRow {
   /** The file's row or line that it comes from. */
   number: number
+  row: AnyRow
 }
-export type PlannedRow = Numbered & { row: AnyRow }
-export type PlannedPrice = Numbered & ExchangeRow<'prices'>
 
 /** Prices are too many to be planned as the other lists are. */
 type RowList = Exclude<ExchangeList, 'prices'>
@@ -41,8 +41,7 @@ export class ImportPlan {
   readonly warnings = new Notes()
   readonly tally = { created: 0, updated: 0, unchanged: 0, deleted: 0 }
   private readonly lists = new Map<RowList, Map<string, PlannedRow>>()
-  /** By product, then by price type. */
-  readonly prices = new Map<string, Map<string, PlannedPrice>>()
+  readonly prices = new PlannedPrices()
   /** The lists whose rows the tally counts; the others only come along, as a product's group does. */
   counted: ExchangeList[] = []
   /** Work other than rows of the exchange lists. It is applied before them. */
@@ -65,20 +64,15 @@ export class ImportPlan {
   /** Whether a row is the first about its subject. Another may only repeat it exactly. */
   isFirst(earlier: PlannedRow | undefined, next: PlannedRow, keyField: string): boolean {
     if (!earlier) return true
-    this.noteRepeat(
-      earlier,
-      next,
-      JSON.stringify(earlier.row) === JSON.stringify(next.row),
-      keyField,
-    )
+    const isExact = JSON.stringify(earlier.row) === JSON.stringify(next.row)
+    this.noteRepeat(earlier.number, next.number, isExact, keyField)
     return false
   }
 
-  private noteRepeat(earlier: Numbered, next: Numbered, isExact: boolean, keyField: string) {
-    const place = { row: next.number, column: this.columnOf(keyField) }
-    const other = { other: earlier.number }
-    if (isExact) this.warnings.add('duplicate_skipped', place, other)
-    else this.errors.add('repeated_row', place, other)
+  private noteRepeat(other: number, row: number, isExact: boolean, keyField: string) {
+    const place = { row, column: this.columnOf(keyField) }
+    if (isExact) this.warnings.add('duplicate_skipped', place, { other })
+    else this.errors.add('repeated_row', place, { other })
   }
 
   /** `keyField` is the column to blame for a repeat. Without one, a later row amends an earlier. */
@@ -102,11 +96,11 @@ export class ImportPlan {
   }
 
   /** As `add`. */
-  addPrice(given: PlannedPrice, keyField?: string) {
-    const ofProduct = this.prices.get(given.productId) ?? new Map<string, PlannedPrice>()
-    if (ofProduct.size === 0) this.prices.set(given.productId, ofProduct)
-    const earlier = keyField && ofProduct.get(given.priceTypeId)
-    if (earlier) this.noteRepeat(earlier, given, earlier.price === given.price, keyField)
-    else ofProduct.set(given.priceTypeId, given)
+  addPrice(number: number, given: ExchangeRow<'prices'>, keyField?: string) {
+    const { prices } = this
+    const earlier = prices.placeOf(given.productId, given.priceTypeId)
+    if (earlier === undefined || !keyField) return prices.set(number, given)
+    const isExact = prices.amountAt(earlier) === given.price
+    this.noteRepeat(prices.rowNumberAt(earlier), number, isExact, keyField)
   }
 }

@@ -19,6 +19,7 @@ export type StagedUser = Omit<UserChanges, 'password' | 'orgIds' | 'supervisorId
 /** As much of an import as one short transaction takes. */
 export type Slice =
   | { changes: ExchangeChanges }
+  | { packedPrices: PackedPrices }
   | { targets: PlanTarget[] }
   | { marks: ProductMark[] }
   | { user: StagedUser }
@@ -33,7 +34,7 @@ interface PackedPrices {
   amounts: number[]
 }
 
-function packPrices(prices: readonly Price[]): PackedPrices {
+export function packPrices(prices: readonly Price[]): PackedPrices {
   const places = new Map<string, number>()
   const placeOf = (id: string) => places.get(id) ?? places.set(id, places.size).size - 1
   const products = prices.map(({ productId }) => placeOf(productId))
@@ -55,14 +56,7 @@ function unpackPrices({ ids, products, priceTypes, amounts }: PackedPrices): Pri
   }))
 }
 
-export function sliceToJson(slice: Slice): string {
-  if (!('changes' in slice && slice.changes.prices)) return JSON.stringify(slice)
-  const { prices, ...changes } = slice.changes
-  return JSON.stringify({ changes, packedPrices: packPrices(prices) })
-}
-
 export function sliceFromJson(json: string): Slice {
-  const { packedPrices, ...slice } = JSON.parse(json) as Slice & { packedPrices?: PackedPrices }
-  if (packedPrices && 'changes' in slice) slice.changes.prices = unpackPrices(packedPrices)
-  return slice
+  const slice = JSON.parse(json) as Slice
+  return 'packedPrices' in slice ? { changes: { prices: unpackPrices(slice.packedPrices) } } : slice
 }

@@ -13,7 +13,7 @@ import { storeMarks } from './commerceMl/marks'
 import { storeUser } from './kinds/users'
 import type { Notes } from './notes'
 import type { ImportPlan } from './plan'
-import { sliceFromJson, sliceToJson, type Slice } from './slices'
+import { sliceFromJson, type Slice } from './slices'
 
 export interface RunKey {
   orgId: string
@@ -46,7 +46,7 @@ export async function stageRun(
     .values({ ...run, ...tally, ...progress, state: 'staging' })
     .execute()
   for (const [position, slice] of slices.entries()) {
-    const stored = { orgId: run.orgId, runId: run.id, position, sliceJson: sliceToJson(slice) }
+    const stored = { orgId: run.orgId, runId: run.id, position, sliceJson: JSON.stringify(slice) }
     await db.insertInto('importSlices').values(stored).execute()
     await nextTurn()
   }

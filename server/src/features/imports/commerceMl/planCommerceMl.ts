@@ -73,16 +73,15 @@ export async function planCommerceMl(plan: ImportPlan, file: ImportFile) {
             warnings.addOnce('unnamed_price_type', priceTypeId, place)
             plan.add('priceTypes', line, { id: priceTypeId, name: priceTypeId })
           }
-          plan.addPrice({ number: line, productId: id, priceTypeId, price })
+          plan.addPrice(line, { productId: id, priceTypeId, price })
         }
       }
     }
   }
 
   const isGone = (id: string) => [id, parentIdOf(id)].some((each) => newMarks.get(each)?.isDeleted)
-  for (const byProduct of [planned, plan.prices]) {
-    for (const id of byProduct.keys()) if (isGone(id)) byProduct.delete(id)
-  }
+  for (const id of planned.keys()) if (isGone(id)) planned.delete(id)
+  plan.prices.dropProducts(isGone)
   for await (const ids of inTurns([...stored.keys()].filter(isGone), SLICE_ROWS / 5)) {
     plan.tally.deleted += ids.length
     plan.slices.push({ changes: { deleted: { products: ids } } })

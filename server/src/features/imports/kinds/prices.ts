@@ -73,7 +73,7 @@ export async function planPrices(plan: ImportPlan, opening: Promise<Sheet<'price
     if (!row.isSound || !productId) return
     for (const { priceTypeId, price } of prices) {
       if (!priceTypeId || typeof price !== 'number') continue
-      plan.addPrice({ number: row.number, productId, priceTypeId, price }, 'productId')
+      plan.addPrice(row.number, { productId, priceTypeId, price }, 'productId')
     }
     if (basePrice !== undefined) {
       plan.add(

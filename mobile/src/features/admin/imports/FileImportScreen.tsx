@@ -9,6 +9,7 @@ import { Notice } from '../../../components/ui/Notice'
 import { Page } from '../../../components/ui/Page'
 import { SelectField } from '../../../components/ui/SelectField'
 import { useAction } from '../../../hooks/useAction'
+import { toLanguage } from '../../../i18n/i18n'
 import { ScreenBar } from '../../../navigation/ScreenBar'
 import {
   fetchImportProgress,
@@ -19,6 +20,7 @@ import {
 import { pickFile } from '../../../services/device/pickFile'
 import { useWorkspace } from '../../../state/session'
 import { ColumnMeanings } from './ColumnMeanings'
+import { columnName } from './columnName'
 import { ImportCounts } from './ImportCounts'
 import { ImportNotes } from './ImportNotes'
 
@@ -58,6 +60,8 @@ export function FileImportScreen({ kind }: { kind: ImportKind }) {
     setShown({ upload: checked, report: stored, isStored: stored.errorCount === 0 })
   })
 
+  const nameColumn = (column: string) =>
+    columnName(column, kind, report?.columns ?? [], toLanguage(i18n.language))
   const isOpen = !isStored && !store.busy
   const footer = upload && report?.errorCount === 0 && !isStored && (
     <AppButton
@@ -122,6 +126,7 @@ export function FileImportScreen({ kind }: { kind: ImportKind }) {
           tone="error"
           title={t('errors', { total: report.errorCount })}
           notes={report.errors}
+          nameColumn={nameColumn}
         />
       )}
       {report && (
@@ -129,6 +134,7 @@ export function FileImportScreen({ kind }: { kind: ImportKind }) {
           tone="waiting"
           title={t('warnings', { total: report.warningCount })}
           notes={report.warnings}
+          nameColumn={nameColumn}
         />
       )}
     </Page>

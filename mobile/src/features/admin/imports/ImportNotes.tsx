@@ -6,9 +6,14 @@ import { AppText } from '../../../components/ui/AppText'
 import { Card } from '../../../components/ui/Card'
 import { i18n } from '../../../i18n/i18n'
 
-type Props = { title: string; tone: 'error' | 'waiting'; notes: ImportNote[] }
+type Props = {
+  title: string
+  tone: 'error' | 'waiting'
+  notes: ImportNote[]
+  nameColumn: (column: string) => string
+}
 
-export function ImportNotes({ title, tone, notes }: Props) {
+export function ImportNotes({ title, tone, notes, nameColumn }: Props) {
   const { t } = useTranslation('imports')
   if (notes.length === 0) return null
   return (
@@ -20,7 +25,7 @@ export function ImportNotes({ title, tone, notes }: Props) {
         <View key={index}>
           {row || column ? (
             <AppText variant="strong">
-              {[row && t('row', { row }), column].filter(Boolean).join(' · ')}
+              {[row && t('row', { row }), column && nameColumn(column)].filter(Boolean).join(' · ')}
             </AppText>
           ) : null}
           <AppText>

@@ -67,7 +67,7 @@ export function UserScreen({ id }: ScreenProps<'User'>) {
         subtitle={t(`common:role.${user.role}`)}
       >
         <LabelValue inline label={t('field.login')} value={user.login} />
-        {!!manager && <LabelValue inline label={t('field.supervisorId')} value={manager} />}
+        <LabelValue inline label={t('field.supervisorId')} value={manager ?? '—'} />
         <LabelValue
           inline
           label={t('field.orgIds')}

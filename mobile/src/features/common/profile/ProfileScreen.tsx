@@ -38,7 +38,7 @@ export function ProfileScreen() {
         <SectionTitle icon="person-outline" title={t('profile.account')} />
         <LabelValue inline label={t('login')} value={me.login} />
         <LabelValue inline label={t('profile.organisation')} value={organisation.name} />
-        {!!manager && <LabelValue inline label={t('profile.manager')} value={manager} />}
+        <LabelValue inline label={t('profile.manager')} value={manager ?? '—'} />
         <LabelValue inline label={t('profile.server')} value={api.url} />
         <LabelValue
           inline

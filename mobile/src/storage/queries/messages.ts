@@ -102,9 +102,12 @@ export async function findQuoted({ db }: Workspace, threadId: string, id: string
   return (await quoted.executeTakeFirst()) ?? null
 }
 
-const MATCHES_SHOWN = 100
-
-export async function searchMessages({ db }: Workspace, typed: string, threadId: string | null) {
+export async function searchMessages(
+  { db }: Workspace,
+  typed: string,
+  threadId: string | null,
+  limit: number,
+) {
   if (typed.trim() === '') return []
   return db
     .selectFrom('messages')
@@ -123,7 +126,7 @@ export async function searchMessages({ db }: Workspace, typed: string, threadId:
     .where(matchesSearch(typed))
     .$if(threadId !== null, (query) => query.where('threadId', '=', threadId))
     .orderBy(threadId === null ? 'sentAt' : 'seq', 'desc')
-    .limit(MATCHES_SHOWN)
+    .limit(limit)
     .execute()
 }
 

@@ -7,6 +7,7 @@ import { SearchBand } from '../../../components/ui/SearchBand'
 import { Sheet } from '../../../components/ui/Sheet'
 import { useFormat } from '../../../hooks/useFormat'
 import { useLiveQuery } from '../../../hooks/useLiveQuery'
+import { usePagedLimit } from '../../../hooks/usePagedLimit'
 import { searchMessages } from '../../../storage/queries/messages'
 
 type Props = {
@@ -20,13 +21,17 @@ export function MessageSearch({ threadId, onPick, onClose }: Props) {
   const { t } = useTranslation('chat')
   const format = useFormat()
   const [typed, setTyped] = React.useState('')
-  const { data, error } = useLiveQuery(searchMessages, React.useDeferredValue(typed), threadId)
+  const search = React.useDeferredValue(typed)
+  const { limit, pageKey, showMore } = usePagedLimit({ search })
+  const { data, error } = useLiveQuery(searchMessages, search, threadId, limit)
   return (
     <Sheet visible scroll={false} title={t('search')} onClose={onClose}>
       <SearchBand autoFocus value={typed} onChangeText={setTyped} placeholder={t('searchHint')} />
       <RecordList
         items={data}
         error={error}
+        pageKey={pageKey}
+        onEndReached={() => showMore(data)}
         searching={typed.trim() !== ''}
         keyOf={({ id }) => id}
         empty={{ icon: 'search', hue: 'neutral', title: t('searchHint') }}

@@ -27,6 +27,8 @@ export const IMPORT_LIMITS = {
   rows: 1_000_000,
   columns: 1000,
   users: 2000,
+  /** Rows times price columns, in a list with a column per price type. */
+  priceCells: 5_000_000,
   unpackedBytes: 1024 * MEGABYTE,
   zipEntries: 50_000,
   pictureBytes: 30 * MEGABYTE,

@@ -45,7 +45,7 @@ async function fillPlan(
     case 'users':
       return planUsers(await openSheet(plan, kind, file), actorId)
     case 'products':
-      return planProducts(await openSheet(plan, kind, file))
+      return planProducts(plan, openSheet(plan, kind, file))
     case 'prices':
       return planPrices(plan, openSheet(plan, kind, file))
     case 'customers':

@@ -167,6 +167,8 @@ test('a file of too many rows is refused, and empty ones count for half', async 
     expect((await send(kind, content)).body.errors).toMatchObject([{ code: 'too_many_rows' }])
   await tooMany('products', `name\n${'a\n'.repeat(1_000_100)}`)
   await tooMany('users', `login\n${'a\n'.repeat(2001)}`)
+  const priceTypes = Array.from({ length: 500 }, (_, index) => `Type ${index}`)
+  await tooMany('prices', `sku,${priceTypes}\nM-1${',1'.repeat(500)}${'\nT-1,1'.repeat(10_000)}`)
   await tooMany('products', `name${'\n'.repeat(2_100_000)}Tea`)
   const spaced = `name${'\n'.repeat(1_000_100)}Tea`
   expect(ok(await send('products', spaced))).toMatchObject({ created: 1 })

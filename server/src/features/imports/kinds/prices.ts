@@ -1,4 +1,5 @@
 import { PRICE_TYPE_COLUMN, SKIPPED_COLUMN } from '@sales/domain/protocol/importColumns'
+import { IMPORT_LIMITS } from '@sales/domain/protocol/imports'
 import type { ImportPlan } from '../plan'
 import { Headers, withoutUnit } from '../sheets/headers'
 import { labelFinder, productFinder } from '../sheets/references'
@@ -8,6 +9,7 @@ import type { SheetRow } from '../sheets/sheetRow'
 type PriceTypes = Awaited<ReturnType<typeof labelFinder>>
 
 const PRICE_WORD = /^(price|цена)[\s:,]+|\s+(price|цена)$/i
+const CELLS_JUDGED = 500
 
 /**
  * In a list with a column per price type, such a column is one that the admin marks, one named
@@ -16,7 +18,7 @@ const PRICE_WORD = /^(price|цена)[\s:,]+|\s+(price|цена)$/i
 function findPriceColumns(sheet: Sheet<'prices'>, priceTypes: PriceTypes) {
   const productHeaders = new Headers('products')
   const hasNumbers = (index: number) => {
-    const cells = sheet.sampleOf(index)
+    const cells = sheet.sampleOf(index).slice(0, CELLS_JUDGED)
     return (
       cells.filter((cell) => /^\D{0,2}\d[\d\s.,']*\D{0,4}$/.test(String(cell))).length * 2 >
       cells.length
@@ -49,6 +51,8 @@ export async function planPrices(plan: ImportPlan, opening: Promise<Sheet<'price
   if (baseColumn === 'price' && sheet.has('price')) {
     plan.warnings.add('base_prices', { row: sheet.header.number, column: sheet.headerOf('price') })
   }
+  const rowLimit = Math.floor(IMPORT_LIMITS.priceCells / priceColumns.length)
+  if (rowLimit < IMPORT_LIMITS.rows) await sheet.refuseLongerThan(rowLimit)
 
   function namedPriceIn(row: SheetRow<'prices'>) {
     row.needs('priceType', 'priceTypeId')

@@ -1,15 +1,15 @@
 import { MAX_QUANTITY } from '@sales/domain/rules/money'
-import { stableId } from '../plan'
+import { stableId, type ImportPlan } from '../plan'
 import { loadDirectory } from '../sheets/directory'
 import { isNamed, labelFinder } from '../sheets/references'
 import type { Sheet } from '../sheets/sheet'
 import { foldName, readBarcodes, readCode, readYesNo, splitList } from '../sheets/words'
 
-export async function planProducts(sheet: Sheet<'products'>) {
-  const { plan } = sheet
+export async function planProducts(plan: ImportPlan, opening: Promise<Sheet<'products'>>) {
   plan.counted = ['products']
+  const loading = loadDirectory(plan.org, 'products', ['sku', 'name'])
+  const [sheet, products] = await Promise.all([opening, loading])
   sheet.needs('name', 'sku', 'id')
-  const products = await loadDirectory(plan.org, 'products', ['sku', 'name'])
   const groups = await labelFinder(plan, 'productGroups')
 
   await sheet.eachRow((row) => {

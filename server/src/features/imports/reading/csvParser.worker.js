@@ -4,7 +4,7 @@ import { pipeline } from 'node:stream/promises'
 import { parentPort, workerData } from 'node:worker_threads'
 import { CsvError, parse } from 'csv-parse'
 
-const BATCH = 2000
+const CELLS_A_BATCH = 6000
 /** The parser's own limit on a record counts no delimiters. */
 const MAX_RECORD_TEXT = 4_000_000
 
@@ -32,7 +32,8 @@ parser.on('data', (/** @type {string[]} */ cells) => {
   batch.widths.push(cells.length)
   textSinceRecord = 0
   if (cells.some(Boolean)) filled++
-  if (++count % BATCH === 0) report('reading')
+  count++
+  if (batch.lengths.length >= CELLS_A_BATCH) report('reading')
 })
 
 async function* chunks() {

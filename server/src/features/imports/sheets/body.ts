@@ -3,6 +3,8 @@ import { Fault } from '../notes'
 import { inTurns } from '../pacing'
 import type { GridRow } from '../reading/grid'
 
+const CELLS_A_TURN = 10_000
+
 /** A sheet's rows, which may still be arriving from its reader. */
 export class Body {
   /** Those that have arrived and have not been taken. */
@@ -22,18 +24,11 @@ export class Body {
   }
 
   /** Hands out every row once, in parts, and lets the server answer phones between them. */
-  async *take(limit: number) {
+  async *take(limit: number, width: number) {
     for (await this.reach(1); this.rows.length > 0; await this.reach(1)) {
       const rows = this.rows.splice(0)
       if ((this.taken += rows.length) > limit) throw new Fault('too_many_rows', { limit })
-      yield* inTurns(rows)
+      yield* inTurns(rows, Math.ceil(CELLS_A_TURN / width))
     }
-  }
-
-  /** As `take`, but keeps the rows. */
-  async *peek(limit: number) {
-    await this.reach(limit + 1)
-    if (this.rows.length > limit) throw new Fault('too_many_rows', { limit })
-    yield* inTurns(this.rows)
   }
 }

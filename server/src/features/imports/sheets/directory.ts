@@ -56,7 +56,7 @@ export class Directory<Entry extends { id: string }> {
   }
 }
 
-/** Reads these columns of every row, a page at a time. */
+/** Reads these columns of every row, a page at a time, in about the order that they are stored. */
 export async function loadDirectory<Name extends EntityName, Key extends keyof Row<Name> & string>(
   org: OrgReader,
   entity: Name,
@@ -65,18 +65,18 @@ export async function loadDirectory<Name extends EntityName, Key extends keyof R
   type Entry = Pick<Row<Name>, Key> & { id: string }
   const directory = new Directory<Entry>()
   const name: EntityName = entity
-  const columns: string[] = ['id', ...keys]
-  for (let after: string | undefined = ''; after !== undefined;) {
+  const columns: string[] = ['id', 'version', ...keys]
+  for (let after: number | undefined = 0; after !== undefined;) {
     const page = (await anyEntity(org.db)
       .selectFrom(name)
       .select(columns)
       .where('orgId', '=', org.orgId)
-      .where('id', '>', after)
-      .orderBy('id')
+      .where('version', '>', after)
+      .orderBy('version')
       .limit(PAGE)
-      .execute()) as Entry[]
+      .execute()) as (Entry & { version: number })[]
     for (const entry of page) directory.add(entry)
-    after = page[PAGE - 1]?.id
+    after = page[PAGE - 1]?.version
     await nextTurn()
   }
   return directory

@@ -1,5 +1,7 @@
 import { columnLabel, columnsOf, type FieldOf } from '@sales/domain/protocol/importColumns'
 import { IMPORT_LIMITS, type SheetKind } from '@sales/domain/protocol/imports'
+import { Fault } from '../notes'
+import { inTurns } from '../pacing'
 import type { ImportPlan } from '../plan'
 import type { GridRow } from '../reading/grid'
 import type { Body } from './body'
@@ -81,9 +83,16 @@ export class Sheet<Kind extends SheetKind> {
     return isSplit ? ',' : undefined
   }
 
+  /** Reads to the end, or to the limit, before any row is looked at. */
+  async refuseLongerThan(limit: number) {
+    await this.body.reach(limit + 1)
+    if (this.body.rows.length > limit) throw new Fault('too_many_rows', { limit })
+  }
+
   /** A first pass over the rows, for what one row cannot tell by itself. */
   async lookAhead(visit: (row: SheetRow<Kind>) => void) {
-    for await (const rows of this.body.peek(this.limit)) {
+    await this.refuseLongerThan(this.limit)
+    for await (const rows of inTurns(this.body.rows)) {
       for (const row of rows) visit(new SheetRow(this, row))
     }
   }
@@ -95,21 +104,25 @@ export class Sheet<Kind extends SheetKind> {
       if (column && !field) warnings.add('column_skipped', { row: this.header.number, column })
     }
     if (errors.count > 0) return
-    const titles = this.header.cells
-    for await (const rows of this.body.take(this.limit)) {
-      for (const row of rows) {
-        const { number, cells } = row
-        const first = cells.find((cell) => cell !== '')
-        const surplus = this.surplusOf(row)
-        if (typeof first === 'string' && TOTAL.test(first)) {
-          warnings.add('total_skipped', { row: number })
-        } else if (surplus) {
-          const place = { row: number, column: columns.at(-1)?.header }
-          errors.add('extra_cells', place, { value: surplus })
-        } else if (titles.some((title, index) => title !== cells[index])) {
-          visit(new SheetRow(this, row))
-        }
-      }
+    for await (const rows of this.body.take(this.limit, columns.length)) {
+      for (const row of rows) if (this.isData(row)) visit(new SheetRow(this, row))
     }
+  }
+
+  /** Notes a total or an overlong row, and passes over a header that is repeated on a new page. */
+  private isData(row: GridRow): boolean {
+    const { columns, errors, warnings } = this.plan
+    const { number, cells } = row
+    const first = cells.find((cell) => cell !== '')
+    if (typeof first === 'string' && TOTAL.test(first)) {
+      warnings.add('total_skipped', { row: number })
+      return false
+    }
+    const surplus = this.surplusOf(row)
+    if (surplus) {
+      errors.add('extra_cells', { row: number, column: columns.at(-1)?.header }, { value: surplus })
+      return false
+    }
+    return this.header.cells.some((title, index) => title !== cells[index])
   }
 }

@@ -6,7 +6,9 @@ import type { Cell } from '../reading/grid'
 export const foldName = (text: string) =>
   /^[\w.-]*$/.test(text)
     ? text.toLowerCase()
-    : foldForSearch(text.normalize()).replace(/\s+/g, ' ').trim()
+    : foldForSearch(text.normalize())
+        .replace(/\s\s+|[^\S ]/g, ' ')
+        .trim()
 
 export const splitList = (text: string, separator = /[,;|\n]/) =>
   [...new Set(text.split(separator).map((item) => item.trim()))].filter(Boolean)

@@ -50,7 +50,7 @@ test('an empty installation goes through spreadsheets and an invite to an export
   await chooseFile(desk, 'users', `Login,Name,Role,Password\nanna,Anna Lee,agent,${PASSWORD}`)
   await confirmImport(desk)
   await chooseFile(desk, 'products', 'Price list\n\nАртикул;Goods;Остаток\n007;Milk;50')
-  await expect(shown(desk, 'This cannot be empty')).toBeVisible()
+  await expect(shown(desk, 'This row is new, so the file needs this column')).toBeVisible()
   await expect(desk.getByRole('alert')).toHaveText(/cannot be imported yet.*products\.csv/)
   await desk.getByLabel('Goods').selectOption({ label: 'Name' })
   await confirmImport(desk)

@@ -64,6 +64,7 @@ export const IMPORT_NOTES = {
   extra_cells:
     '“{{value}}” is beyond the last header. Is a comma or a quotation mark out of place?',
   required: 'This cannot be empty',
+  column_for_new_row: 'This row is new, so the file needs this column',
   bad_value: '{{detail}}',
   formula_error: 'The formula gives {{value}} and no value. Fix it in Excel and save again',
   not_a_number: '“{{value}}” is not a number',

@@ -26,6 +26,7 @@ export const russianImportNotes: Record<NoteCode, string> = {
   repeated_column: 'Столбец означает то же, что и «{{other}}». Удалите или пропустите один из них',
   extra_cells: '«{{value}}» стоит правее последнего заголовка. Нет ли лишней запятой или кавычки?',
   required: 'Заполните эту ячейку',
+  column_for_new_row: 'Эта строка новая, поэтому в файле нужен такой столбец',
   bad_value: 'Недопустимое значение: {{detail}}',
   formula_error: 'Формула даёт {{value}}. Исправьте её в Excel и сохраните файл заново',
   not_a_number: '«{{value}}» — не число',

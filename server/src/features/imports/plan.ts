@@ -55,6 +55,11 @@ export class ImportPlan {
 
   constructor(readonly org: OrgReader) {}
 
+  /** Whether this is a sheet with no such header. */
+  lacks(column: string) {
+    return this.columns.length > 0 && this.columns.every(({ header }) => header !== column)
+  }
+
   rowsOf(list: RowList) {
     let rows = this.lists.get(list)
     if (!rows) this.lists.set(list, (rows = new Map<string, PlannedRow>()))

@@ -46,7 +46,8 @@ export async function reviewPlan(plan: ImportPlan, { pricesCountAsProducts = fal
       })
       for (const { index, field, problem, code } of problems) {
         const place = { row: planned[index]?.number, column: plan.columnOf(field) }
-        plan.errors.add(code ?? 'bad_value', place, { detail: problem })
+        const note = code === 'required' && plan.lacks(place.column) ? 'column_for_new_row' : code
+        plan.errors.add(note ?? 'bad_value', place, { detail: problem })
       }
       const changed = given.filter((_, index) => {
         const row = rows[index] as AnyRow

@@ -114,7 +114,8 @@ test('a bad file is refused with its cause', async () => {
     ['products', 'name;price\n"Tea;5\nRice;2\nSalt "Extra";3', 'open_quote'],
     ['products', 'name,price,stock\nTea,5,1\nSalt,13,75,', 'extra_cells'],
     ['products', 'name,sku\nTea,1\nRice,1', 'repeated_row'],
-    ['products', 'sku,stock\nNEW,1', 'required'],
+    ['products', 'sku,stock\nNEW,1', 'column_for_new_row'],
+    ['products', 'sku,name,stock\nNEW,,1', 'required'],
     ['products', `name\n${'x'.repeat(400)}`, 'bad_value'],
     ['products', 'name,price\nTea,"1,250"', 'ambiguous_number'],
     ['prices', 'sku,wholesale\nNONE,1', 'not_found'],
@@ -159,6 +160,12 @@ test('a fault far down a long file is the only one named, and nothing is stored'
     expect(reply.body.errors).toMatchObject([error])
   }
   expect(await admin.ids('products')).toEqual(['curd', 'milk'])
+})
+
+test("a new price type's column is found however its numbers are written", async () => {
+  const { send, admin } = await startImporting()
+  ok(await send('prices', 'sku;Dealer;Export;Staff\nT-1;1,25E+01;12,50 руб.;-\nM-1;;;12,5'))
+  expect((await admin.rows('prices')).filter(({ price }) => price === '12.50')).toHaveLength(3)
 })
 
 test('a file of too many rows is refused, and empty ones count for half', async () => {

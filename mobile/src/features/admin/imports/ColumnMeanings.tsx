@@ -1,6 +1,6 @@
 import {
   columnLabel,
-  columnsOf,
+  meaningsOf,
   PRICE_TYPE_COLUMN,
   SKIPPED_COLUMN,
 } from '@sales/domain/protocol/importColumns'
@@ -24,17 +24,15 @@ type Props = {
 export function ColumnMeanings({ upload: { kind, mapping }, report, onChange }: Props) {
   const { t, i18n } = useTranslation('imports')
   const language = toLanguage(i18n.language)
-  const fields = isSheetKind(kind)
-    ? Object.keys(columnsOf(kind)).map((value) => ({
-        value,
-        label: columnLabel(kind, value, language),
-      }))
-    : []
-  const meanings = [
-    { value: SKIPPED_COLUMN, label: t('skip') },
-    ...(kind === 'prices' ? [{ value: PRICE_TYPE_COLUMN, label: t('priceTypeColumn') }] : []),
-    ...fields,
-  ]
+  if (!isSheetKind(kind)) return null
+  const ownLabels: Record<string, string> = {
+    [SKIPPED_COLUMN]: t('skip'),
+    [PRICE_TYPE_COLUMN]: t('priceTypeColumn'),
+  }
+  const meanings = meaningsOf(kind).map((value) => ({
+    value,
+    label: ownLabels[value] ?? columnLabel(kind, value, language),
+  }))
   const isDoubtful = (header: string) =>
     report.errors.some(({ code, column }) => code === 'repeated_column' && column === header)
   const unclear = (report.columns ?? []).filter(

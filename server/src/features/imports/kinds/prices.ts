@@ -9,6 +9,7 @@ import type { SheetRow } from '../sheets/sheetRow'
 type PriceTypes = Awaited<ReturnType<typeof labelFinder>>
 
 const PRICE_WORD = /^(price|цена)[\s:,]+|\s+(price|цена)$/i
+const LIKE_A_NUMBER = /^\D{0,2}\d[\d\s.,']*(E[+-]\d+|\D{0,4})$/i
 const CELLS_JUDGED = 500
 
 /**
@@ -19,10 +20,7 @@ function findPriceColumns(sheet: Sheet<'prices'>, priceTypes: PriceTypes) {
   const productHeaders = new Headers('products')
   const hasNumbers = (index: number) => {
     const cells = sheet.sampleOf(index).slice(0, CELLS_JUDGED)
-    return (
-      cells.filter((cell) => /^\D{0,2}\d[\d\s.,']*\D{0,4}$/.test(String(cell))).length * 2 >
-      cells.length
-    )
+    return cells.filter((cell) => LIKE_A_NUMBER.test(String(cell))).length * 2 > cells.length
   }
   return sheet.plan.columns.flatMap((column, index) => {
     const name = withoutUnit(column.header)

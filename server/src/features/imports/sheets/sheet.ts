@@ -6,7 +6,7 @@ import type { ImportPlan } from '../plan'
 import type { GridRow } from '../reading/grid'
 import type { Body } from './body'
 import { markProvedBy, type DecimalMark } from './numbers'
-import { SheetRow } from './sheetRow'
+import { isDash, SheetRow } from './sheetRow'
 
 const TOTAL = /^((grand |sub)?total|итого|всего)\s*:?$/i
 export const ROWS_SAMPLED = 10_000
@@ -64,7 +64,9 @@ export class Sheet<Kind extends SheetKind> {
   }
 
   sampleOf(index: number) {
-    return this.sample.map(({ cells }) => cells[index] ?? '').filter((cell) => cell !== '')
+    return this.sample
+      .map(({ cells }) => cells[index] ?? '')
+      .filter((cell) => cell !== '' && !isDash(cell))
   }
 
   /** The decimal mark that a column's other cells prove, unless they disagree. */

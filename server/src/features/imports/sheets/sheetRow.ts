@@ -17,7 +17,7 @@ interface Columns {
 }
 
 const FORMULA_ERROR = /^#(N\/A|Н\/Д|NAME\?|ИМЯ\?|[A-ZА-Я/0]+!|#+)$/
-const isDash = (cell: Cell) => cell === '-' || cell === '–' || cell === '—'
+export const isDash = (cell: Cell) => cell === '-' || cell === '–' || cell === '—'
 const UNIT = /\s*(%|days?|дн\p{L}*\.?|день)$/iu
 
 /**

@@ -50,17 +50,17 @@ export function applyCorrection(
   return withDetails(current, proposed, standing)
 }
 
-type Identity = Pick<CustomerDetails, 'taxId' | 'contacts'>
+export type Identity = Pick<CustomerDetails, 'taxId' | 'contacts'>
 export type DuplicateSign = 'taxId' | 'phone'
 
 const SHORTEST_PHONE = 7
 // The last nine digits, so that +998 90…, 8 90… and 90… are one number.
-const phoneKeys = ({ contacts }: Identity) =>
+export const phoneKeys = ({ contacts }: Identity) =>
   contacts
     .map(({ phone }) => digitsOf(phone).slice(-9))
     .filter((key) => key.length >= SHORTEST_PHONE)
 
-const taxKey = ({ taxId }: Identity) => (taxId ?? '').toUpperCase().replace(/[\s./-]/g, '')
+export const taxKey = ({ taxId }: Identity) => (taxId ?? '').toUpperCase().replace(/[\s./-]/g, '')
 
 export function findLikelyDuplicates<Known extends Identity>(
   proposed: Identity,

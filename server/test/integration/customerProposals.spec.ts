@@ -92,6 +92,20 @@ test("a duplicate of someone else's customer is pointed out, and can be merged i
   expect(await contractsOf(agent, 'kiosk')).toMatchObject([{ id: 'kiosk-contract' }])
 })
 
+test('a tax id is recognised however it is written, and not by its digits alone', async () => {
+  const { agent, backOffice } = await startCompany()
+  const taxIds = { spaced: 'аб 30-1.5', plain: 'АБ3015', other: 'ВГ3015', letters: 'a-b' }
+  const customers = Object.entries(taxIds).map(([id, taxId]) => ({ id, name: id, taxId }))
+  await backOffice.send({ customers })
+  for (const taxId of ['Аб/301 5', 'AB', '%']) await propose(agent, { taxId })
+  const waiting = await backOffice.waiting()
+  expect(waiting.map(({ likelyDuplicates }) => likelyDuplicates.map(({ id }) => id))).toEqual([
+    ['plain', 'spaced'],
+    ['letters'],
+    [],
+  ])
+})
+
 test("a proposal cannot take a known customer's id, or be nameless", async () => {
   const { agent, backOffice } = await startCompany()
   const id = randomUUID()

@@ -1,5 +1,5 @@
-import type { CustomerDetails } from '@sales/domain/entities/customers'
-import { detailsOf, findLikelyDuplicates } from '@sales/domain/rules/proposals'
+import { detailsOf, findLikelyDuplicates, type Identity } from '@sales/domain/rules/proposals'
+import { mayDuplicate } from '@sales/domain/tables/mayDuplicate'
 
 import type { ProposalDraft } from '../commands/proposals'
 import { findDocument } from '../documents'
@@ -11,13 +11,14 @@ const MOST_DUPLICATES = 3
 /** Among the customers on this device. The server compares a proposal with all the others. */
 export async function listLikelyDuplicates(
   { db }: Workspace,
-  identity: Pick<CustomerDetails, 'taxId' | 'contacts'>,
+  identity: Identity,
   exceptId: string,
 ) {
   const customers = await db
     .selectFrom('customers')
     .select(['id', 'name', 'taxId', 'contacts'])
     .where('id', '!=', exceptId)
+    .where(mayDuplicate(identity))
     .execute()
   return findLikelyDuplicates(identity, customers).slice(0, MOST_DUPLICATES)
 }

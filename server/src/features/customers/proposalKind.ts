@@ -7,6 +7,7 @@ import {
   detailsOf,
   findLikelyDuplicates,
 } from '@sales/domain/rules/proposals'
+import { mayDuplicate } from '@sales/domain/tables/mayDuplicate'
 import type { OrgWriter } from '../../storage/orgWriter'
 import { requireEverHeld, type DocumentKind, type Examined, type Upload } from '../documents/kind'
 
@@ -21,13 +22,15 @@ async function examineNew(
 ): Promise<Examined<'customer'>> {
   // Accepting it would otherwise hand that customer to the author.
   if (await org.find('customers', body.id)) throw new Refusal('conflict', 'A customer has this id')
+  const proposed = detailsOf(body)
   const customers = await org.db
     .selectFrom('customers')
     .select(['id', 'name', 'taxId', 'contacts'])
     .where('orgId', '=', org.orgId)
+    .where(mayDuplicate(proposed))
     .orderBy('id')
     .execute()
-  const likelyDuplicates = findLikelyDuplicates(detailsOf(body), customers)
+  const likelyDuplicates = findLikelyDuplicates(proposed, customers)
     .slice(0, MOST_DUPLICATES)
     .map(({ id, name, sameAs }) => ({ id, name, sameAs }))
   return {

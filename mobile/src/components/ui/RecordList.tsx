@@ -92,6 +92,8 @@ export function RecordList<Item>({
       ref={view}
       // A keyboard can then scroll a list whose rows are not buttons.
       tabIndex={Platform.OS === 'web' ? 0 : undefined}
+      // A phone's default. A browser's is double, and each row drawn ahead delays the list.
+      drawDistance={250}
       data={items}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => (

@@ -96,6 +96,31 @@ test('an announcement shows who has read it', async ({ company: _, openApp }) =>
   await expect(manager.getByTestId('announcement')).toContainText('Read by 1 of 2')
 })
 
+test('an announcement goes only to those who were found and ticked', async ({
+  company,
+  openApp,
+}) => {
+  const { agent, forwarder, supervisor } = company
+  for (let number = 1; number <= 8; number++)
+    await company.addUser(`colleague${number}`, 'agent', { supervisorId: supervisor.id })
+  const page = await openApp('supervisor')
+  await openSection(page, 'Chat')
+  await button(page, 'Announcements').click()
+  await page.getByRole('textbox', { name: 'Announcement' }).fill('Wash the van')
+  await page.getByRole('switch', { name: 'To the whole team' }).click()
+  const sheet = page.getByRole('dialog')
+  for (const typed of ['FORW', 'league8']) {
+    await sheet.getByRole('searchbox').fill(typed)
+    await expect(sheet.getByRole('checkbox')).toHaveCount(1)
+    await sheet.getByRole('checkbox').click()
+  }
+  await button(sheet, 'Done').click()
+  await expect(page.getByText('colleague8, forwarder')).toBeVisible()
+  await button(page, 'Send to 2 people').click()
+  await expect.poll(() => forwarder.rows('messages')).toMatchObject([{ text: 'Wash the van' }])
+  expect(await agent.rows('messages')).toEqual([])
+})
+
 test('blocked, asked, approved, posted from a notification, accepted', async ({
   company,
   openApp,

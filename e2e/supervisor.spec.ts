@@ -85,6 +85,30 @@ test('at a desk, documents are decided and a day of orders goes to a forwarder',
   expect(await forwarder.rows('orders')).toHaveLength(2)
 })
 
+test('"Select all" takes the customers that the list has not read yet', async ({
+  company,
+  openApp,
+}) => {
+  const { agent, supervisor, backOffice } = company
+  const colleague = await company.hire('colleague', 'agent', { supervisorId: supervisor.id })
+  const ids = Array.from({ length: 100 }, (_, number) => `stall${number}`)
+  await backOffice.send({ customers: ids.map((id) => ({ id, name: id, agentLogins: ['agent'] })) })
+
+  const page = await openApp('supervisor')
+  await openSection(page, 'Team')
+  await button(page, 'Reassign customers').click()
+  await page.getByPlaceholder('Search customers').fill('stall')
+  const all = page.getByRole('checkbox', { name: 'Select all' })
+  await expect(all).toContainText('100 customers')
+  await all.click()
+  await button(page, 'Assign 100 customers').click()
+  for (const name of ['agent', 'colleague'])
+    await sheetOf(page).getByRole('checkbox', { name }).click()
+  await button(sheetOf(page), 'Assign').click()
+  await expect.poll(() => colleague.ids('customers')).toEqual(ids.sort())
+  expect(await agent.ids('customers')).toEqual(['shop'])
+})
+
 test('at a desk an admin syncs from home, reaches every filter and uploads plans', async ({
   company: _,
   openApp,

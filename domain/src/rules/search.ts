@@ -11,6 +11,11 @@ export function searchWords(typed: string): string[] {
   return foldForSearch(typed).split(/\s+/).filter(Boolean)
 }
 
+export function matcherOf(typed: string): (text: string) => boolean {
+  const words = searchWords(typed)
+  return (text) => words.every((word) => foldForSearch(text).includes(word))
+}
+
 export const digitsOf = (text: string) => text.replace(/\D/g, '')
 
 /** The bare digits of a number that is written in groups, as phones are; else null. */

@@ -1,7 +1,7 @@
 import { MAX_ASSIGNED } from '@sales/domain/protocol/team'
 import { can } from '@sales/domain/rules/access'
 import { orderValue } from '@sales/domain/rules/credit'
-import { foldForSearch, searchWords } from '@sales/domain/rules/search'
+import { matcherOf } from '@sales/domain/rules/search'
 import { sql } from 'kysely'
 
 import { todayIn, type Workspace } from '../workspace'
@@ -55,12 +55,11 @@ export async function listDispatchOrders(workspace: Workspace, assigned: boolean
     .orderBy('forwarderName')
     .orderBy('customers.address')
     .execute()
-  const words = searchWords(typed)
+  const matches = matcherOf(typed)
   return rows
-    .filter(({ customerName, address, backOfficeNumber, forwarderName }) => {
-      const text = foldForSearch([customerName, address, backOfficeNumber, forwarderName].join(' '))
-      return words.every((word) => text.includes(word))
-    })
+    .filter(({ customerName, address, backOfficeNumber, forwarderName }) =>
+      matches([customerName, address, backOfficeNumber, forwarderName].join(' ')),
+    )
     .slice(0, MAX_ASSIGNED)
     .map((order) => ({ ...order, value: orderValue(order) }))
 }

@@ -36,7 +36,7 @@ export async function countCustomersByAgent({ db }: Workspace, customerIds?: rea
   return new Map(rows.map(({ agentId, count }) => [agentId, count]))
 }
 
-/** The agents to whom customers can be given. `hasAll` marks those who have them all already. */
+/** The agents to whom customers can be given. Those who have them all already come first. */
 export async function listAssignableAgents(workspace: Workspace, customerIds: readonly string[]) {
   const load = await countCustomersByAgent(workspace)
   const held = await countCustomersByAgent(workspace, customerIds)
@@ -48,6 +48,7 @@ export async function listAssignableAgents(workspace: Workspace, customerIds: re
       customerCount: load.get(id) ?? 0,
       hasAll: held.get(id) === customerIds.length,
     }))
+    .sort((a, b) => Number(b.hasAll) - Number(a.hasAll))
 }
 
 export interface HandOverFilter {
@@ -70,9 +71,6 @@ function customersToHandOver(workspace: Workspace, filter: HandOverFilter) {
     .limit(MAX_ASSIGNED)
 }
 
-export const listCustomersToHandOver = (workspace: Workspace, filter: HandOverFilter) =>
-  customersToHandOver(workspace, filter).select(['id', 'name', 'address', 'agentIds']).execute()
-
 /** As one row, since each row that leaves SQLite costs more than finding it. */
 export async function listIdsToHandOver(workspace: Workspace, filter: HandOverFilter) {
   const { ids } = await workspace.db
@@ -80,4 +78,20 @@ export async function listIdsToHandOver(workspace: Workspace, filter: HandOverFi
     .select(sql<string>`json_group_array(id)`.as('ids'))
     .executeTakeFirstOrThrow()
   return JSON.parse(ids) as string[]
+}
+
+/** The first rows, with the ids of all that match, so that all can be ticked at once. */
+export async function readHandOverPage(
+  workspace: Workspace,
+  filter: HandOverFilter,
+  limit: number,
+) {
+  const [ids, rows] = await Promise.all([
+    listIdsToHandOver(workspace, filter),
+    customersToHandOver(workspace, filter)
+      .select(['id', 'name', 'address', 'agentIds'])
+      .limit(Math.min(limit, MAX_ASSIGNED))
+      .execute(),
+  ])
+  return { ids, rows }
 }

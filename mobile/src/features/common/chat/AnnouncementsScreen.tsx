@@ -10,6 +10,7 @@ import { CheckRow } from '../../../components/ui/CheckRow'
 import { Icon } from '../../../components/ui/Icon'
 import { Input } from '../../../components/ui/Input'
 import { LabelValue } from '../../../components/ui/LabelValue'
+import { ListRow } from '../../../components/ui/ListRow'
 import { Page } from '../../../components/ui/Page'
 import { SectionTitle } from '../../../components/ui/SectionTitle'
 import { SwitchRow } from '../../../components/ui/SwitchRow'
@@ -18,6 +19,7 @@ import { useAction } from '../../../hooks/useAction'
 import { useFormat } from '../../../hooks/useFormat'
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard'
 import { useLiveQuery } from '../../../hooks/useLiveQuery'
+import { useSelection } from '../../../hooks/useSelection'
 import { ScreenBar } from '../../../navigation/ScreenBar'
 import { useWorkspace } from '../../../state/session'
 import { queueAnnouncement } from '../../../storage/commands/messages'
@@ -26,6 +28,7 @@ import {
   listThreads,
   type AnnouncementSummary,
 } from '../../../storage/queries/threads'
+import { PeopleSheet } from '../team/PeopleSheet'
 
 function AnnouncementCard({ announcement }: { announcement: AnnouncementSummary }) {
   const { t } = useTranslation('chat')
@@ -68,12 +71,16 @@ export function AnnouncementsScreen() {
   const { data: announcements = [] } = useLiveQuery(listAnnouncements)
   const { data: threads = [] } = useLiveQuery(listThreads)
   const [text, setText] = React.useState('')
-  const [chosenIds, setChosenIds] = React.useState<string[] | null>(null)
+  const [toEveryone, setToEveryone] = React.useState(true)
+  const [choosing, setChoosing] = React.useState(false)
   useLeaveGuard(text.trim() !== '')
   const team = threads
     .filter(({ closed, isWithManager }) => !closed && !isWithManager)
-    .sort((a, b) => a.partner.name.localeCompare(b.partner.name))
-  const threadIds = team.map(({ id }) => id).filter((id) => chosenIds?.includes(id) ?? true)
+    .map(({ id, partner }) => ({ id, name: partner.name }))
+    .sort((a, b) => a.name.localeCompare(b.name))
+  const chosen = useSelection(team.map(({ id }) => id))
+  const recipients = team.filter(({ id }) => toEveryone || chosen.ticked.has(id))
+  const threadIds = recipients.map(({ id }) => id)
   const send = useAction(async () => {
     await queueAnnouncement(workspace, text, threadIds)
     setText('')
@@ -92,20 +99,20 @@ export function AnnouncementsScreen() {
         />
         <SwitchRow
           label={t('announce.everyone')}
-          value={chosenIds === null}
-          onChange={(all) => setChosenIds(all ? null : [])}
+          value={toEveryone}
+          onChange={(isOn) => {
+            setToEveryone(isOn)
+            setChoosing(!isOn)
+          }}
         />
-        {chosenIds &&
-          team.map(({ id, partner }) => (
-            <CheckRow
-              key={id}
-              label={partner.name}
-              value={chosenIds.includes(id)}
-              onChange={(on) =>
-                setChosenIds(on ? [...chosenIds, id] : chosenIds.filter((other) => other !== id))
-              }
-            />
-          ))}
+        {!toEveryone && (
+          <ListRow
+            icon="people-outline"
+            title={t('announce.recipients')}
+            subtitle={recipients.map(({ name }) => name).join(', ')}
+            onPress={() => setChoosing(true)}
+          />
+        )}
         <AppButton
           icon="megaphone-outline"
           label={t('announce.send', { count: threadIds.length })}
@@ -118,6 +125,21 @@ export function AnnouncementsScreen() {
       {announcements.map((announcement) => (
         <AnnouncementCard key={announcement.id} announcement={announcement} />
       ))}
+      {choosing && (
+        <PeopleSheet
+          title={t('announce.recipients')}
+          onClose={() => setChoosing(false)}
+          footer={<AppButton label={t('common:done')} onPress={() => setChoosing(false)} />}
+          people={team}
+          renderPerson={({ id, name }) => (
+            <CheckRow
+              label={name}
+              value={chosen.ticked.has(id)}
+              onChange={(isOn) => chosen.set([id], isOn)}
+            />
+          )}
+        />
+      )}
     </Page>
   )
 }

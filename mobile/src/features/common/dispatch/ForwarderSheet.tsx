@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next'
 import { AppButton } from '../../../components/ui/AppButton'
 import { Notice } from '../../../components/ui/Notice'
 import { OptionRow } from '../../../components/ui/OptionRow'
-import { Sheet } from '../../../components/ui/Sheet'
 import { toast } from '../../../components/ui/toast'
 import { useAction } from '../../../hooks/useAction'
 import { useLiveQuery } from '../../../hooks/useLiveQuery'
 import { assignOrders } from '../../../services/api/team'
 import { useEngine } from '../../../state/session'
 import { listForwarders } from '../../../storage/queries/dispatch'
+import { PeopleSheet } from '../team/PeopleSheet'
 
 type Props = {
   orderIds: string[]
@@ -35,8 +35,7 @@ export function ForwarderSheet({ orderIds, offersNobody, onAssigned, onClose }: 
   })
 
   return (
-    <Sheet
-      visible
+    <PeopleSheet
       title={t('dispatch.title', { count })}
       onClose={onClose}
       footer={
@@ -47,27 +46,30 @@ export function ForwarderSheet({ orderIds, offersNobody, onAssigned, onClose }: 
           onPress={assign.run}
         />
       }
-    >
-      {forwarders?.length === 0 && <Notice tone="waiting" title={t('dispatch.noForwarders')} />}
-      {forwarders?.map(({ id, name, load }) => (
+      header={
+        <>
+          {forwarders?.length === 0 && <Notice tone="waiting" title={t('dispatch.noForwarders')} />}
+          {offersNobody && (
+            <OptionRow
+              icon="arrow-undo-outline"
+              label={t('dispatch.nobody')}
+              note={t('dispatch.nobodyNote')}
+              selected={chosen === null}
+              onPress={() => setChosen(null)}
+            />
+          )}
+        </>
+      }
+      people={forwarders ?? []}
+      renderPerson={({ id, name, load }) => (
         <OptionRow
-          key={id}
           icon="car-outline"
           label={name}
           note={t('dispatch.load', { count: load })}
           selected={chosen === id}
           onPress={() => setChosen(id)}
         />
-      ))}
-      {offersNobody && (
-        <OptionRow
-          icon="arrow-undo-outline"
-          label={t('dispatch.nobody')}
-          note={t('dispatch.nobodyNote')}
-          selected={chosen === null}
-          onPress={() => setChosen(null)}
-        />
       )}
-    </Sheet>
+    />
   )
 }

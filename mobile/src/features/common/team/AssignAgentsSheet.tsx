@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next'
 import { AppButton } from '../../../components/ui/AppButton'
 import { AppText } from '../../../components/ui/AppText'
 import { CheckRow } from '../../../components/ui/CheckRow'
-import { Sheet } from '../../../components/ui/Sheet'
 import { toast } from '../../../components/ui/toast'
 import { useAction } from '../../../hooks/useAction'
 import { useLiveQuery } from '../../../hooks/useLiveQuery'
@@ -11,6 +10,7 @@ import { useSelection } from '../../../hooks/useSelection'
 import { assignCustomers } from '../../../services/api/team'
 import { useCan, useEngine } from '../../../state/session'
 import { listAssignableAgents } from '../../../storage/queries/team'
+import { PeopleSheet } from './PeopleSheet'
 
 type Props = {
   customerIds: readonly string[]
@@ -53,8 +53,7 @@ function AgentChoice({ customerIds, insteadOf, agents, onClose, onAssigned }: Ch
   })
 
   return (
-    <Sheet
-      visible
+    <PeopleSheet
       title={t('assign.title', { count })}
       onClose={onClose}
       footer={
@@ -65,19 +64,22 @@ function AgentChoice({ customerIds, insteadOf, agents, onClose, onAssigned }: Ch
           onPress={assign.run}
         />
       }
-    >
-      <AppText tone="muted">
-        {t(agents.length === 0 ? 'assign.noAgents' : insteadOf ? 'assign.handOver' : 'assign.hint')}
-      </AppText>
-      {agents.map(({ id, name, customerCount }) => (
+      header={
+        <AppText tone="muted">
+          {t(
+            agents.length === 0 ? 'assign.noAgents' : insteadOf ? 'assign.handOver' : 'assign.hint',
+          )}
+        </AppText>
+      }
+      people={agents}
+      renderPerson={({ id, name, customerCount }) => (
         <CheckRow
-          key={id}
           label={name}
           note={t('customerCount', { count: customerCount })}
           value={chosen.ticked.has(id)}
           onChange={(isOn) => chosen.set([id], isOn)}
         />
-      ))}
-    </Sheet>
+      )}
+    />
   )
 }

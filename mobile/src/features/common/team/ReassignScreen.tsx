@@ -10,11 +10,12 @@ import { SearchBand } from '../../../components/ui/SearchBand'
 import { SelectField } from '../../../components/ui/SelectField'
 import { SwitchRow } from '../../../components/ui/SwitchRow'
 import { useLiveQuery } from '../../../hooks/useLiveQuery'
+import { usePagedLimit } from '../../../hooks/usePagedLimit'
 import { useSelection } from '../../../hooks/useSelection'
 import { ScreenBar } from '../../../navigation/ScreenBar'
 import type { ScreenProps } from '../../../navigation/types'
 import { useCan } from '../../../state/session'
-import { listCustomersToHandOver, listIdsToHandOver, listTeam } from '../../../storage/queries/team'
+import { listIdsToHandOver, listTeam, readHandOverPage } from '../../../storage/queries/team'
 import { AssignAgentsSheet } from './AssignAgentsSheet'
 
 const EVERYONE = 'everyone'
@@ -31,14 +32,12 @@ export function ReassignScreen({ agentId: firstAgentId }: ScreenProps<'Reassign'
   const typed = React.useDeferredValue(search)
   const { data: agents = [] } = useLiveQuery(listTeam, 'takeOrders')
   const { data: allIds = [] } = useLiveQuery(listIdsToHandOver, { agentId })
-  const { data: shown, error } = useLiveQuery(listCustomersToHandOver, {
-    agentId,
-    search: typed,
-    onlyToday,
-  })
-  const shownIds = shown?.map(({ id }) => id) ?? []
+  const filter = { agentId, search: typed, onlyToday }
+  const { limit, pageKey, showMore } = usePagedLimit(filter)
+  const { data: found, error } = useLiveQuery(readHandOverPage, filter, limit)
+  const foundIds = found?.ids ?? []
   // Ticks outlast a search, so that customers can be gathered one search at a time.
-  const selection = useSelection([...new Set([...allIds, ...shownIds])])
+  const selection = useSelection([...new Set([...allIds, ...foundIds])])
   const names = new Map(agents.map(({ id, name }) => [id, name]))
 
   function noteOf({ address, agentIds }: { address: string | null; agentIds: string[] }) {
@@ -64,7 +63,9 @@ export function ReassignScreen({ agentId: firstAgentId }: ScreenProps<'Reassign'
       }
     >
       <RecordList
-        items={shown}
+        items={found?.rows}
+        pageKey={pageKey}
+        onEndReached={() => showMore(found?.rows)}
         error={error}
         gap={0}
         extraData={selection.ticked}
@@ -87,10 +88,10 @@ export function ReassignScreen({ agentId: firstAgentId }: ScreenProps<'Reassign'
               <SwitchRow label={t('assign.today')} value={onlyToday} onChange={setOnlyToday} />
               <CheckRow
                 label={t('selectAll')}
-                note={t('customerCount', { count: shownIds.length })}
-                disabled={shownIds.length === 0}
-                value={selection.hasAll(shownIds)}
-                onChange={(isOn) => selection.set(shownIds, isOn)}
+                note={t('customerCount', { count: foundIds.length })}
+                disabled={foundIds.length === 0}
+                value={selection.hasAll(foundIds)}
+                onChange={(isOn) => selection.set(foundIds, isOn)}
               />
             </View>
           </>
